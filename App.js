@@ -1,0 +1,62 @@
+import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
+import { Platform, StyleSheet, useColorScheme } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import Direction from './src/components/Direction';
+import StorageNotice from './src/components/StorageNotice';
+import Toast from './src/components/Toast';
+import { isRtlLanguage, LanguageContext } from './src/i18n';
+import AppNavigator from './src/navigation/AppNavigator';
+import FailureScreen from './src/screens/FailureScreen';
+import { loadStores, useStorageStatus } from './src/store/persistence/records';
+import { useSettings } from './src/store/settings';
+import { startLibrary } from './src/store/startLibrary';
+import { startPrayer } from './src/store/startPrayer';
+import { palettes, ThemeContext } from './src/theme';
+import { fontFiles } from './src/theme/fonts';
+
+export default function App() {
+  const phase = useStorageStatus((state) => state.phase);
+  const theme = useSettings((state) => state.theme);
+  const language = useSettings((state) => state.uiLang);
+  const systemScheme = useColorScheme();
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+
+  useEffect(() => {
+    loadStores();
+  }, []);
+
+  useEffect(() => {
+    if (phase !== 'ready') return undefined;
+    const stops = [startLibrary(), startPrayer()];
+    return () => stops.forEach((stop) => stop());
+  }, [phase]);
+
+  // A browser redraws text when its font arrives; a phone does not.
+  const fontsSettled = fontsLoaded || fontError || Platform.OS === 'web';
+  if (phase === 'loading' || !fontsSettled) return null;
+
+  const colors = palettes[theme === 'system' ? systemScheme : theme] ?? palettes.light;
+  return (
+    <SafeAreaProvider>
+      <ThemeContext value={colors}>
+        <LanguageContext value={language}>
+          <Direction
+            rtl={isRtlLanguage(language)}
+            style={[styles.root, { backgroundColor: colors.background }]}
+          >
+            {phase === 'ready' ? (
+              <AppNavigator />
+            ) : (
+              <FailureScreen messageKey="storage.loadFailed" onRetry={loadStores} />
+            )}
+            <StorageNotice />
+            <Toast />
+          </Direction>
+        </LanguageContext>
+      </ThemeContext>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,58 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+/** Imports run one way: a folder may not import from the folders listed for it. */
+const LAYERS_ABOVE = {
+  utils: ['services', 'store', 'components', 'screens', 'navigation', 'theme', 'i18n'],
+  data: ['services', 'store', 'components', 'screens', 'navigation'],
+  i18n: ['services', 'store', 'components', 'screens', 'navigation'],
+  theme: ['services', 'store', 'components', 'screens', 'navigation'],
+  services: ['store', 'components', 'screens', 'navigation'],
+  store: ['components', 'screens', 'navigation'],
+  components: ['screens', 'navigation'],
+  screens: ['navigation'],
+};
+
+const zones = [
+  ...Object.entries(LAYERS_ABOVE).map(([layer, above]) => ({
+    target: `./src/${layer}`,
+    from: above.map((name) => `./src/${name}`),
+  })),
+  { target: './src', from: ['./server', './publisher', './scripts', './tests', './e2e'] },
+];
+
+export default defineConfig([
+  globalIgnores(['{.cache,.expo,android,ios,dist,generated,library,test-results}/']),
+  expo,
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      // Content under generated/ exists only after a build.
+      'import/no-unresolved': ['error', { ignore: ['/generated/'] }],
+      // These parse every imported package, which takes minutes; the bundlers catch the same.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['src/utils/**'],
+    rules: {
+      // Plain Node imports these modules too, so they name extensions and touch no device.
+      'import/extensions': ['error', 'ignorePackages'],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-*', 'expo', 'expo-*', 'expo/*', '@react-*', 'node:*'] },
+      ],
+    },
+  },
+  {
+    files: ['*.cjs', '*.config.js', '{bench,e2e,publisher,scripts,server,tests}/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['tests/phone/**'], languageOptions: { globals: globals.jest } },
+  // Playwright's fixtures call a function named `use`, which is not React's.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);

@@ -1,0 +1,3 @@
+import { bundleContent } from './bundle/index.js';
+
+await bundleContent();

@@ -1,0 +1,61 @@
+import compression from 'compression';
+import express from 'express';
+import path from 'node:path';
+import { geocodeRoute } from './geocode.js';
+
+/** Ranges count the bytes of the file itself, so a ranged answer is never compressed. */
+const compressible = (request, response) =>
+  !request.headers.range && compression.filter(request, response);
+
+const REVALIDATE = { cacheControl: false, headers: { 'Cache-Control': 'no-cache' } };
+
+/** The backend: a library folder, city search and the web build. It keeps no log of requests. */
+export function createApp({ libraryDir, webDir }) {
+  const app = express();
+  app.disable('x-powered-by');
+  app.use(compression({ filter: compressible }));
+  app.use((request, response, next) => {
+    response.set({ 'X-Content-Type-Options': 'nosniff', 'Referrer-Policy': 'no-referrer' });
+    next();
+  });
+
+  app.get('/catalog.json', (request, response) =>
+    response.sendFile('catalog.json', { root: libraryDir, ...REVALIDATE }),
+  );
+  app.get('/hijri.json', (request, response) =>
+    response.sendFile('hijri.json', { root: libraryDir, ...REVALIDATE }, (error) => {
+      // A library that publishes no sighting has no adjustments.
+      if (error && !response.headersSent) response.json([]);
+    }),
+  );
+  app.use(
+    '/volumes',
+    express.static(path.join(libraryDir, 'volumes'), {
+      fallthrough: false,
+      redirect: false,
+      index: false,
+    }),
+  );
+  app.get('/geocode', geocodeRoute);
+
+  // Expo names these files after their content.
+  app.use(['/_expo', '/assets'], (request, response, next) =>
+    express.static(path.join(webDir, request.baseUrl), {
+      fallthrough: false,
+      immutable: true,
+      maxAge: '1y',
+    })(request, response, next),
+  );
+  app.use(express.static(webDir));
+  app.get('/{*screen}', (request, response) =>
+    response.sendFile('index.html', { root: webDir, ...REVALIDATE }),
+  );
+
+  // Express's own handler would log the failed address and reveal file paths.
+  // eslint-disable-next-line no-unused-vars -- Express knows an error handler by its four parameters.
+  app.use((error, request, response, next) => {
+    if (response.headersSent) response.destroy();
+    else response.set(error.headers ?? {}).sendStatus(error.status ?? 500);
+  });
+  return app;
+}

@@ -1,0 +1,3 @@
+export function geocodeRoute(request, response) {
+  response.sendStatus(501);
+}

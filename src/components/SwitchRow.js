@@ -1,0 +1,20 @@
+import { Switch } from 'react-native';
+import { useColors } from '../theme';
+import ListRow from './ListRow';
+
+export default function SwitchRow({ value, onChange, testID, ...rowProps }) {
+  const colors = useColors();
+  const toggle = (
+    <Switch
+      testID={testID}
+      aria-label={rowProps.title}
+      hitSlop={12}
+      value={value}
+      onValueChange={onChange}
+      trackColor={{ false: colors.control, true: colors.accent }}
+      thumbColor={colors.thumb}
+      activeThumbColor={colors.thumb}
+    />
+  );
+  return <ListRow end={toggle} {...rowProps} />;
+}

@@ -1,0 +1,47 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+import { radius, space, TOUCH_TARGET, useColors } from '../theme';
+import AppText from './AppText';
+
+/** A labelled input with its `error`, or else its `hint`, below it. */
+export default function TextField({ label, error, hint, style, ...inputProps }) {
+  const colors = useColors();
+  const look = {
+    color: colors.text,
+    backgroundColor: colors.card,
+    borderColor: error ? colors.danger : colors.control,
+  };
+  return (
+    <View style={[styles.field, style]}>
+      <AppText variant="label">{label}</AppText>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        keyboardAppearance={colors.isDark ? 'dark' : 'light'}
+        style={[styles.input, inputProps.multiline && styles.multiline, look]}
+        {...inputProps}
+      />
+      {error || hint ? (
+        <AppText
+          role={error ? 'alert' : undefined}
+          variant="detail"
+          tone={error ? 'danger' : 'muted'}
+        >
+          {error || hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    minHeight: TOUCH_TARGET,
+    borderWidth: 1,
+    borderRadius: radius.field,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    fontSize: 16,
+  },
+  multiline: { minHeight: 100, textAlignVertical: 'top' },
+});

@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../components/AppText';
+import Icon from '../components/Icon';
+import { useLanguage, useT } from '../i18n';
+import { useSettings } from '../store/settings';
+import { TAB_ROUTES } from './routes';
+import screenLayout from './screenLayout';
+
+const Tab = createBottomTabNavigator();
+const BAR_HEIGHT = { en: 56, ur: 64 };
+
+const toneOf = (focused) => (focused ? 'accent' : 'muted');
+
+export default function Tabs() {
+  const t = useT();
+  const insets = useSafeAreaInsets();
+  const height = BAR_HEIGHT[useLanguage()] + insets.bottom;
+  const onboardingDone = useSettings((state) => state.onboardingDone);
+
+  function optionsOf({ route: { name } }) {
+    const { icon } = TAB_ROUTES[name];
+    const title = t(`tab.${name.toLowerCase()}`);
+    return {
+      title,
+      headerShown: false,
+      tabBarAccessibilityLabel: title,
+      tabBarButtonTestID: `tab-${name.toLowerCase()}`,
+      tabBarLabelPosition: 'below-icon',
+      tabBarStyle: name === 'Home' && !onboardingDone ? { display: 'none', height: 0 } : { height },
+      tabBarIcon: ({ focused }) => (
+        <Icon name={focused ? icon : `${icon}-outline`} tone={toneOf(focused)} />
+      ),
+      tabBarLabel: ({ focused }) => (
+        <AppText variant="caption" tone={toneOf(focused)} align="center" allowFontScaling={false}>
+          {title}
+        </AppText>
+      ),
+    };
+  }
+
+  return (
+    <Tab.Navigator screenOptions={optionsOf} screenLayout={screenLayout}>
+      {Object.entries(TAB_ROUTES).map(([name, { load }]) => (
+        <Tab.Screen key={name} name={name} getComponent={() => load().default} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,36 @@
+import { fetch } from 'expo/fetch';
+import { backendAddress } from './backendAddress';
+
+const TIMEOUT_MS = 15_000;
+
+export const backendUrl = (path) => backendAddress().replace(/\/+$/, '') + path;
+
+/** Gets a JSON document from the backend. Rejects if it is refused, slow, too large or not JSON. */
+export async function fetchJson(path, { maxBytes, signal }) {
+  const request = new AbortController();
+  const abort = () => request.abort();
+  const timer = setTimeout(abort, TIMEOUT_MS);
+  signal?.addEventListener('abort', abort);
+  try {
+    const response = await fetch(backendUrl(path), { signal: request.signal });
+    if (!response.ok) throw new Error(`The backend answered ${response.status}`);
+    return JSON.parse(await readText(response, maxBytes));
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+    abort();
+  }
+}
+
+async function readText(response, maxBytes) {
+  const reader = response.body.getReader();
+  const decoder = new TextDecoder();
+  let text = '';
+  let bytes = 0;
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    bytes += chunk.value.length;
+    if (bytes > maxBytes) throw new RangeError(`The answer is larger than ${maxBytes} bytes`);
+    text += decoder.decode(chunk.value, { stream: true });
+  }
+  return text + decoder.decode();
+}

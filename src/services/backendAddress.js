@@ -1,0 +1,1 @@
+export const backendAddress = () => process.env.EXPO_PUBLIC_BACKEND_URL ?? '';

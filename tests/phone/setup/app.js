@@ -1,0 +1,16 @@
+import { configure } from '@testing-library/react-native';
+import { storageDevice } from '../standins/asyncStorage';
+
+jest.mock('@react-native-async-storage/async-storage', () => require('../standins/asyncStorage'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true, null],
+  isLoaded: () => true,
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+beforeEach(() => storageDevice.reset());
