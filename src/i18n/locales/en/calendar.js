@@ -1,1 +1,25 @@
-export default {};
+export default {
+  'calendar.hijriDate': '{day} {month} {year} AH',
+  'calendar.hijriMonth.1': 'Muharram',
+  'calendar.hijriMonth.2': 'Safar',
+  'calendar.hijriMonth.3': 'Rabi al-Awwal',
+  'calendar.hijriMonth.4': 'Rabi al-Thani',
+  'calendar.hijriMonth.5': 'Jumada al-Ula',
+  'calendar.hijriMonth.6': 'Jumada al-Thaniya',
+  'calendar.hijriMonth.7': 'Rajab',
+  'calendar.hijriMonth.8': "Sha'ban",
+  'calendar.hijriMonth.9': 'Ramadan',
+  'calendar.hijriMonth.10': 'Shawwal',
+  'calendar.hijriMonth.11': "Dhu al-Qa'da",
+  'calendar.hijriMonth.12': 'Dhu al-Hijja',
+  'calendar.noHijriDate': 'Outside the Hijri table',
+  'calendar.offset': 'Hijri day offset',
+  'calendar.offset.automatic': 'Automatic',
+  'calendar.offset.earlier': 'Hijri dates are {count} days behind Umm al-Qura.',
+  'calendar.offset.earlier.one': 'Hijri dates are one day behind Umm al-Qura.',
+  'calendar.offset.later': 'Hijri dates are {count} days ahead of Umm al-Qura.',
+  'calendar.offset.later.one': 'Hijri dates are one day ahead of Umm al-Qura.',
+  'calendar.offset.sighted':
+    'Follows Umm al-Qura, with any moon sighting published for your region.',
+  'calendar.offset.table': 'Follows Umm al-Qura exactly, without published sightings.',
+};
