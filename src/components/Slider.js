@@ -1,0 +1,48 @@
+import NativeSlider from '@react-native-community/slider';
+import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET, useColors } from '../theme';
+import Direction, { useIsRtl } from './Direction';
+
+/**
+ * `onChange` follows the thumb, and must update `value`. `onCommit` comes when it is let go.
+ * It runs in the layout's direction unless `rtl` is given. `valueText` is the value read aloud.
+ */
+export default function Slider({
+  label,
+  value,
+  valueText,
+  min,
+  max,
+  step = 1,
+  rtl,
+  onChange,
+  onCommit,
+  style,
+  testID,
+}) {
+  const colors = useColors();
+  const layoutIsRtl = useIsRtl();
+  return (
+    <Direction rtl={false} style={style}>
+      <NativeSlider
+        testID={testID}
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
+        tapToSeek
+        inverted={rtl ?? layoutIsRtl}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        onValueChange={onChange}
+        onSlidingComplete={onCommit}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.control}
+        thumbTintColor={colors.accent}
+        style={styles.slider}
+      />
+    </Direction>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: TOUCH_TARGET } });
