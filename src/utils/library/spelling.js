@@ -1,0 +1,42 @@
+import { normalize } from '../text/normalize.js';
+
+const APOSTROPHES = /['`´‘’ʻʼʾʿء]/g;
+/** The article, also where it takes the next letter's sound (an-Nawawi), and Urdu's joining e. */
+const ARTICLE = /\b(?:[aeu]l|e|[aeu](?:sh|dh|th|[dnrstz])(?=-))\b/g;
+const ARABIC_ARTICLE = /^ال/;
+
+/** Letters that English, Urdu and Persian habits write differently, in the order to apply them. */
+const SAME_SOUND = [
+  [/^(bin|ibne?|ibni)$/, 'ibn'],
+  [/^ab[iuo]+$/, 'abu'],
+  [/[ey]/g, 'i'],
+  [/[owv]/g, 'u'],
+  [/q/g, 'k'],
+  [/([a-z])\1+/g, '$1'],
+  [/ah$/, 'a'],
+];
+
+const foldSounds = (word) =>
+  SAME_SOUND.reduce((folded, [pattern, sound]) => folded.replace(pattern, sound), word);
+
+/** The words of a title, name or query, without articles and in one spelling. */
+export function wordsOf(text) {
+  return normalize(text)
+    .replace(APOSTROPHES, '')
+    .replace(ARTICLE, '')
+    .split(/[^a-z0-9\u0620-\u06d3]+/)
+    .map((word) => foldSounds(word.replace(ARABIC_ARTICLE, '')))
+    .filter(Boolean);
+}
+
+/** A word's consonants, which survive when its vowels are guessed: Ahmed, Tirmizi, Hadees. */
+export const consonantsOf = (word) =>
+  word
+    .replace(/[dt]h|z/g, 's')
+    .replace(/(?!^)[aiu]/g, '')
+    .replace(/([a-z])\1+/g, '$1');
+
+/** A typed word, and what is left of it if an article was joined on: albukhari, nahjul. */
+export const readingsOf = (word) => [
+  ...new Set([word, word.replace(/^[ai]l(?=...)/, ''), word.replace(/(...)[aiu]l$/, '$1')]),
+];

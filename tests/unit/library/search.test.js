@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { searchBooks } from '../../../src/utils/library/search.js';
+import { booksInSection, inOrderOfAge } from '../../../src/utils/library/sections.js';
+
+const BOOKS = [
+  ['kafi', 'Usul al-Kafi', 'الأصول من الكافي', 'al-Kulayni', 'hadith', 'shia', 329],
+  ['nahj', 'Nahj al-Balagha', 'نهج البلاغة', 'al-Sharif al-Radi', 'hadith', 'shia', 406],
+  ['adab', 'al-Adab al-Mufrad', 'الأدب المفرد', 'al-Bukhari', 'hadith', 'sunni', 256],
+  ['bukhari', 'Sahih al-Bukhari', 'صحيح البخاري', 'al-Bukhari', 'hadith', 'sunni', 256],
+  ['qummi', 'Tafsir al-Qummi', 'تفسير القمي', 'Ali ibn Ibrahim al-Qummi', 'tafseer', 'shia', 329],
+  ['nasai', "Sunan al-Nasa'i", 'سنن النسائي', "al-Nasa'i", 'hadith', 'sunni', 303],
+  ['tirmidhi', 'Jami al-Tirmidhi', 'سنن الترمذي', 'al-Tirmidhi', 'hadith', 'sunni', 279],
+  ['dawud', 'Sunan Abi Dawud', 'سنن أبي داود', 'al-Sijistani', 'hadith', 'sunni', 275],
+  ['hisham', 'al-Sira al-Nabawiyya', 'السيرة النبوية', 'Ibn Hisham', 'seerah', 'sunni', 213],
+  ['barqi', 'Rijal al-Barqi', undefined, 'Ahmad ibn Muhammad al-Barqi', 'rijal', 'shia'],
+  ['siffin', "Waq'at Siffin", 'وقعة صفين', 'Nasr ibn Muzahim', 'history', 'shia', 212],
+].map(([id, title, titleArabic, author, category, tradition, died]) => ({
+  id,
+  title,
+  titleArabic,
+  author,
+  category,
+  tradition,
+  died,
+}));
+
+const idsOf = (books) => books.map((book) => book.id);
+const SHIA = ['kafi', 'nahj', 'qummi', 'barqi', 'siffin'];
+
+const CASES = [
+  [
+    ['الکافی', 'الكَافِي', 'كافي', 'اصول کافی', 'AL-KAFI', 'kafi usul', 'al kafi', 'alkafi'],
+    ['kafi'],
+  ],
+  [['Usool e Kaafi', 'al-Kāfī', 'Kulaini', 'koleyni'], ['kafi']],
+  [['نہج البلاغہ', 'nahjul balagha', 'Nahj ul Balaghah', 'نهـــج'], ['nahj']],
+  [
+    ['Bukhari', 'Bukhaari', 'bokhari', ' bukh '],
+    ['bukhari', 'adab'],
+  ],
+  [['tafsir', 'tafseer', 'تفسیر', 'Qomi'], ['qummi']],
+  [['nasai', 'Nasa’i', "an-Nasa'i", 'النسائی'], ['nasai']],
+  [['at-Tirmidhi', 'Tirmizi', 'tirmid'], ['tirmidhi']],
+  [['abu dawood', 'Abu Daud', 'ابی داود'], ['dawud']],
+  [['seerah hisham', 'ibn e hisham', 'bin Hisham'], ['hisham']],
+  [['Ahmed Barqi', 'Mohammed'], ['barqi']],
+  [["Shi'a", 'shia', 'Shiite', 'شیعہ'], SHIA],
+  [['sunni sunan'], ['nasai', 'dawud']],
+  [['zzz', '(x+)+$ ['], []],
+];
+
+for (const [queries, expected] of CASES) {
+  for (const query of queries) {
+    test(`library search for “${query}”`, () => {
+      assert.deepEqual(idsOf(searchBooks(BOOKS, query)), expected);
+    });
+  }
+}
+
+test('a query with no letters, or only the start of an article, hides nothing', () => {
+  for (const query of ['', '  ', '-', '.*', 'al', 'al-', 'ال']) {
+    assert.equal(searchBooks(BOOKS, query).length, BOOKS.length, query);
+  }
+});
+
+test('a book stays in the results while its title is typed', () => {
+  for (const book of BOOKS) {
+    for (const title of [book.title, book.titleArabic ?? '']) {
+      for (let length = 2; length <= title.length; length++) {
+        const typed = title.slice(0, length);
+        assert.ok(searchBooks(BOOKS, typed).includes(book), typed);
+      }
+    }
+  }
+});
+
+test('the words of a title and author find the book in any order and case', () => {
+  const typedWords = fc.constantFrom(...BOOKS).chain((book) =>
+    fc.tuple(
+      fc.constant(book),
+      fc
+        .shuffledSubarray(`${book.title} ${book.author}`.split(' '), { minLength: 1 })
+        .chain((words) => fc.mixedCase(fc.constant(words.join(' ')))),
+    ),
+  );
+  fc.assert(
+    fc.property(typedWords, ([book, query]) => searchBooks(BOOKS, query).includes(book)),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+test('History & Seerah holds both categories', () => {
+  assert.deepEqual(idsOf(booksInSection(BOOKS, 'history')), ['hisham', 'siffin']);
+});
+
+test('books are listed by the death of their author, undated ones last', () => {
+  const ids = idsOf(inOrderOfAge(BOOKS));
+  assert.deepEqual([ids[0], ids[1], ids.at(-1)], ['siffin', 'hisham', 'barqi']);
+});
