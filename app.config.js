@@ -1,8 +1,85 @@
+import { existsSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+import { GENERATED_DIR } from './scripts/paths.js';
+import { assertReadyForRelease, isReleaseBuild } from './scripts/release.js';
+import { BRAND } from './src/theme/brand.js';
+
+const APP_ID = process.env.APP_ID || 'org.islamicprayerlibrary.app';
+
+const icon = (name) => `./generated/icons/${name}.png`;
+const soundsDir = path.join(GENERATED_DIR, 'sounds');
+const sounds = existsSync(soundsDir) ? readdirSync(soundsDir) : [];
+
+if (isReleaseBuild(process.argv)) assertReadyForRelease();
+
 export default {
   name: 'Islamic Prayer Library',
   slug: 'islamic-prayer-library',
   scheme: 'prayerlibrary',
+  icon: icon('icon'),
   userInterfaceStyle: 'automatic',
-  android: { allowBackup: false },
-  web: { bundler: 'metro', output: 'single' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDisplayName: 'Prayer Library' },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: icon('adaptive'),
+      monochromeImage: icon('monochrome'),
+      backgroundColor: BRAND.green,
+    },
+    // Without these, Android may sound the azan up to an hour late.
+    permissions: ['USE_EXACT_ALARM', 'SCHEDULE_EXACT_ALARM'],
+    // Libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single', favicon: icon('favicon') },
+  plugins: [
+    // Listed first so that it runs last, after the plugins whose additions it removes.
+    './scripts/privacyPlugin.cjs',
+    [
+      'expo-splash-screen',
+      {
+        image: icon('splash'),
+        imageWidth: 160,
+        backgroundColor: BRAND.green,
+        dark: { image: icon('splash'), backgroundColor: BRAND.ink },
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: icon('notification'),
+        color: BRAND.green,
+        sounds: sounds.map((name) => `./generated/sounds/${name}`),
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location sets the prayer times and the qibla. It never leaves this device.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-sensors', { motionPermission: false }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+  ],
 };

@@ -1,6 +1,6 @@
 import { bundleContent } from '../publisher/bundle/index.js';
-import { runExpo } from './expo.js';
-import { WEB_DIR } from './paths.js';
+import { buildWeb } from './web.js';
 
 await bundleContent();
-runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIR]);
+await buildWeb();
+console.log('The web app is in dist/.');

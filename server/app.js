@@ -7,6 +7,8 @@ import { geocodeRoute } from './geocode.js';
 const compressible = (request, response) =>
   !request.headers.range && compression.filter(request, response);
 
+/** Expo names the files in these folders after their content. */
+const HASHED_FOLDERS = ['_expo', 'assets'];
 const REVALIDATE = { cacheControl: false, headers: { 'Cache-Control': 'no-cache' } };
 
 /** The backend: a library folder, city search and the web build. It keeps no log of requests. */
@@ -38,14 +40,10 @@ export function createApp({ libraryDir, webDir }) {
   );
   app.get('/geocode', geocodeRoute);
 
-  // Expo names these files after their content.
-  app.use(['/_expo', '/assets'], (request, response, next) =>
-    express.static(path.join(webDir, request.baseUrl), {
-      fallthrough: false,
-      immutable: true,
-      maxAge: '1y',
-    })(request, response, next),
-  );
+  for (const folder of HASHED_FOLDERS) {
+    const options = { fallthrough: false, immutable: true, maxAge: '1y' };
+    app.use(`/${folder}`, express.static(path.join(webDir, folder), options));
+  }
   app.use(express.static(webDir));
   app.get('/{*screen}', (request, response) =>
     response.sendFile('index.html', { root: webDir, ...REVALIDATE }),

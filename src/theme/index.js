@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import { BRAND } from './brand.js';
 
 export const palettes = {
   light: {
@@ -9,12 +10,12 @@ export const palettes = {
     muted: '#5c5c6b',
     border: '#e0e0e0',
     control: '#84848f',
-    accent: '#1a5c2e',
+    accent: BRAND.green,
     onAccent: '#ffffff',
     selected: '#e8f5e9',
-    gold: '#c9a96e',
+    gold: BRAND.gold,
     goldText: '#7a5c1e',
-    goldFill: '#faf3e3',
+    goldFill: BRAND.paper,
     danger: '#c62828',
     dangerFill: '#fdecec',
     thumb: '#ffffff',
@@ -22,16 +23,16 @@ export const palettes = {
   },
   dark: {
     isDark: true,
-    background: '#0d0d1a',
+    background: BRAND.ink,
     card: '#1a1a2e',
     text: '#e8e8e8',
     muted: '#a8a8ba',
     border: '#2a2a3e',
     control: '#74748c',
     accent: '#7fcf96',
-    onAccent: '#0d0d1a',
+    onAccent: BRAND.ink,
     selected: '#1a3a2e',
-    gold: '#c9a96e',
+    gold: BRAND.gold,
     goldText: '#dcc08c',
     goldFill: '#2e281c',
     danger: '#ff8a8a',

@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, before, describe, test } from 'node:test';
+import { runExpo } from '../../scripts/expo.js';
+import { GENERATED_DIR, ROOT } from '../../scripts/paths.js';
+
+const scratch = mkdtempSync(path.join(tmpdir(), 'phone-build-'));
+after(() => rmSync(scratch, { recursive: true }));
+
+const read = (name) => readFileSync(path.join(scratch, name), 'utf8');
+const namesIn = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
+
+describe('the native projects', () => {
+  const soundsDir = path.join(GENERATED_DIR, 'sounds');
+  const sounds = existsSync(soundsDir) ? readdirSync(soundsDir) : [];
+  const manifest = () => read('android/app/src/main/AndroidManifest.xml');
+  const infoPlist = () => read('ios/IslamicPrayerLibrary/Info.plist');
+
+  // Prebuild rewrites package.json and adds folders, so it runs on a copy.
+  before(async () => {
+    for (const name of [
+      'app.config.js',
+      'index.js',
+      'package.json',
+      'scripts',
+      'src/theme',
+      'generated',
+    ]) {
+      cpSync(path.join(ROOT, name), path.join(scratch, name), { recursive: true });
+    }
+    symlinkSync(path.join(ROOT, 'node_modules'), path.join(scratch, 'node_modules'));
+    const template = path.join(ROOT, 'node_modules/expo/template.tgz');
+    await runExpo(['prebuild', '--no-install', '--template', template], { cwd: scratch });
+  });
+
+  test('Android asks only for the permissions that the app uses', () => {
+    const { dependencies } = JSON.parse(read('package.json'));
+    const libraryManifests = Object.keys(dependencies)
+      .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+      .filter((name) => existsSync(path.join(scratch, name)));
+    const all = [manifest(), ...libraryManifests.map(read)].join('\n');
+    const asked = new Set(namesIn(all, /<uses-permission[^>]*name="[\w.]*?(\w+)"/g));
+    for (const removed of namesIn(manifest(), /name="[\w.]*?(\w+)"[^>]*tools:node="remove"/g)) {
+      asked.delete(removed);
+    }
+    assert.deepEqual([...asked].sort(), [
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
+      'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'SCHEDULE_EXACT_ALARM',
+      'USE_EXACT_ALARM',
+      'VIBRATE',
+      'WAKE_LOCK',
+    ]);
+  });
+
+  test('iOS asks for location while in use, and has no microphone, background mode or push', () => {
+    assert.deepEqual(namesIn(infoPlist(), /<key>(\w+UsageDescription)</g).sort(), [
+      // The development client finds its server with this one, and a release build strips it.
+      'NSLocalNetworkUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+    ]);
+    assert.doesNotMatch(infoPlist(), /UIBackgroundModes/);
+    assert.doesNotMatch(read('ios/IslamicPrayerLibrary/IslamicPrayerLibrary.entitlements'), /aps-/);
+  });
+
+  test('stored coordinates are in no backup', () => {
+    assert.match(manifest(), /android:allowBackup="false"/);
+    assert.match(manifest(), /android:dataExtractionRules="@xml\/extraction_rules"/);
+    assert.match(
+      read('android/app/src/main/res/xml/extraction_rules.xml'),
+      /exclude domain="database"/,
+    );
+    assert.match(infoPlist(), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
+  });
+
+  test(
+    'the azan sounds are in place',
+    { skip: sounds.length === 0 && 'no voices were built' },
+    () => {
+      const xcodeProject = read('ios/IslamicPrayerLibrary.xcodeproj/project.pbxproj');
+      for (const name of sounds) {
+        assert.ok(existsSync(path.join(scratch, 'android/app/src/main/res/raw', name)), name);
+        assert.ok(existsSync(path.join(scratch, 'ios/IslamicPrayerLibrary', name)), name);
+        assert.ok(xcodeProject.includes(`${name} in Resources`), name);
+      }
+    },
+  );
+
+  test('a release says what it lacks: an HTTPS address, the duas and the voices', async () => {
+    rmSync(path.join(scratch, 'generated'), { recursive: true });
+    const args = [
+      'export:embed',
+      '--platform',
+      'android',
+      '--dev',
+      'false',
+      '--bundle-output',
+      'out.js',
+    ];
+    const env = { EXPO_PUBLIC_BACKEND_URL: 'http://localhost:8080' };
+    await assert.rejects(
+      runExpo(args, { cwd: scratch, env }),
+      /EXPO_PUBLIC_BACKEND_URL to the https[^]*duas are missing[^]*voices are missing/,
+    );
+  });
+});
+
+for (const platform of ['ios', 'android']) {
+  test(`the ${platform} bundle builds with the phone's PDF view and without the browser's`, async () => {
+    const output = path.join(ROOT, '.cache', `export-${platform}`);
+    await runExpo(['export', '--platform', platform, '--no-bytecode', '--output-dir', output]);
+    const { fileMetadata } = JSON.parse(readFileSync(path.join(output, 'metadata.json'), 'utf8'));
+    const { bundle, assets } = fileMetadata[platform];
+    assert.ok(readFileSync(path.join(output, bundle), 'utf8').includes('RNPDFPdfView'));
+    assert.ok(!assets.some((asset) => asset.ext === 'wasm'));
+  });
+}
