@@ -1,4 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET, useColors } from '../theme';
 import Direction, { useIsRtl } from './Direction';
@@ -22,6 +23,19 @@ export default function Slider({
 }) {
   const colors = useColors();
   const layoutIsRtl = useIsRtl();
+  const held = useRef(false);
+
+  function change(next) {
+    onChange(next);
+    // A screen reader moves the thumb without holding it, so no release follows.
+    if (!held.current) onCommit?.(next);
+  }
+
+  function release(last) {
+    held.current = false;
+    onCommit?.(last);
+  }
+
   return (
     <Direction rtl={false} style={style}>
       <NativeSlider
@@ -34,8 +48,9 @@ export default function Slider({
         minimumValue={min}
         maximumValue={max}
         step={step}
-        onValueChange={onChange}
-        onSlidingComplete={onCommit}
+        onSlidingStart={() => (held.current = true)}
+        onValueChange={change}
+        onSlidingComplete={release}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.control}
         thumbTintColor={colors.accent}

@@ -2,22 +2,14 @@
 
 export const labelAt = (labels, page) => labels?.[page - 1] || null;
 
-/**
- * The first file page of the printed page whose label `matches`, or null. Where the numbering
- * restarts, the one nearest to `nearPage` is meant.
- */
-export function findPrintedPage(labels, matches, nearPage) {
-  let nearest = null;
-  let distance = Infinity;
-  let firstPage = 1;
-  labels.forEach((label, at) => {
-    if (label !== labels[at - 1]) firstPage = at + 1;
-    if (label && Math.abs(at + 1 - nearPage) < distance && matches(label)) {
-      nearest = firstPage;
-      distance = Math.abs(at + 1 - nearPage);
-    }
+/** The file pages where the printed page `label` begins: several if the numbering restarts, nearest first. */
+export function findPrintedPages(labels, label, nearPage) {
+  const wanted = label.toLowerCase();
+  const pages = [];
+  labels.forEach((printed, at) => {
+    if (printed !== labels[at - 1] && printed?.toLowerCase() === wanted) pages.push(at + 1);
   });
-  return nearest;
+  return pages.sort((a, b) => Math.abs(a - nearPage) - Math.abs(b - nearPage));
 }
 
 /**
@@ -25,13 +17,12 @@ export function findPrintedPage(labels, matches, nearPage) {
  * be missing. `fromEarlierFile` says that the file has changed and the printed page was not found,
  * so `page` is only the old position and may be past the end.
  */
-export function followPlace(saved, { sha256, labels }) {
-  const unmoved =
-    saved.sha256 === sha256 || (saved.label && labelAt(labels, saved.page) === saved.label);
-  const page = unmoved
-    ? saved.page
-    : findPrintedPage(labels ?? [], (label) => label === saved.label, saved.page);
-  return { page: page ?? saved.page, fromEarlierFile: page === null };
+export function followPlace({ page, sha256, label }, file) {
+  if (sha256 === file.sha256 || (label && labelAt(file.labels, page) === label)) {
+    return { page, fromEarlierFile: false };
+  }
+  const [found] = label && file.labels ? findPrintedPages(file.labels, label, page) : [];
+  return { page: found ?? page, fromEarlierFile: !found };
 }
 
 /** The labels of a file in which `page` is printed `printed` and no number is skipped. */
