@@ -1,1 +1,22 @@
-export default {};
+export default {
+  'date.full': '{weekday}، {day} {month} {year}',
+  'date.month.1': 'جنوری',
+  'date.month.2': 'فروری',
+  'date.month.3': 'مارچ',
+  'date.month.4': 'اپریل',
+  'date.month.5': 'مئی',
+  'date.month.6': 'جون',
+  'date.month.7': 'جولائی',
+  'date.month.8': 'اگست',
+  'date.month.9': 'ستمبر',
+  'date.month.10': 'اکتوبر',
+  'date.month.11': 'نومبر',
+  'date.month.12': 'دسمبر',
+  'date.weekday.0': 'اتوار',
+  'date.weekday.1': 'پیر',
+  'date.weekday.2': 'منگل',
+  'date.weekday.3': 'بدھ',
+  'date.weekday.4': 'جمعرات',
+  'date.weekday.5': 'جمعہ',
+  'date.weekday.6': 'ہفتہ',
+};

@@ -1,0 +1,8 @@
+import { clockDevice } from '../standins/localization';
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  ...require('../standins/localization'),
+}));
+
+beforeEach(() => clockDevice.reset());
