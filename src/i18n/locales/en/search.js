@@ -1,1 +1,26 @@
-export default {};
+export default {
+  'search.allVolumes': 'All {count} downloaded',
+  'search.close': 'End the search',
+  'search.count': 'Found on {count} pages',
+  'search.count.one': 'Found on 1 page',
+  'search.field': 'Search in this book',
+  'search.hint': 'Type a word or a phrase. Vowel marks, hamza and punctuation need not match.',
+  'search.next': 'Next result',
+  'search.noResults': 'Not found. Try fewer words, or another spelling.',
+  'search.noText': 'This volume has no text to search, only pictures of its pages.',
+  'search.notLoaded':
+    'The text of this volume is not on the device yet. It downloads when there is a connection.',
+  'search.position': '{number} of {count}',
+  'search.previous': 'Previous result',
+  'search.restart': 'Search again',
+  'search.scope': 'Where to search',
+  'search.searching': 'Searching',
+  'search.skipped.noText': 'Volumes {numbers} have no text to search.',
+  'search.skipped.noText.one': 'Volume {numbers} has no text to search.',
+  'search.skipped.notLoaded': 'The text of volumes {numbers} is not on the device yet.',
+  'search.skipped.notLoaded.one': 'The text of volume {numbers} is not on the device yet.',
+  'search.stop': 'Stop',
+  'search.stopped': 'Stopped, with {count} found',
+  'search.thisVolume': 'Volume {number}',
+  'search.widen': 'Search all downloaded volumes',
+};

@@ -1,0 +1,90 @@
+import { translate } from '../i18n';
+import {
+  changeRecord,
+  EMPTY_RECORD,
+  newMark,
+  QURAN_ID,
+  reconcile,
+  recordIdOf,
+  recordSchema,
+} from '../utils/bookmarks/record';
+import { useStorageStatus } from './persistence/records';
+import { createPersistedCollection } from './persistence/stores';
+import { useSettings } from './settings';
+import { showToast, useToast } from './toast';
+
+/** One record for each volume, and one for the Quran's ayat. */
+export const useBookmarks = createPersistedCollection({ name: 'bookmarks', schema: recordSchema });
+
+// Two tabs can write a record at the same moment. The one that is overwritten restores its change.
+useBookmarks.subscribe((records, previous) => {
+  if (useStorageStatus.getState().phase !== 'ready') return;
+  for (const [id, record] of Object.entries(records)) {
+    if (!previous[id] || previous[id] === record) continue;
+    const merged = reconcile(previous[id], record);
+    if (merged !== record) useBookmarks.put(id, merged);
+  }
+});
+
+const say = (key, values) => translate(useSettings.getState().uiLang, key, values);
+
+const recordOf = (recordId) => useBookmarks.getState()[recordId] ?? EMPTY_RECORD;
+
+function change(recordId, changes, source) {
+  const record = { ...recordOf(recordId), ...source };
+  useBookmarks.put(recordId, changeRecord(record, changes, Date.now()));
+}
+
+function add(recordId, place, source) {
+  const mark = newMark({ ...place, note: '', createdAt: Date.now() });
+  change(recordId, { saved: [mark] }, source);
+  return mark;
+}
+
+export function addPageBookmark({ book: { volumes, ...book }, volume, page, label }) {
+  const place = { page, label: label ?? null, sha256: volume.sha256 };
+  return add(recordIdOf(volume.id), place, { book, volume });
+}
+
+export function saveNote(recordId, mark, note) {
+  change(recordId, { saved: [{ ...mark, note: note.trim() }] });
+}
+
+/** The removals that the toast on screen offers to undo, as `{ recordId, mark }`. */
+const undoable = () => useToast.getState().toast?.action?.removals ?? [];
+
+/** Undo restores every bookmark removed in a row, so a second removal costs no earlier note. */
+export function removeBookmarks(recordId, marks) {
+  const removals = [...undoable(), ...marks.map((mark) => ({ recordId, mark }))];
+  change(recordId, { removed: marks });
+  showToast(say('bookmarks.removed', { count: removals.length }), {
+    label: say('common.undo'),
+    removals,
+    onPress: () => removals.forEach(({ recordId: id, mark }) => change(id, { saved: [mark] })),
+  });
+}
+
+/** Brings back a just-removed bookmark that `isHere`, so that a double tap costs no note. */
+export function restoreJustRemoved(recordId, isHere) {
+  const saved = undoable()
+    .filter((removal) => removal.recordId === recordId && isHere(removal.mark))
+    .map(({ mark }) => mark);
+  if (saved.length === 0) return false;
+  change(recordId, { saved });
+  showToast(say('bookmarks.restored'));
+  return true;
+}
+
+const isAyah = (surah, ayah) => (mark) => mark.surah === surah && mark.ayah === ayah;
+
+export const useAyahBookmarked = (surah, ayah) =>
+  useBookmarks((records) => records[QURAN_ID]?.marks.some(isAyah(surah, ayah)) ?? false);
+
+export function toggleAyahBookmark({ surah, ayah, surahName }) {
+  const marks = recordOf(QURAN_ID).marks.filter(isAyah(surah, ayah));
+  if (marks.length > 0) removeBookmarks(QURAN_ID, marks);
+  else if (!restoreJustRemoved(QURAN_ID, isAyah(surah, ayah))) {
+    add(QURAN_ID, { surah, ayah, surahName });
+    showToast(say('bookmarks.ayahAdded', { surah, ayah }));
+  }
+}

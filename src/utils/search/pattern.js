@@ -1,0 +1,54 @@
+import { IGNORED, normalize, SEPARATORS, wordsOf } from '../text/normalize.js';
+
+/** The blocks that hold other forms of a Latin or Arabic letter or digit. */
+const BLOCKS = [
+  [0x30, 0x24f],
+  [0x620, 0x6ff],
+  [0x1e00, 0x1eff],
+];
+const MARKS = `[${IGNORED}]*`;
+const MARKS_AND_HAMZA = `[${IGNORED}ء]*`;
+const GAP = `[${SEPARATORS}][${SEPARATORS}${IGNORED}]*`;
+/** Quranic spelling writes many a long alef as a mark. */
+const DAGGER_ALEF = '\u0670';
+
+let formsByLetter;
+
+/** Asks the normaliser which characters it folds to each letter, so that the two cannot differ. */
+function listForms() {
+  const characters = BLOCKS.flatMap(([first, last]) =>
+    Array.from({ length: last - first + 1 }, (_, at) => String.fromCharCode(first + at)),
+  );
+  const forms = new Map([['ا', DAGGER_ALEF]]);
+  normalize(characters.join('\0'))
+    .split('\0')
+    .forEach((letter, at) => forms.set(letter, (forms.get(letter) ?? '') + characters[at]));
+  return forms;
+}
+
+const escaped = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+function letterPattern(letter) {
+  formsByLetter ??= listForms();
+  const capital = letter.toUpperCase();
+  const forms = formsByLetter.get(letter) ?? letter + (capital.length === 1 ? capital : '');
+  return `[${forms.split('').map(escaped).join('')}]${letter === 'ي' ? MARKS_AND_HAMZA : MARKS}`;
+}
+
+const wordPattern = (word) => word.split('').map(letterPattern).join('');
+
+/**
+ * A pattern that finds `query` in text as it is printed, or null if the query has no letter. It
+ * spares a phone, which interprets JavaScript, from normalising megabytes of pages.
+ */
+export function compileQuery(query) {
+  // Names such as عبد الله are written both apart and joined.
+  const words = wordsOf(query).flatMap((word) => word.replace(/عبد(?=ال)/, '$& ').split(' '));
+  if (words.length === 0) return null;
+  const parts = words.map((word, at) => {
+    if (at === 0) return wordPattern(word);
+    const mayJoin = words[at - 1].endsWith('عبد') && word.startsWith('ال');
+    return (mayJoin ? `(?:${GAP})?` : GAP) + wordPattern(word);
+  });
+  return new RegExp(parts.join(''), 'g');
+}
