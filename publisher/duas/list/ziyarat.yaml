@@ -1,0 +1,124 @@
+ziyarat:
+  - id: ziyarat-ashura
+    en: Ziyarat Ashura
+    ur: زیارتِ عاشورا
+    tradition: shia
+    text: { format: mobi, table: ashura }
+    works: [kamil, misbah]
+    occasions: [tasua, ashura]
+  - id: ziyarat-warith
+    en: Ziyarat Warith
+    ur: زیارتِ وارث
+    tradition: shia
+    text: { format: mobi, table: warisa }
+    works: [misbah]
+    occasions: [ashura, husayn-birth, arafah]
+  - id: ziyarat-aminullah
+    en: Ziyarat Aminullah
+    ur: زیارتِ امین اللہ
+    tradition: shia
+    text: { format: mobi, table: ameenallah }
+    works: [kamil, misbah]
+    occasions: [ali-birth, ali-death, ghadir, mabath]
+  - id: ziyarat-jamia
+    en: Ziyarat Jami'a Kabira
+    ur: زیارتِ جامعہ کبیرہ
+    tradition: shia
+    text: { format: mobi, table: jamiakabeer }
+    works: [faqih, uyun]
+    occasions: [hadi-birth, hadi-death, mubahala]
+  - id: ziyarat-al-yasin
+    en: Ziyarat Al Yasin
+    ur: زیارتِ آلِ یٰسین
+    tradition: shia
+    text: { format: mobi, table: yaseen }
+    works: [ihtijaj]
+    occasions: [mahdi-birth]
+  - id: ziyarat-arbaeen
+    en: Ziyarat Arbaeen
+    ur: زیارتِ اربعین
+    tradition: shia
+    text: { format: mobi, table: arbaeen }
+    works: [misbah]
+    occasions: [arbaeen]
+  - id: ziyarat-abbas
+    en: Ziyarat of Abbas ibn Ali
+    ur: زیارتِ حضرت عباس
+    tradition: shia
+    text: { format: mobi, table: abbas }
+    occasions: [tasua, abbas-birth]
+
+weekdayZiyarat:
+  - id: ziyarat-prophet
+    en: 'Saturday: the Prophet'
+    ur: 'ہفتہ: زیارتِ رسولِ اکرم'
+    tradition: shia
+    text: { format: mobi, table: prophet }
+    works: [jamal]
+    occasions: [prophet-birth, prophet-death]
+  - id: ziyarat-ali
+    en: 'Sunday: Imam Ali'
+    ur: 'اتوار: زیارتِ امام علی'
+    tradition: shia
+    text: { format: mobi, table: imamali }
+    works: [jamal]
+    occasions: [ali-birth, ali-death]
+  - id: ziyarat-fatima
+    en: 'Sunday: Lady Fatima'
+    ur: 'اتوار: زیارتِ حضرت فاطمہ'
+    tradition: shia
+    text: { format: mobi, table: fatimasunday }
+    works: [jamal]
+    occasions: [fatima-birth, fatima-death]
+  - id: ziyarat-hasan
+    en: 'Monday: Imam Hasan'
+    ur: 'پیر: زیارتِ امام حسن'
+    tradition: shia
+    text: { format: mobi, table: imamhasan }
+    works: [jamal]
+    occasions: [hasan-birth, hasan-death]
+  - id: ziyarat-husayn
+    en: 'Monday: Imam Husayn'
+    ur: 'پیر: زیارتِ امام حسین'
+    tradition: shia
+    text: { format: mobi, table: imamhusainmonday }
+    works: [jamal]
+    occasions: [husayn-birth]
+  - id: ziyarat-baqi
+    en: 'Tuesday: Imams Zayn al-Abidin, al-Baqir and al-Sadiq'
+    ur: 'منگل: زیارتِ امام زین العابدین، امام باقر اور امام صادق'
+    tradition: shia
+    text: { format: mobi, table: baqeeh }
+    works: [jamal]
+    occasions: [sajjad-birth, sajjad-death, baqir-birth, baqir-death, sadiq-birth, sadiq-death]
+  - id: ziyarat-four-imams
+    en: 'Wednesday: Imams al-Kazim, al-Rida, al-Jawad and al-Hadi'
+    ur: 'بدھ: زیارتِ امام کاظم، امام رضا، امام جواد اور امام ہادی'
+    tradition: shia
+    text: { format: mobi, table: wednesdayziyarat }
+    works: [jamal]
+    occasions:
+      [
+        kazim-birth,
+        kazim-death,
+        rida-birth,
+        rida-death,
+        jawad-birth,
+        jawad-death,
+        hadi-birth,
+        hadi-death,
+      ]
+  - id: ziyarat-askari
+    en: 'Thursday: Imam al-Askari'
+    ur: 'جمعرات: زیارتِ امام حسن عسکری'
+    tradition: shia
+    text: { format: mobi, table: imamaskari }
+    works: [jamal]
+    occasions: [askari-birth, askari-death]
+  - id: ziyarat-mahdi
+    en: 'Friday: Imam al-Mahdi'
+    ur: 'جمعہ: زیارتِ امام مہدی'
+    tradition: shia
+    text: { format: companion, file: J3 }
+    works: [jamal]
+    occasions: [mahdi-birth]

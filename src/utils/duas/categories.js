@@ -1,0 +1,1 @@
+export const CATEGORIES = ['daily', 'weekday', 'occasion', 'ziyarat', 'munajat'];
