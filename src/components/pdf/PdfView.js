@@ -1,0 +1,24 @@
+import { useImperativeHandle, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Pdf from 'react-native-pdf';
+import { PAGE_SURROUND } from '../../theme/papers';
+import { createNativeSession } from './nativeSession';
+import Paper from './Paper';
+import { useEmitter } from './useEmitter';
+
+/**
+ * Shows a stored PDF. `localPath`, `initialPage`, `initialZoom`, `mode` and `rtl` are read once;
+ * remount it by `key` to change them. docs/page-view.md describes the interface of both twins.
+ */
+export default function PdfView({ ref, paper, ...props }) {
+  const emit = useEmitter(props);
+  const [{ pdfProps, frameProps, goToPage }] = useState(() => createNativeSession(props, emit));
+  useImperativeHandle(ref, () => ({ goToPage }), [goToPage]);
+  return (
+    <Paper paper={paper} {...frameProps}>
+      <Pdf {...pdfProps} style={styles.pdf} />
+    </Paper>
+  );
+}
+
+const styles = StyleSheet.create({ pdf: { flex: 1, backgroundColor: PAGE_SURROUND } });

@@ -1,0 +1,93 @@
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { clampPage, clampZoom, MAX_ZOOM, PAGE_GAP } from '../../utils/pdf/limits';
+import { isWebLink } from '../../utils/pdf/links';
+import { flattenOutline } from '../../utils/pdf/outline';
+import { createPageKeeper } from '../../utils/pdf/pageKeeper';
+import { createTouchTracker } from '../../utils/pdf/touchTracker';
+import { createZoomKeeper } from '../../utils/pdf/zoomKeeper';
+
+const FIT_WIDTH = 0;
+const FIT_WHOLE_PAGE = 2;
+
+/**
+ * One opening of a book in react-native-pdf. Its props are made once, because the library reloads
+ * the file when any of them changes. `emit` calls one of PdfView's callbacks by name.
+ */
+export function createNativeSession({ localPath, initialPage, initialZoom, mode, rtl }, emit) {
+  const file = new File(Paths.document, localPath);
+  const android = Platform.OS === 'android';
+  const paged = mode === 'paged';
+  // Android would reverse a vertical scroll too.
+  const turnsLeft = paged && Boolean(rtl);
+  let view = null;
+  let loaded = false;
+
+  const touches = createTouchTracker();
+  const pages = createPageKeeper({
+    initialPage,
+    reversed: turnsLeft && android,
+    setNativePage: (page) => view?.setPage(page),
+    onPage: (page) => emit('onPageChange', page),
+    onLinkJump: (from) => emit('onLinkJump', from),
+  });
+  const zoom = createZoomKeeper({
+    initialZoom,
+    relative: android,
+    onZoom: (value) => emit('onZoomChange', value),
+  });
+
+  const pdfProps = {
+    ref(instance) {
+      view = instance;
+    },
+    source: { uri: file.uri },
+    page: clampPage(initialPage),
+    scale: clampZoom(initialZoom),
+    maxScale: MAX_ZOOM,
+    spacing: PAGE_GAP,
+    fitPolicy: paged ? FIT_WHOLE_PAGE : FIT_WIDTH,
+    horizontal: paged,
+    enablePaging: paged,
+    enableRTL: turnsLeft,
+    enableDoubleTapZoom: true,
+    trustAllCerts: false,
+    renderActivityIndicator: () => null,
+    onLoadComplete(pageCount, path, size, tree) {
+      if (!loaded) emit('onLoad', { pageCount, outline: flattenOutline(tree, pageCount) });
+      loaded = true;
+      touches.forget();
+      pages.loaded(pageCount);
+    },
+    onPageChanged: (page) => pages.reported(page, { afterTap: touches.justTapped() }),
+    onScaleChanged: (scale) => zoom.reported(scale, { byReader: touches.mayBeZooming() }),
+    onPageSingleTap: () => emit('onTap'),
+    onPressLink(url) {
+      if (isWebLink(url)) emit('onWebLink', url);
+    },
+    onError({ message }) {
+      if (message.startsWith('Password required')) emit('onError', 'password');
+      else emit('onError', file.exists ? 'damaged' : 'missing');
+    },
+  };
+
+  const frameProps = {
+    onLayout() {
+      touches.forget();
+      pages.resized();
+    },
+    onTouchStart({ nativeEvent }) {
+      touches.start(nativeEvent);
+      pages.touched();
+    },
+    onTouchMove: ({ nativeEvent }) => touches.move(nativeEvent),
+    onTouchCancel: touches.cancel,
+  };
+
+  function goToPage(page) {
+    touches.forget();
+    pages.goTo(page);
+  }
+
+  return { pdfProps, frameProps, goToPage };
+}

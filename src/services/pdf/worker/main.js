@@ -1,0 +1,52 @@
+import { expose, transfer } from 'comlink';
+import { loadDocument } from './document';
+import { drawTile } from './draw';
+import { findLink, readOutline } from './navigation';
+import { loadPdfium } from './pdfium';
+import { openStoredFile } from './storedFile';
+
+const books = new Map();
+let queue = Promise.resolve();
+
+/** Calls run one at a time, in order, so a caller need not wait for one before making the next. */
+const inTurn =
+  (job) =>
+  (...args) => {
+    const result = queue.then(() => job(...args)).catch(explain);
+    queue = result.then(
+      () => {},
+      () => {},
+    );
+    return result;
+  };
+
+function explain(error) {
+  throw error.name === 'NotFoundError' ? new Error('missing') : error;
+}
+
+const withDocument = (job) =>
+  inTurn((id, ...args) => {
+    const { file, document } = books.get(id);
+    return file.lend(() => job(document, ...args));
+  });
+
+expose({
+  start: inTurn(loadPdfium),
+  open: inTurn(async (id, path) => {
+    const file = await openStoredFile(path);
+    const document = await file.lend(() => loadDocument(file));
+    books.set(id, { file, document });
+    return document.pageCount;
+  }),
+  draw: withDocument(async (document, tile, density) => {
+    const drawn = await drawTile(document, tile, density);
+    return transfer(drawn, [drawn.bitmap]);
+  }),
+  outline: withDocument(readOutline),
+  linkAt: withDocument(findLink),
+  close: inTurn((id) => {
+    books.get(id)?.document.close();
+    books.get(id)?.file.release();
+    books.delete(id);
+  }),
+});
