@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { sha256Of } from './pinned.js';
+
+const BOOK_FIELDS =
+  'id title titleArabic author authorArabic died category tradition language edition credit licence'.split(
+    ' ',
+  );
+const PUBLISHED_NAME = /-\d+\.[0-9a-f]{12}\.(pdf|json)$/;
+
+export const volumeFile = (libraryDir, remoteKey) => path.join(libraryDir, 'volumes', remoteKey);
+
+/** Whoever reads `file` sees the old content or the new, never a part. */
+export async function writeAtomically(file, content) {
+  // The backend serves no file whose name starts with a dot.
+  const partial = path.join(path.dirname(file), `.${randomUUID()}.partial`);
+  await mkdir(path.dirname(file), { recursive: true });
+  try {
+    await writeFile(partial, content, { flush: true });
+    await rename(partial, file);
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
+/** A file is named after its content, so no catalog or cache ever points at changed bytes. */
+async function storeFile(libraryDir, volumeId, extension, bytes) {
+  const sha256 = sha256Of(bytes);
+  const remoteKey = `${volumeId}.${sha256.slice(0, 12)}.${extension}`;
+  await writeAtomically(volumeFile(libraryDir, remoteKey), bytes);
+  return { remoteKey, sizeBytes: bytes.length, sha256 };
+}
+
+/** Stores a volume's PDF and index, and resolves to its catalog entry. */
+export async function storeVolume(libraryDir, { bookId, number, pdf, index }) {
+  const id = `${bookId}-${number}`;
+  return {
+    id,
+    bookId,
+    number,
+    ...(await storeFile(libraryDir, id, 'pdf', pdf)),
+    pageCount: index.pages.length,
+    index: await storeFile(libraryDir, id, 'json', Buffer.from(JSON.stringify(index))),
+  };
+}
+
+export const catalogEntry = (facts, volumes) => ({
+  ...Object.fromEntries(BOOK_FIELDS.map((field) => [field, facts[field]])),
+  volumes: volumes.toSorted((a, b) => a.number - b.number),
+});
+
+/** The `{ remoteKey, sizeBytes, sha256 }` of every file of a book. */
+export const filesOf = (book) =>
+  book.volumes.flatMap((volume) => [volume, volume.index ?? []].flat());
+
+/** The books of the library, or none where there is no catalog yet. */
+export async function readCatalog(libraryDir) {
+  const file = path.join(libraryDir, 'catalog.json');
+  try {
+    const books = JSON.parse(await readFile(file, 'utf8'));
+    if (!Array.isArray(books)) throw new Error('it is not a list of books');
+    return books;
+  } catch (error) {
+    if (error.code === 'ENOENT') return [];
+    throw new Error(`${file} cannot be read (${error.message}). Mend or delete it.`);
+  }
+}
+
+export const writeCatalog = (libraryDir, books) =>
+  writeAtomically(path.join(libraryDir, 'catalog.json'), JSON.stringify(books));
+
+/** Deletes the published files of `bookIds` that none of the books in `kept` names. */
+export async function deleteUnusedFiles(libraryDir, bookIds, kept) {
+  const used = new Set(kept.flatMap(filesOf).map((file) => file.remoteKey));
+  for (const name of await readdir(path.join(libraryDir, 'volumes'))) {
+    const isTheirs =
+      PUBLISHED_NAME.test(name) && bookIds.includes(name.replace(PUBLISHED_NAME, ''));
+    if (isTheirs && !used.has(name)) await rm(volumeFile(libraryDir, name));
+  }
+}

@@ -1,0 +1,38 @@
+import { readQuran } from '../bundle/quranSource.js';
+import { plainBlock, toArabicDigits } from './runs.js';
+
+const TRANSLATION_KINDS = { en: 'english', ur: 'urdu' };
+/** The first surah counts the basmala as an ayah, and the ninth has none. */
+const WITHOUT_OPENING_BASMALA = [1, 9];
+
+const ayahRuns = (text, at) => [
+  { style: 'plain', text },
+  { style: 'ornament', text: `\u00a0\u06dd${toArabicDigits(at + 1)} ` },
+];
+
+function ayahBlocks(surah, { language, translation }) {
+  if (!translation) return [{ kind: 'scripture', runs: surah.arabic.flatMap(ayahRuns) }];
+  return surah.arabic.flatMap((text, at) => [
+    { kind: 'ayah', runs: ayahRuns(text, at) },
+    plainBlock(TRANSLATION_KINDS[language], surah.translations[translation][at]),
+  ]);
+}
+
+/** The Quran as one volume, alone or with the work's `translation` under each ayah. */
+export async function readQuranVolumes(work) {
+  const surahs = await readQuran();
+  const basmala = plainBlock('basmala', surahs[0].arabic[0]);
+  const sheets = surahs.map((surah) => {
+    const name = `سورة ${surah.nameArabic}`;
+    const title = work.language === 'en' ? `${surah.number}. ${surah.name}` : name;
+    return {
+      label: null,
+      blocks: [
+        plainBlock('heading', name, { listings: [{ title, depth: 1 }] }),
+        ...(WITHOUT_OPENING_BASMALA.includes(surah.number) ? [] : [basmala]),
+        ...ayahBlocks(surah, work),
+      ],
+    };
+  });
+  return [{ number: 1, sheets }];
+}
