@@ -1,5 +1,51 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import Colophon from '../components/downloads/Colophon';
+import DownloadAll from '../components/downloads/DownloadAll';
+import NotInLibrary from '../components/downloads/NotInLibrary';
+import QueueCard from '../components/downloads/QueueCard';
+import TitlePage from '../components/downloads/TitlePage';
+import VolumeRow from '../components/downloads/VolumeRow';
+import { titleOf } from '../components/downloads/wording';
 import Screen from '../components/Screen';
+import { useLanguage, useT } from '../i18n';
+import { useBook } from '../store/books';
+import { listContent, space } from '../theme';
 
-export default function BookDetailScreen() {
-  return <Screen title="BookDetail" />;
+export default function BookDetailScreen({ route }) {
+  const t = useT();
+  const language = useLanguage();
+  const book = useBook(route.params.bookId);
+  if (!book) {
+    return (
+      <Screen title={t('tab.library')}>
+        <NotInLibrary message={t('book.unknown')} />
+      </Screen>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <TitlePage book={book} />
+      {book.volumes.length > 1 ? (
+        <>
+          <DownloadAll volumes={book.volumes} />
+          <QueueCard bookId={book.id} />
+        </>
+      ) : null}
+    </View>
+  );
+  return (
+    <Screen title={titleOf(book, language)} scroll={false}>
+      <FlatList
+        data={book.volumes}
+        renderItem={({ item }) => <VolumeRow book={book} volume={item} />}
+        initialNumToRender={20}
+        contentContainerStyle={listContent}
+        ListHeaderComponent={header}
+        ListFooterComponent={<Colophon book={book} />}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.sm } });

@@ -1,5 +1,71 @@
+import { useMemo } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import BookHeading from '../components/downloads/BookHeading';
+import QueueCard from '../components/downloads/QueueCard';
+import StorageCard from '../components/downloads/StorageCard';
+import VolumeRow from '../components/downloads/VolumeRow';
+import EmptyState from '../components/EmptyState';
+import Loading from '../components/Loading';
 import Screen from '../components/Screen';
+import { useT } from '../i18n';
+import { useShelfChecked } from '../store/books';
+import { useJobs } from '../store/downloads';
+import { useShelf } from '../store/shelf';
+import { listContent, space } from '../theme';
+import { groupByBook } from '../utils/downloads/groups';
 
-export default function DownloadsScreen() {
-  return <Screen title="Downloads" />;
+const renderHeading = ({ section: { book, data, entries } }) => (
+  <BookHeading book={book} volumes={data} entries={entries} />
+);
+const renderVolume = ({ section, item }) => <VolumeRow book={section.book} volume={item} />;
+
+export default function DownloadsScreen({ navigation }) {
+  const t = useT();
+  const jobs = useJobs();
+  const shelf = useShelf();
+  const shelfChecked = useShelfChecked();
+  const sections = useMemo(
+    () =>
+      groupByBook(jobs, shelf).map(({ book, volumes, entries }) => ({
+        key: book.id,
+        data: volumes,
+        book,
+        entries,
+      })),
+    [jobs, shelf],
+  );
+
+  if (sections.length === 0) {
+    const action = { label: t('download.browse'), onPress: () => navigation.navigate('Library') };
+    return (
+      <Screen title={t('tab.downloads')}>
+        {shelfChecked ? (
+          <EmptyState icon="cloud-download-outline" message={t('download.empty')} action={action} />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('tab.downloads')} scroll={false}>
+      <SectionList
+        sections={sections}
+        renderSectionHeader={renderHeading}
+        renderItem={renderVolume}
+        initialNumToRender={20}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={listContent}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <StorageCard />
+            <QueueCard />
+          </View>
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { gap: space.sm } });

@@ -1,0 +1,29 @@
+import { useT } from '../../i18n';
+import { useJobs } from '../../store/downloads';
+import { useShelf } from '../../store/shelf';
+import { downloadBytes, sumOf } from '../../utils/downloads/records';
+import Banner from '../Banner';
+import DownloadButton from './DownloadButton';
+import { useDownloadRequest } from './useDownloadRequest';
+import { formatSize } from './wording';
+
+/** Queues the volumes of a set that are neither stored nor already in the queue. */
+export default function DownloadAll({ volumes }) {
+  const t = useT();
+  const shelf = useShelf();
+  const jobs = useJobs();
+  const { request, refusal } = useDownloadRequest();
+  const rest = volumes.filter(({ id }) => !shelf[id] && !jobs[id]);
+  if (rest.length === 0) return null;
+  return (
+    <>
+      <DownloadButton
+        testID="download-all"
+        icon="cloud-download-outline"
+        label={t('download.all', { size: formatSize(t, sumOf(rest, downloadBytes)) })}
+        onPress={() => request(rest.map(({ id }) => id))}
+      />
+      {refusal ? <Banner danger testID="download-all-refusal" message={refusal} /> : null}
+    </>
+  );
+}

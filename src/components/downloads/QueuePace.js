@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { useT } from '../../i18n';
+import { useProgress } from '../../store/downloads';
+import { downloadBytes, sumOf } from '../../utils/downloads/records';
+import AppText from '../AppText';
+import { useQueueHold } from './useQueueHold';
+import { formatSize, joinFacts, paceFacts } from './wording';
+
+/** The bytes that the `queued` jobs have to go, their joint speed and the time left. */
+export default function QueuePace({ queued }) {
+  const t = useT();
+  const hold = useQueueHold(true);
+  const total = (figure) => (progress) =>
+    sumOf(queued, ({ volume }) => progress.get(volume.id)?.[figure] ?? 0);
+  const bytesDone = useProgress(total('bytesDone'));
+  const bytesPerSecond = useProgress(total('bytesPerSecond'));
+  const bytesLeft = sumOf(queued, ({ volume }) => downloadBytes(volume)) - bytesDone;
+  return (
+    <AppText testID="queue-pace" variant="detail" tone="muted" style={styles.figures}>
+      {joinFacts([
+        t('download.toGo', { size: formatSize(t, bytesLeft) }),
+        ...(hold ? [t(hold)] : paceFacts(t, bytesLeft, bytesPerSecond)),
+      ])}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../i18n';
+import { cancelDownloads, pauseDownloads } from '../../store/downloads';
+import { space } from '../../theme';
+import { storedBytes } from '../../utils/downloads/records';
+import Button from '../Button';
+import IconButton from '../IconButton';
+import DeleteButton from './DeleteButton';
+import DownloadButton from './DownloadButton';
+
+const OFFER_ICONS = {
+  start: 'cloud-download-outline',
+  update: 'cloud-download-outline',
+  retry: 'refresh-outline',
+};
+
+/** A volume's buttons. `offer` is what Download would do: 'start', 'update', 'retry' or nothing. */
+export default function VolumeActions({ id, name, entry, job, offer, onDownload }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const named = (action) => t('download.named', { action, name });
+  return (
+    <View style={styles.actions}>
+      {offer ? (
+        <DownloadButton
+          testID={`download-${id}`}
+          kind="secondary"
+          icon={OFFER_ICONS[offer]}
+          label={t(`download.${offer}`)}
+          aria-label={named(t(`download.${offer}`))}
+          style={styles.button}
+          offlineStyle={styles.offline}
+          onPress={onDownload}
+        />
+      ) : null}
+      {job?.state === 'queued' ? (
+        <IconButton
+          testID={`pause-${id}`}
+          icon="pause-outline"
+          tone="accent"
+          label={named(t('download.pause'))}
+          onPress={() => pauseDownloads([id])}
+        />
+      ) : null}
+      {job?.state === 'paused' ? (
+        <IconButton
+          testID={`resume-${id}`}
+          icon="play-outline"
+          tone="accent"
+          label={named(t('download.resume'))}
+          onPress={onDownload}
+        />
+      ) : null}
+      {job ? (
+        <IconButton
+          testID={`cancel-${id}`}
+          icon="close-outline"
+          tone="muted"
+          label={named(t('common.cancel'))}
+          onPress={() => cancelDownloads([id])}
+        />
+      ) : null}
+      {entry ? (
+        <>
+          <Button
+            testID={`read-${id}`}
+            icon="book-outline"
+            label={t('download.read')}
+            aria-label={named(t('download.read'))}
+            style={styles.button}
+            onPress={() => navigation.navigate('Reader', { volumeId: id })}
+          />
+          <DeleteButton
+            testID={`delete-${id}`}
+            volumeIds={[id]}
+            name={name}
+            bytes={storedBytes([entry])}
+          />
+        </>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginStart: 'auto',
+    gap: space.xs,
+  },
+  button: { paddingHorizontal: space.md },
+  offline: { maxWidth: 150 },
+});

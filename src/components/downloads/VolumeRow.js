@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import { useLanguage, useT } from '../../i18n';
+import { useCatalog } from '../../store/catalog';
+import { fetchMissingIndexes, useJobs } from '../../store/downloads';
+import { useShelf } from '../../store/shelf';
+import { space } from '../../theme';
+import { awaitsPdf } from '../../utils/downloads/groups';
+import { downloadBytes, holdsPdf } from '../../utils/downloads/records';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import Card from '../Card';
+import JobProgress from './JobProgress';
+import { useDownloadRequest } from './useDownloadRequest';
+import VolumeActions from './VolumeActions';
+import VolumeSeal from './VolumeSeal';
+import { formatSize, joinFacts, titleOf } from './wording';
+
+function offerOf({ entry, job, listed }) {
+  if (job) return job.state === 'failed' ? 'retry' : undefined;
+  if (!listed || holdsPdf(entry, listed)) return undefined;
+  return entry ? 'update' : 'start';
+}
+
+/** What a volume that is not in the queue says about itself. */
+function restingKeyOf({ entry, offer, catalogReady }) {
+  if (entry) return offer ? 'download.updateAvailable' : 'download.done';
+  return !offer && catalogReady ? 'download.unlisted' : 'download.notDownloaded';
+}
+
+/** A volume's state, and whichever of Download, Pause, Cancel, Read and Delete apply to it. */
+export default function VolumeRow({ book, volume }) {
+  const t = useT();
+  const language = useLanguage();
+  const { id, number } = volume;
+  const entry = useShelf((shelf) => shelf[id]);
+  const anyJob = useJobs((jobs) => jobs[id]);
+  const listed = useCatalog((catalog) => catalog.listings.get(id)?.volume);
+  const catalogReady = useCatalog((catalog) => catalog.status === 'ready');
+  const { request, refusal } = useDownloadRequest();
+
+  const job = awaitsPdf(anyJob, entry) ? anyJob : undefined;
+  const offer = offerOf({ entry, job, listed });
+  const shown = entry?.volume ?? listed ?? job?.volume;
+  const name = t('book.volumeOf', { title: titleOf(book, language), number });
+  const isMoving = job && job.state !== 'failed';
+  const problem =
+    (!isMoving && offer && refusal) || (job?.error && t(`download.error.${job.error}`));
+
+  return (
+    <Card testID={`volume-${id}`} style={styles.card}>
+      <View style={styles.line}>
+        <VolumeSeal number={number} stored={Boolean(entry)} />
+        <View style={styles.text}>
+          <AppText variant="row">{t('book.volume', { number })}</AppText>
+          {shown ? (
+            <AppText variant="detail" tone="muted">
+              {joinFacts([
+                formatSize(t, downloadBytes(shown)),
+                shown.pageCount > 0 && t('book.pages', { count: shown.pageCount }),
+              ])}
+            </AppText>
+          ) : null}
+          {job || problem ? null : (
+            <AppText testID={`status-${id}`} variant="caption" tone={entry ? 'accent' : 'muted'}>
+              {t(restingKeyOf({ entry, offer, catalogReady }))}
+            </AppText>
+          )}
+        </View>
+        <VolumeActions {...{ id, name, entry, job, offer }} onDownload={() => request([id])} />
+      </View>
+      {isMoving ? <JobProgress job={job} name={name} /> : null}
+      {problem ? <Banner danger testID={`status-${id}`} message={problem} /> : null}
+      {job?.state === 'paused' && refusal ? <Banner danger message={refusal} /> : null}
+      {!job && anyJob?.state === 'failed' ? (
+        <Banner
+          testID={`index-failed-${id}`}
+          message={t('download.indexFailed')}
+          action={{ label: t('common.retry'), onPress: fetchMissingIndexes }}
+        />
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  text: { flexGrow: 1, flexBasis: 80, marginStart: space.xs },
+});

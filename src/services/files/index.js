@@ -1,0 +1,57 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+
+// Names are relative to the document directory, which iOS moves when the app updates.
+const fileAt = (name) => new File(Paths.document, name);
+const plainPath = ({ uri }) => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+
+function withFolder(file) {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const readText = async (name) => fileAt(name).text();
+
+/** Replaces a file whole, so that a kill leaves no half of it. */
+export async function writeText(name, text) {
+  const draft = `${name}.draft`;
+  withFolder(fileAt(draft)).write(text);
+  await move(draft, name);
+}
+
+/** Undefined if there is no such file. */
+export async function sizeOf(name) {
+  const file = fileAt(name);
+  return file.exists ? file.size : undefined;
+}
+
+export async function list(folder) {
+  const directory = new Directory(Paths.document, folder);
+  return directory.exists ? directory.list().map(({ name }) => `${folder}/${name}`) : [];
+}
+
+export async function remove(name) {
+  const file = fileAt(name);
+  if (file.exists) file.delete();
+}
+
+export async function move(from, to) {
+  const target = withFolder(fileAt(to));
+  await fileAt(from).move(target, { overwrite: true });
+  // Books can be downloaded again, so they stay out of iCloud. This call wants the path encoded.
+  if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(encodeURI(plainPath(target)));
+}
+
+export async function openForAppend(name) {
+  const file = withFolder(fileAt(name));
+  if (!file.exists) file.create();
+  const handle = file.open(FileMode.Append);
+  return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+}
+
+export const sha256Of = (name) => BlobUtil.fs.hash(plainPath(fileAt(name)), 'sha256');
+
+// `Paths.availableDiskSpace` reports a wrong figure in SDK 57.
+export const freeBytes = () => getFreeDiskStorageAsync();

@@ -1,0 +1,51 @@
+import { fileHandle, locate } from './handles';
+import { askWorker } from './workerClient';
+
+function ignoreAbsence(error) {
+  if (error.name !== 'NotFoundError') throw error;
+}
+
+const openFile = async (name) => (await fileHandle(name)).getFile();
+
+export const readText = async (name) => (await openFile(name)).text();
+
+export async function writeText(name, text) {
+  const writable = await (await fileHandle(name, { create: true })).createWritable();
+  await new Blob([text]).stream().pipeTo(writable);
+}
+
+export const sizeOf = (name) => openFile(name).then(({ size }) => size, ignoreAbsence);
+
+export async function list(folderName) {
+  const { folder } = await locate(`${folderName}/`, { create: true });
+  const names = [];
+  for await (const name of folder.keys()) names.push(`${folderName}/${name}`);
+  return names;
+}
+
+export const remove = (name) =>
+  locate(name)
+    .then(({ folder, leaf }) => folder.removeEntry(leaf))
+    .catch(ignoreAbsence);
+
+export async function move(from, to) {
+  const { folder, leaf } = await locate(to, { create: true });
+  await (await fileHandle(from)).move(folder, leaf);
+  // Asks the browser not to evict the books when its disk runs low.
+  navigator.storage.persist();
+}
+
+export async function openForAppend(name) {
+  await askWorker('open', name);
+  return {
+    write: (bytes) => askWorker('append', name, bytes),
+    close: () => askWorker('close', name),
+  };
+}
+
+export const sha256Of = (name) => askWorker('sha256', name);
+
+export async function freeBytes() {
+  const { quota, usage } = await navigator.storage.estimate();
+  return quota - usage;
+}

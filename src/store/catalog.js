@@ -1,0 +1,80 @@
+import { create } from 'zustand';
+import { fetchJson } from '../services/backend';
+import * as files from '../services/files';
+import { volumesById } from '../utils/downloads/mergeBooks';
+import { MAX_CATALOG_BYTES, parseCatalog } from '../utils/library/catalog';
+
+const CACHE_FILE = 'catalog.json';
+
+/**
+ * `status` is 'loading', 'ready' (perhaps from the cache) or 'unavailable'. `listings` holds each
+ * volume's `{ book, volume }` by id. `stale` means that the latest request failed.
+ */
+export const useCatalog = create(() => ({
+  status: 'loading',
+  books: [],
+  listings: new Map(),
+  refreshing: false,
+  stale: false,
+}));
+
+let cachedText;
+let request;
+
+function show(books) {
+  useCatalog.setState({ status: 'ready', books, listings: volumesById(books) });
+}
+
+async function fetchCatalog(signal) {
+  const books = parseCatalog(
+    await fetchJson('/catalog.json', { maxBytes: MAX_CATALOG_BYTES, signal }),
+  );
+  const text = JSON.stringify(books);
+  if (text === cachedText || signal.aborted) return;
+  show(books);
+  await files.writeText(CACHE_FILE, text).then(
+    () => (cachedText = text),
+    // The catalog still serves until the app closes, and the next refresh tries to save it again.
+    () => {},
+  );
+}
+
+/** Asks the backend for the catalog, and keeps the last good copy if that fails. Never rejects. */
+export function refreshCatalog() {
+  if (request) return request.done;
+  const controller = new AbortController();
+  const hasBooks = () => useCatalog.getState().status === 'ready';
+  const finish = (stale) => {
+    if (controller.signal.aborted) return;
+    request = undefined;
+    useCatalog.setState({ status: hasBooks() ? 'ready' : 'unavailable', refreshing: false, stale });
+  };
+  const done = fetchCatalog(controller.signal).then(
+    () => finish(false),
+    () => finish(true),
+  );
+  request = { controller, done };
+  useCatalog.setState({ status: hasBooks() ? 'ready' : 'loading', refreshing: true });
+  return done;
+}
+
+/** Shows the cached copy, if there is a sound one, and starts a refresh without waiting for it. */
+export async function openCatalog(signal) {
+  try {
+    const text = await files.readText(CACHE_FILE);
+    if (signal.aborted || useCatalog.getState().status === 'ready') return;
+    show(parseCatalog(JSON.parse(text)));
+    cachedText = text;
+  } catch {
+    // A missing or damaged cache is the same as a first run.
+  } finally {
+    if (!signal.aborted) refreshCatalog();
+  }
+}
+
+export function closeCatalog() {
+  request?.controller.abort();
+  request = undefined;
+  cachedText = undefined;
+  useCatalog.setState(useCatalog.getInitialState());
+}

@@ -1,0 +1,28 @@
+import { byNumber } from '../library/catalog.js';
+import { byOrder, holdsPdf } from './records.js';
+
+/** Whether a job still has its PDF to fetch. One that lacks only its index is not shown as queued. */
+export const awaitsPdf = (job, entry) => Boolean(job) && !holdsPdf(entry, job.volume);
+
+/**
+ * The queued and the downloaded volumes as `[{ book, volumes, entries }]`, where `entries` are the
+ * book's shelf entries. Books in the queue come first, and then the latest downloads.
+ */
+export function groupByBook(jobs, shelf) {
+  const queued = Object.values(jobs)
+    .filter((job) => awaitsPdf(job, shelf[job.volume.id]))
+    .sort(byOrder);
+  const stored = Object.values(shelf).sort((a, b) => b.savedAt - a.savedAt);
+  const groups = new Map();
+  const seen = new Set();
+  for (const { book, volume } of [...queued, ...stored]) {
+    if (seen.has(volume.id)) continue;
+    seen.add(volume.id);
+    if (!groups.has(book.id)) groups.set(book.id, { book, volumes: [], entries: [] });
+    const group = groups.get(book.id);
+    group.volumes.push(volume);
+    if (shelf[volume.id]) group.entries.push(shelf[volume.id]);
+  }
+  for (const { volumes } of groups.values()) volumes.sort(byNumber);
+  return [...groups.values()];
+}

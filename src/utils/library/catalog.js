@@ -1,0 +1,99 @@
+import * as v from 'valibot';
+
+export const CATEGORIES = ['tafseer', 'hadith', 'history', 'seerah', 'rijal'];
+export const TRADITIONS = ['shia', 'sunni', 'general'];
+export const MAX_CATALOG_BYTES = 8_000_000;
+
+/** Bookmarks of ayahs are kept under this volume id. */
+const RESERVED_VOLUME_ID = 'quran';
+/** Control characters, and halves of surrogate pairs, which no URL can hold. */
+const UNPRINTABLE = /[\0-\x1f\x7f\ud800-\udfff]/u;
+
+const text = (max) => v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(max));
+const keyword = (schema) => v.pipe(v.string(), v.trim(), v.toLowerCase(), schema);
+const wholeNumber = (min) =>
+  v.pipe(
+    v.union([v.number(), v.pipe(v.string(), v.digits(), v.transform(Number))]),
+    v.safeInteger(),
+    v.minValue(min),
+  );
+const printable = (max) =>
+  v.pipe(
+    v.string(),
+    v.nonEmpty(),
+    v.maxLength(max),
+    v.check((value) => !UNPRINTABLE.test(value)),
+  );
+/** A bad value in an optional field costs that field, not its book. */
+const extra = (schema) => v.optional(v.fallback(v.optional(schema), undefined));
+
+const id = v.union([printable(200), v.pipe(wholeNumber(0), v.transform(String))]);
+
+const staysInFolder = (remoteKey) =>
+  !remoteKey.includes('\\') && remoteKey.split('/').every((part) => !/^\.{0,2}$/.test(part));
+
+const remoteFile = {
+  remoteKey: v.pipe(printable(1000), v.check(staysInFolder)),
+  sizeBytes: wholeNumber(1),
+  sha256: keyword(v.regex(/^[0-9a-f]{64}$/)),
+};
+
+export const volumeSchema = v.object({
+  id: v.pipe(id, v.notValue(RESERVED_VOLUME_ID)),
+  number: wholeNumber(0),
+  pageCount: wholeNumber(0),
+  ...remoteFile,
+  index: extra(v.object(remoteFile)),
+});
+
+/** A book without its volumes. */
+export const bookSchema = v.object({
+  id,
+  title: text(1000),
+  author: v.pipe(v.string(), v.trim(), v.maxLength(1000)),
+  category: keyword(v.picklist(CATEGORIES)),
+  tradition: keyword(v.picklist(TRADITIONS)),
+  language: text(100),
+  titleArabic: extra(text(1000)),
+  authorArabic: extra(text(1000)),
+  died: extra(wholeNumber(1)),
+  edition: extra(text(2000)),
+  credit: extra(text(2000)),
+  licence: extra(text(2000)),
+});
+
+export const byNumber = (a, b) => a.number - b.number;
+
+function parseVolumes(entries, bookId, takenIds) {
+  const volumes = [];
+  for (const entry of entries) {
+    const { success, output } = v.safeParse(volumeSchema, entry, { abortEarly: true });
+    if (!success || takenIds.has(output.id)) continue;
+    takenIds.add(output.id);
+    volumes.push({ ...output, bookId });
+  }
+  return volumes.sort(byNumber);
+}
+
+/**
+ * The usable books of a catalog. A bad or repeated book or volume is skipped. Throws if the
+ * document is no catalog at all, so that it never replaces a good copy.
+ */
+export function parseCatalog(document) {
+  if (!Array.isArray(document)) throw new TypeError('A catalog is an array of books');
+  const books = new Map();
+  const volumeIds = new Set();
+  for (const entry of document) {
+    if (!Array.isArray(entry?.volumes)) continue;
+    const { success, output: book } = v.safeParse(bookSchema, entry, { abortEarly: true });
+    if (!success || books.has(book.id)) continue;
+    const volumes = parseVolumes(entry.volumes, book.id, volumeIds);
+    if (volumes.length > 0) books.set(book.id, { ...book, volumes });
+  }
+  if (document.length > 0 && books.size === 0) throw new TypeError('No book is usable');
+  return [...books.values()];
+}
+
+/** The backend's path for a volume or an index. Every character of the key stays a file name's. */
+export const remotePath = ({ remoteKey }) =>
+  `/volumes/${remoteKey.split('/').map(encodeURIComponent).join('/')}`;

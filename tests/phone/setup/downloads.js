@@ -1,0 +1,20 @@
+import { disk } from '../standins/fileSystem';
+import { network } from '../standins/netInfo';
+import { closeServers } from '../support/backend';
+
+jest.mock('expo-file-system', () => require('../standins/fileSystem'));
+jest.mock('expo-file-system/legacy', () => require('../standins/fileSystem').legacy);
+jest.mock('react-native-blob-util', () => require('../standins/blobUtil'));
+jest.mock('@react-native-community/netinfo', () => require('../standins/netInfo'));
+jest.mock('expo/fetch', () => require('../standins/expoFetch'));
+jest.mock('expo-keep-awake', () => require('../standins/keepAwake'));
+
+beforeEach(() => {
+  disk.mount();
+  network.type = 'wifi';
+});
+
+afterEach(async () => {
+  await closeServers();
+  disk.unmount();
+});
