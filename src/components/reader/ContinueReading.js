@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../i18n';
+import { useBook } from '../../store/books';
+import { space } from '../../theme';
+import AppText from '../AppText';
+import Card from '../Card';
+import Icon from '../Icon';
+import ProgressBar from '../ProgressBar';
+import useLastRead from './useLastRead';
+
+/** Opens the downloaded volume that was read last. It is null when there is none. */
+export default function ContinueReading({ style }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const lastRead = useLastRead();
+  const book = useBook(lastRead?.book.id);
+  if (!lastRead) return null;
+  const { volume, page } = lastRead;
+  const place = { number: volume.number, page, pageCount: Math.max(page, volume.pageCount) };
+  return (
+    <Card
+      testID="continue-reading"
+      style={[styles.card, style]}
+      onPress={() => navigation.navigate('Reader', { volumeId: volume.id })}
+    >
+      <View style={styles.row}>
+        <Icon name="book-outline" size={26} tone="accent" />
+        <View style={styles.text}>
+          <AppText variant="caption" tone="accent">
+            {t('reader.continue')}
+          </AppText>
+          <AppText variant="row" numberOfLines={2}>
+            {book.title}
+          </AppText>
+          <AppText variant="detail" tone="muted">
+            {t(book.volumes.length > 1 ? 'reader.volumeAndPageOf' : 'reader.pageOf', place)}
+          </AppText>
+        </View>
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      </View>
+      <View aria-hidden>
+        <ProgressBar fraction={page / place.pageCount} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  text: { flex: 1 },
+});

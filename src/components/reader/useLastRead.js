@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
+import { usePositions } from '../../store/positions';
+import { useShelf } from '../../store/shelf';
+
+/** The shelf entry of the volume that was read last, with its `page`, or undefined. */
+export default function useLastRead() {
+  const shelf = useShelf();
+  const isFocused = useIsFocused();
+  // A screen that lies under the Reader does not follow each page turn. It catches up on its return.
+  const subscribe = useCallback(
+    (onChange) => (isFocused ? usePositions.subscribe(onChange) : () => {}),
+    [isFocused],
+  );
+  const positions = useSyncExternalStore(subscribe, usePositions.getState);
+  const [volumeId] = Object.keys(positions)
+    .filter((id) => shelf[id])
+    .sort((a, b) => positions[b].updatedAt - positions[a].updatedAt);
+  return volumeId && { ...shelf[volumeId], page: positions[volumeId].page };
+}

@@ -1,0 +1,42 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  ancestorsOf,
+  hasChildren,
+  matchingEntries,
+  visibleEntries,
+} from '../../../src/utils/reader/contentsTree.js';
+
+const ofLevels = (levels) => levels.map((level) => ({ level }));
+
+test('a closed entry hides all that is under it', () => {
+  const contents = ofLevels([1, 2, 3, 2, 1, 2]);
+  assert.deepEqual(visibleEntries(contents, new Set()), [0, 4]);
+  assert.deepEqual(visibleEntries(contents, new Set([0])), [0, 1, 3, 4]);
+  assert.deepEqual(visibleEntries(contents, new Set([1, 4])), [0, 4, 5]);
+  assert.deepEqual(
+    contents.map((_, at) => hasChildren(contents, at)),
+    [true, true, false, false, true, false],
+  );
+});
+
+test('an entry shows exactly when all its ancestors are open, however the levels skip', () => {
+  const levels = fc.array(fc.integer({ min: 1, max: 5 }), { maxLength: 30 });
+  const property = fc.property(levels, fc.array(fc.nat(30), { maxLength: 30 }), (list, open) => {
+    const contents = ofLevels(list);
+    const expanded = new Set(open);
+    const expected = [...contents.keys()].filter((at) =>
+      ancestorsOf(contents, at).every((ancestor) => expanded.has(ancestor)),
+    );
+    assert.deepEqual(visibleEntries(contents, expanded), expected);
+  });
+  fc.assert(property, { seed: 1 });
+});
+
+test('the filter ignores vowel marks, letter forms, case and word order', () => {
+  const contents = ['كِتَابُ المَدْرَسَةِ', 'باب البيت', 'Notes (a)'].map((title) => ({ title }));
+  assert.deepEqual(matchingEntries(contents, 'المدرسہ کتاب'), [0]);
+  assert.deepEqual(matchingEntries(contents, 'NOTES ('), [2]);
+  assert.deepEqual(matchingEntries(contents, '.*'), []);
+});
