@@ -8,6 +8,7 @@ import Toast from './src/components/Toast';
 import { isRtlLanguage, LanguageContext } from './src/i18n';
 import AppNavigator from './src/navigation/AppNavigator';
 import FailureScreen from './src/screens/FailureScreen';
+import { preloadPdfEngine } from './src/services/pdf/engine';
 import { loadStores, useStorageStatus } from './src/store/persistence/records';
 import { useSettings } from './src/store/settings';
 import { startLibrary } from './src/store/startLibrary';
@@ -28,6 +29,7 @@ export default function App() {
 
   useEffect(() => {
     if (phase !== 'ready') return undefined;
+    preloadPdfEngine();
     const stops = [startLibrary(), startPrayer()];
     return () => stops.forEach((stop) => stop());
   }, [phase]);

@@ -5,6 +5,7 @@ import { assertReadyForRelease, isReleaseBuild } from './scripts/release.js';
 import { BRAND } from './src/theme/brand.js';
 
 const APP_ID = process.env.APP_ID || 'org.islamicprayerlibrary.app';
+const MOTION_REASON = 'The motion sensors turn the qibla compass.';
 
 const icon = (name) => `./generated/icons/${name}.png`;
 const soundsDir = path.join(GENERATED_DIR, 'sounds');
@@ -32,8 +33,13 @@ export default {
       monochromeImage: icon('monochrome'),
       backgroundColor: BRAND.green,
     },
-    // Without these, Android may sound the azan up to an hour late.
-    permissions: ['USE_EXACT_ALARM', 'SCHEDULE_EXACT_ALARM'],
+    permissions: [
+      // Without these two, Android may sound the azan up to an hour late.
+      'USE_EXACT_ALARM',
+      'SCHEDULE_EXACT_ALARM',
+      // Without this, expo-sensors reports five times a second and the compass stutters.
+      'HIGH_SAMPLING_RATE_SENSORS',
+    ],
     // Libraries declare these for features that the app does not use.
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
@@ -73,10 +79,10 @@ export default {
           'Your location sets the prayer times and the qibla. It never leaves this device.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_REASON,
       },
     ],
-    ['expo-sensors', { motionPermission: false }],
+    ['expo-sensors', { motionPermission: MOTION_REASON }],
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },

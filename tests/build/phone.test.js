@@ -58,6 +58,7 @@ describe('the native projects', () => {
       'ACCESS_FINE_LOCATION',
       'ACCESS_NETWORK_STATE',
       'ACCESS_WIFI_STATE',
+      'HIGH_SAMPLING_RATE_SENSORS',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
@@ -69,11 +70,12 @@ describe('the native projects', () => {
     ]);
   });
 
-  test('iOS asks for location while in use, and has no microphone, background mode or push', () => {
+  test('iOS asks for location while in use and motion, and has no microphone, background mode or push', () => {
     assert.deepEqual(namesIn(infoPlist(), /<key>(\w+UsageDescription)</g).sort(), [
       // The development client finds its server with this one, and a release build strips it.
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
     assert.doesNotMatch(infoPlist(), /UIBackgroundModes/);
     assert.doesNotMatch(read('ios/IslamicPrayerLibrary/IslamicPrayerLibrary.entitlements'), /aps-/);
