@@ -1,5 +1,60 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import BookmarkList from '../components/bookmarks/BookmarkList';
+import NoteEditor from '../components/bookmarks/NoteEditor';
+import TransferDialog from '../components/bookmarks/TransferDialog';
+import EmptyState from '../components/EmptyState';
+import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
+import SearchField from '../components/SearchField';
+import { useT } from '../i18n';
+import { useBookmarks } from '../store/bookmarks';
+import { column, space } from '../theme';
+import { groupByBook } from '../utils/bookmarks/listing';
 
-export default function BookmarksScreen() {
-  return <Screen title="Bookmarks" />;
+export default function BookmarksScreen({ navigation }) {
+  const t = useT();
+  const records = useBookmarks();
+  const groups = useMemo(() => groupByBook(records), [records]);
+  const [query, setQuery] = useState('');
+  const shownQuery = useDeferredValue(query);
+  const [isTransferring, setTransferring] = useState(false);
+
+  const transfer = (
+    <IconButton
+      testID="bookmarks-transfer"
+      icon="swap-vertical-outline"
+      label={t('bookmarks.transfer')}
+      onPress={() => setTransferring(true)}
+    />
+  );
+  const toLibrary = {
+    label: t('bookmarks.openLibrary'),
+    onPress: () => navigation.navigate('Library'),
+  };
+  return (
+    <Screen title={t('tab.bookmarks')} actions={transfer} scroll={false}>
+      {groups.length === 0 ? (
+        <EmptyState icon="bookmark-outline" message={t('bookmarks.empty')} action={toLibrary} />
+      ) : (
+        <View style={styles.content}>
+          <SearchField
+            testID="bookmarks-search"
+            label={t('bookmarks.search')}
+            value={query}
+            onChangeText={setQuery}
+            style={styles.search}
+          />
+          <BookmarkList groups={groups} query={shownQuery} />
+        </View>
+      )}
+      {isTransferring ? <TransferDialog onClose={() => setTransferring(false)} /> : null}
+      <NoteEditor />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { ...column, flex: 1 },
+  search: { marginHorizontal: space.lg, marginTop: space.md, marginBottom: space.xs },
+});

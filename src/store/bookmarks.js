@@ -5,9 +5,9 @@ import {
   newMark,
   QURAN_ID,
   reconcile,
-  recordIdOf,
   recordSchema,
 } from '../utils/bookmarks/record';
+import { withoutVolumes } from '../utils/downloads/records';
 import { useStorageStatus } from './persistence/records';
 import { createPersistedCollection } from './persistence/stores';
 import { useSettings } from './settings';
@@ -28,49 +28,49 @@ useBookmarks.subscribe((records, previous) => {
 
 const say = (key, values) => translate(useSettings.getState().uiLang, key, values);
 
-const recordOf = (recordId) => useBookmarks.getState()[recordId] ?? EMPTY_RECORD;
+const recordOf = (volumeId) => useBookmarks.getState()[volumeId] ?? EMPTY_RECORD;
 
-function change(recordId, changes, source) {
-  const record = { ...recordOf(recordId), ...source };
-  useBookmarks.put(recordId, changeRecord(record, changes, Date.now()));
+function change(volumeId, changes, source) {
+  const record = { ...recordOf(volumeId), ...source };
+  useBookmarks.put(volumeId, changeRecord(record, changes, Date.now()));
 }
 
-function add(recordId, place, source) {
+function add(volumeId, place, source) {
   const mark = newMark({ ...place, note: '', createdAt: Date.now() });
-  change(recordId, { saved: [mark] }, source);
+  change(volumeId, { saved: [mark] }, source);
   return mark;
 }
 
-export function addPageBookmark({ book: { volumes, ...book }, volume, page, label }) {
+export function addPageBookmark({ book, volume, page, label }) {
   const place = { page, label: label ?? null, sha256: volume.sha256 };
-  return add(recordIdOf(volume.id), place, { book, volume });
+  return add(volume.id, place, { book: withoutVolumes(book), volume });
 }
 
-export function saveNote(recordId, mark, note) {
-  change(recordId, { saved: [{ ...mark, note: note.trim() }] });
+export function saveNote(volumeId, mark, note) {
+  change(volumeId, { saved: [{ ...mark, note: note.trim() }] });
 }
 
-/** The removals that the toast on screen offers to undo, as `{ recordId, mark }`. */
+/** The removals that the toast on screen offers to undo, as `{ volumeId, mark }`. */
 const undoable = () => useToast.getState().toast?.action?.removals ?? [];
 
 /** Undo restores every bookmark removed in a row, so a second removal costs no earlier note. */
-export function removeBookmarks(recordId, marks) {
-  const removals = [...undoable(), ...marks.map((mark) => ({ recordId, mark }))];
-  change(recordId, { removed: marks });
+export function removeBookmarks(volumeId, marks) {
+  const removals = [...undoable(), ...marks.map((mark) => ({ volumeId, mark }))];
+  change(volumeId, { removed: marks });
   showToast(say('bookmarks.removed', { count: removals.length }), {
     label: say('common.undo'),
     removals,
-    onPress: () => removals.forEach(({ recordId: id, mark }) => change(id, { saved: [mark] })),
+    onPress: () => removals.forEach(({ volumeId: id, mark }) => change(id, { saved: [mark] })),
   });
 }
 
 /** Brings back a just-removed bookmark that `isHere`, so that a double tap costs no note. */
-export function restoreJustRemoved(recordId, isHere) {
+export function restoreJustRemoved(volumeId, isHere) {
   const saved = undoable()
-    .filter((removal) => removal.recordId === recordId && isHere(removal.mark))
+    .filter((removal) => removal.volumeId === volumeId && isHere(removal.mark))
     .map(({ mark }) => mark);
   if (saved.length === 0) return false;
-  change(recordId, { saved });
+  change(volumeId, { saved });
   showToast(say('bookmarks.restored'));
   return true;
 }

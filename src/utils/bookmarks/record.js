@@ -39,7 +39,7 @@ const marksOf = (placeFields) => ({
 });
 
 /** A volume's record keeps its catalog entry, since its bookmarks outlive the file and the catalog. */
-export const sourceFields = {
+const sourceFields = {
   book: v.looseObject({ id: v.string(), title: v.string() }),
   volume: v.looseObject({ id: v.string(), number: v.number() }),
 };
@@ -49,10 +49,8 @@ export const recordSchema = v.union([
   v.strictObject(marksOf(ayahFields)),
 ]);
 
+/** The volume id of the ayat's record. No catalog may use it. */
 export const QURAN_ID = 'quran';
-
-/** A catalog is free to call one of its volumes `quran`. */
-export const recordIdOf = (volumeId) => (volumeId === QURAN_ID ? `${QURAN_ID}/volume` : volumeId);
 
 export const EMPTY_RECORD = { marks: [], removed: [] };
 

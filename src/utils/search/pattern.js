@@ -9,8 +9,11 @@ const BLOCKS = [
 const MARKS = `[${IGNORED}]*`;
 const MARKS_AND_HAMZA = `[${IGNORED}ء]*`;
 const GAP = `[${SEPARATORS}][${SEPARATORS}${IGNORED}]*`;
-/** Quranic spelling writes many a long alef as a mark. */
-const DAGGER_ALEF = '\u0670';
+/**
+ * Quranic spelling writes many a long alef as a mark. Only the last of a run counts, so that no
+ * text can be matched in many ways, which would take very long.
+ */
+const DAGGER_ALEF = `\u0670(?!${MARKS}?\u0670)`;
 
 let formsByLetter;
 
@@ -19,7 +22,7 @@ function listForms() {
   const characters = BLOCKS.flatMap(([first, last]) =>
     Array.from({ length: last - first + 1 }, (_, at) => String.fromCharCode(first + at)),
   );
-  const forms = new Map([['ا', DAGGER_ALEF]]);
+  const forms = new Map();
   normalize(characters.join('\0'))
     .split('\0')
     .forEach((letter, at) => forms.set(letter, (forms.get(letter) ?? '') + characters[at]));
@@ -32,7 +35,9 @@ function letterPattern(letter) {
   formsByLetter ??= listForms();
   const capital = letter.toUpperCase();
   const forms = formsByLetter.get(letter) ?? letter + (capital.length === 1 ? capital : '');
-  return `[${forms.split('').map(escaped).join('')}]${letter === 'ي' ? MARKS_AND_HAMZA : MARKS}`;
+  const anyForm = `[${forms.split('').map(escaped).join('')}]`;
+  if (letter === 'ا') return `(?:${anyForm}|${DAGGER_ALEF})${MARKS}`;
+  return anyForm + (letter === 'ي' ? MARKS_AND_HAMZA : MARKS);
 }
 
 const wordPattern = (word) => word.split('').map(letterPattern).join('');

@@ -32,10 +32,11 @@ function hitsIn({ original, ends }, firstPage, pattern) {
   for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
     const start = toOriginal(match.index + 1) - 1;
     if (start >= ends.at(-1)) break;
-    if (hits.length > 0 && start < ends[at]) continue;
-    while (start >= ends[at]) at++;
-    const snippet = snippetAround(original, start, toOriginal(pattern.lastIndex));
-    hits.push({ page: firstPage + at, ...snippet });
+    if (hits.length === 0 || start >= ends[at]) {
+      while (start >= ends[at]) at++;
+      const snippet = snippetAround(original, start, toOriginal(pattern.lastIndex));
+      hits.push({ page: firstPage + at, ...snippet });
+    }
     // The spelled-out text is never shorter, so this cannot skip past the next page's start.
     pattern.lastIndex = Math.max(match.index + 1, ends[at]);
   }

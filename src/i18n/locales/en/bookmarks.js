@@ -14,6 +14,7 @@ export default {
   'bookmarks.citation.volume': 'vol. {number}',
   'bookmarks.count': '{count} bookmarks',
   'bookmarks.count.one': '1 bookmark',
+  'bookmarks.downloadFirst': 'Download this volume again to open the bookmark',
   'bookmarks.earlierFile': 'From an earlier file',
   'bookmarks.earlierFileOpened': 'This bookmark is from an earlier file. The page may have moved.',
   'bookmarks.editNote': 'Edit the note on {place}',
@@ -26,19 +27,18 @@ export default {
   'bookmarks.import.incomplete': 'The file is cut short or damaged. Export it again.',
   'bookmarks.import.newer': 'The file comes from a newer version. Update the app, then try again.',
   'bookmarks.import.noRoom':
-    'There is no room for so many bookmarks. The app keeps up to {megabytes} MB of them.',
+    'There is no room for so many: the app keeps {all} MB of bookmarks, and {oneVolume} MB for one volume.',
   'bookmarks.import.notBookmarks':
     'This is not a bookmarks file. Choose one that this app exported, saved as UTF-8.',
   'bookmarks.import.tooLarge': 'The file is larger than {megabytes} MB, the most that can be read.',
   'bookmarks.import.unreadable':
     'The file could not be read. Save it on this device and try again.',
-  'bookmarks.importFailed': 'Nothing was imported. {reason}',
+  'bookmarks.importFailed': 'Nothing was imported.',
   'bookmarks.imported': '{count} bookmarks imported',
   'bookmarks.imported.one': '1 bookmark imported',
   'bookmarks.importedNone': 'The file holds no new bookmarks',
   'bookmarks.marked': 'This page is bookmarked',
   'bookmarks.noMatch': 'No note or title matches your search',
-  'bookmarks.notDownloaded': 'Not downloaded',
   'bookmarks.note': 'Note',
   'bookmarks.noteLength': '{length} of {max} characters',
   'bookmarks.noteTooLong': 'A note holds {max} characters. Shorten this one by {excess}.',
@@ -55,5 +55,4 @@ export default {
   'bookmarks.transfer': 'Export or import',
   'bookmarks.transferAbout':
     'Keep a copy of your bookmarks and notes, or move them to another device. Importing adds to what is here and removes nothing.',
-  'bookmarks.volume': 'Volume {number}',
 };

@@ -1,8 +1,10 @@
 export default {
   'search.allVolumes': 'All {count} downloaded',
-  'search.close': 'End the search',
-  'search.count': 'Found on {count} pages',
-  'search.count.one': 'Found on 1 page',
+  'search.close': 'Hide the results',
+  'search.listSeparator': ', ',
+  'search.place': 'Vol. {number} · {place}',
+  'search.done': 'Found on {count} pages',
+  'search.done.one': 'Found on 1 page',
   'search.field': 'Search in this book',
   'search.hint': 'Type a word or a phrase. Vowel marks, hamza and punctuation need not match.',
   'search.next': 'Next result',
@@ -21,6 +23,6 @@ export default {
   'search.skipped.notLoaded.one': 'The text of volume {numbers} is not on the device yet.',
   'search.stop': 'Stop',
   'search.stopped': 'Stopped, with {count} found',
-  'search.thisVolume': 'Volume {number}',
+  'search.thisVolume': 'This volume',
   'search.widen': 'Search all downloaded volumes',
 };

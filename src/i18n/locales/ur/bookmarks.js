@@ -14,6 +14,7 @@ export default {
   'bookmarks.citation.volume': 'ج {number}',
   'bookmarks.count': '{count} بک مارکس',
   'bookmarks.count.one': '1 بک مارک',
+  'bookmarks.downloadFirst': 'بک مارک کھولنے کے لیے یہ جلد دوبارہ ڈاؤن لوڈ کریں',
   'bookmarks.earlierFile': 'پرانی فائل سے',
   'bookmarks.earlierFileOpened': 'یہ بک مارک پرانی فائل کا ہے۔ ممکن ہے صفحہ بدل گیا ہو۔',
   'bookmarks.editNote': '{place} کا نوٹ بدلیں',
@@ -26,19 +27,18 @@ export default {
   'bookmarks.import.incomplete': 'فائل ادھوری یا خراب ہے۔ اسے دوبارہ برآمد کریں۔',
   'bookmarks.import.newer': 'یہ فائل نئے ورژن کی ہے۔ ایپ اپ ڈیٹ کر کے دوبارہ کوشش کریں۔',
   'bookmarks.import.noRoom':
-    'اتنے بک مارکس کی گنجائش نہیں۔ ایپ {megabytes} ایم بی تک بک مارکس رکھتی ہے۔',
+    'اتنے بک مارکس کی گنجائش نہیں۔ کل حد {all} ایم بی ہے، اور ایک جلد کی {oneVolume} ایم بی۔',
   'bookmarks.import.notBookmarks':
     'یہ بک مارکس کی فائل نہیں۔ اسی ایپ سے برآمد کی ہوئی فائل چنیں جو UTF-8 میں محفوظ ہو۔',
   'bookmarks.import.tooLarge': 'فائل {megabytes} ایم بی کی حد سے بڑی ہے۔',
   'bookmarks.import.unreadable':
     'فائل پڑھی نہیں جا سکی۔ اسے اس آلے میں محفوظ کر کے دوبارہ کوشش کریں۔',
-  'bookmarks.importFailed': 'کچھ درآمد نہیں ہوا۔ {reason}',
+  'bookmarks.importFailed': 'کچھ درآمد نہیں ہوا۔',
   'bookmarks.imported': '{count} بک مارکس درآمد ہو گئے',
   'bookmarks.imported.one': '1 بک مارک درآمد ہو گیا',
   'bookmarks.importedNone': 'اس فائل میں کوئی نیا بک مارک نہیں',
   'bookmarks.marked': 'اس صفحے پر بک مارک لگا ہے',
   'bookmarks.noMatch': 'آپ کی تلاش سے کوئی نوٹ یا عنوان نہیں ملا',
-  'bookmarks.notDownloaded': 'ڈاؤن لوڈ نہیں ہے',
   'bookmarks.note': 'نوٹ',
   'bookmarks.noteLength': '{max} میں سے {length} حروف',
   'bookmarks.noteTooLong': 'نوٹ میں {max} حروف آ سکتے ہیں۔ اس میں سے {excess} کم کریں۔',
@@ -55,5 +55,4 @@ export default {
   'bookmarks.transfer': 'برآمد یا درآمد',
   'bookmarks.transferAbout':
     'اپنے بک مارکس اور نوٹس کی نقل رکھیں، یا انہیں دوسرے آلے پر لے جائیں۔ درآمد سے صرف اضافہ ہوتا ہے، کچھ مٹتا نہیں۔',
-  'bookmarks.volume': 'جلد {number}',
 };

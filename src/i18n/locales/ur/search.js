@@ -1,8 +1,10 @@
 export default {
   'search.allVolumes': 'تمام {count} محفوظ جلدیں',
-  'search.close': 'تلاش ختم کریں',
-  'search.count': '{count} صفحات پر ملا',
-  'search.count.one': '1 صفحے پر ملا',
+  'search.close': 'نتائج چھپائیں',
+  'search.listSeparator': '، ',
+  'search.place': 'جلد {number}، {place}',
+  'search.done': '{count} صفحات پر ملا',
+  'search.done.one': '1 صفحے پر ملا',
   'search.field': 'اس کتاب میں تلاش کریں',
   'search.hint': 'کوئی لفظ یا عبارت لکھیں۔ اعراب، ہمزہ اور رموزِ اوقاف کا ملنا ضروری نہیں۔',
   'search.next': 'اگلا نتیجہ',
@@ -20,6 +22,6 @@ export default {
   'search.skipped.notLoaded.one': 'جلد {numbers} کا متن ابھی آلے میں نہیں۔',
   'search.stop': 'روکیں',
   'search.stopped': 'تلاش رک گئی، {count} نتائج ملے',
-  'search.thisVolume': 'جلد {number}',
+  'search.thisVolume': 'یہ جلد',
   'search.widen': 'تمام محفوظ جلدوں میں تلاش کریں',
 };

@@ -1,0 +1,51 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLanguage, useT } from '../../i18n';
+import { space } from '../../theme';
+import { listRows } from '../../utils/bookmarks/listing';
+import { titleOf } from '../downloads/wording';
+import EmptyState from '../EmptyState';
+import BookHeading from './BookHeading';
+import ListedBookmark from './ListedBookmark';
+import VolumeHeading from './VolumeHeading';
+
+const ROWS = { book: BookHeading, volume: VolumeHeading, mark: ListedBookmark };
+// A filtered list starts at its top; it must not chase the row that was showing.
+const FREE_POSITION = { disabled: true };
+
+function renderRow({ item: { type, key, ...props } }) {
+  const Row = ROWS[type];
+  return <Row {...props} />;
+}
+
+/** The bookmarks of `groups` (from `groupByBook`) that match `query`. */
+export default function BookmarkList({ groups, query }) {
+  const t = useT();
+  const language = useLanguage();
+  const rows = useMemo(
+    () =>
+      listRows(groups, query, (book) => (book ? titleOf(book, language) : t('bookmarks.quran'))),
+    [groups, query, t, language],
+  );
+
+  if (rows.length === 0)
+    return <EmptyState icon="search-outline" message={t('bookmarks.noMatch')} />;
+  return (
+    <FlashList
+      key={query}
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={FREE_POSITION}
+      contentContainerStyle={styles.list}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useT } from '../../i18n';
+import { useShelf } from '../../store/shelf';
+import { showToast } from '../../store/toast';
+import { loadVolumeIndex } from '../../store/volumeIndex';
+import { followPlace } from '../../utils/reader/place';
+import BookmarkCard from './BookmarkCard';
+
+/** A bookmark in the list of all books. Its volume may since have been deleted or updated. */
+export default function ListedBookmark({ volumeId, mark }) {
+  const t = useT();
+  const navigation = useNavigation();
+  const sha256 = useShelf((shelf) => shelf[volumeId]?.volume.sha256);
+
+  async function open() {
+    if (mark.surah) return navigation.navigate('Surah', { surah: mark.surah, ayah: mark.ayah });
+    if (!sha256) return showToast(t('bookmarks.downloadFirst'));
+    const index = mark.sha256 === sha256 ? null : await loadVolumeIndex(volumeId);
+    const { page, fromEarlierFile } = followPlace(mark, { sha256, labels: index?.labels });
+    if (fromEarlierFile) showToast(t('bookmarks.earlierFileOpened'));
+    return navigation.navigate('Reader', { volumeId, page });
+  }
+
+  function detail() {
+    if (mark.surah) return mark.surahName;
+    if (!sha256) return t('download.notDownloaded');
+    if (mark.sha256 !== sha256) return t('bookmarks.earlierFile');
+    return mark.label && t('bookmarks.filePage', { page: mark.page });
+  }
+
+  return <BookmarkCard volumeId={volumeId} mark={mark} detail={detail()} onOpen={open} />;
+}

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useT } from '../../i18n';
+import { useColors } from '../../theme';
+import useVolumeMarks from './useVolumeMarks';
+
+/** A ribbon that hangs from the top of its parent while the page is bookmarked. */
+export default function PageRibbon({ volume, page }) {
+  const t = useT();
+  const colors = useColors();
+  if (!useVolumeMarks(volume).some((placed) => placed.page === page)) return null;
+  return (
+    <View
+      testID="page-ribbon"
+      accessible
+      role="img"
+      aria-label={t('bookmarks.marked')}
+      style={styles.ribbon}
+    >
+      <Svg width={14} height={36} viewBox="0 0 14 36">
+        <Path d="M0 0h14v36l-7-7-7 7z" fill={colors.gold} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ribbon: { position: 'absolute', top: 0, end: 6, pointerEvents: 'none' },
+});

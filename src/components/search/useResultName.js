@@ -1,0 +1,8 @@
+import { useT } from '../../i18n';
+import usePlaceName from '../bookmarks/usePlaceName';
+
+export default function useResultName() {
+  const t = useT();
+  const nameOf = usePlaceName();
+  return (result) => t('search.place', { number: result.volumeNumber, place: nameOf(result) });
+}

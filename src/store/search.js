@@ -1,0 +1,51 @@
+import { create } from 'zustand';
+import { compileQuery } from '../utils/search/pattern';
+import { searchVolumes } from '../utils/search/searchVolumes';
+import { loadVolumeIndex } from './volumeIndex';
+
+const NO_RESULTS = { status: 'idle', results: [], skipped: [], fraction: 0, current: null };
+
+/**
+ * The one search inside a book, which outlives the drawer and a change of volume. `status` is
+ * 'idle', 'searching', 'stopped' or 'done'; `current` is the position of the result that is open.
+ */
+export const useSearch = create(() => ({ bookId: null, query: '', volumeIds: [], ...NO_RESULTS }));
+
+let cancel = () => {};
+
+/** Searches `volumes` of a book after `delayMs`, in place of any earlier search. */
+export function startSearch({ bookId, query, volumes, delayMs = 0 }) {
+  cancel();
+  const pattern = compileQuery(query);
+  const volumeIds = volumes.map(({ id }) => id);
+  const status = pattern ? 'searching' : 'idle';
+  useSearch.setState({ ...NO_RESULTS, bookId, query, volumeIds, status });
+  if (!pattern) return;
+
+  const controller = new AbortController();
+  const report = ({ done, ...found }) =>
+    useSearch.setState({ ...found, status: done ? 'done' : 'searching' });
+  const { signal } = controller;
+  const timer = setTimeout(
+    () => searchVolumes({ volumes, pattern, loadIndex: loadVolumeIndex, signal, report }),
+    delayMs,
+  );
+  cancel = () => {
+    clearTimeout(timer);
+    controller.abort();
+  };
+}
+
+export function stopSearch() {
+  cancel();
+  useSearch.setState({ status: 'stopped' });
+}
+
+/** Makes a result the current one, and gives its `{ volumeId, page }`. */
+export function openResult(current) {
+  useSearch.setState({ current });
+  const { volumeId, page } = useSearch.getState().results[current];
+  return { volumeId, page };
+}
+
+export const closeResult = () => useSearch.setState({ current: null });
