@@ -7,7 +7,7 @@ import { sha256Of } from './pinned.js';
 
 // A receipt records a finished work, so that a later or an interrupted run need not set it again.
 
-const TOOLS = /typst-ts-node-compiler$|pdf-lib$|@expo-google-fonts\/|\/quran[^/]*$/;
+const TOOLS = /typst-ts-node-compiler$|harfbuzzjs$|pdf-lib$|@expo-google-fonts\/|\/quran[^/]*$/;
 
 /** Changes with the code, the fonts and the tools that decide the bytes of a volume. */
 function digestTypesetter() {

@@ -1,8 +1,8 @@
-import { availableParallelism } from 'node:os';
+import { availableParallelism, totalmem } from 'node:os';
 import Tinypool from 'tinypool';
 
-/** Each worker costs memory, and Typst spreads a volume over the remaining cores by itself. */
-export const DEFAULT_WORKERS = Math.min(availableParallelism(), 4);
+/** One for each core, unless memory is short: a worker needs up to 0.8 GB. */
+export const DEFAULT_WORKERS = Math.min(availableParallelism(), Math.ceil(totalmem() / 2 ** 31));
 
 /** Calls `job` with a function that runs the default export of `moduleUrl` in a pool of workers. */
 export async function withWorkers(moduleUrl, workers, job) {

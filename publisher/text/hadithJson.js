@@ -7,7 +7,7 @@ const NOISE = /[\p{C}\ufffc\\v]/gu;
 
 function hadithBlock({ idInBook, arabic }) {
   const text = markQuotations(arabic.replace(NOISE, ' ')).replace(/[{}]/g, ' ');
-  const number = { style: 'number', text: `${toArabicDigits(idInBook)} ` };
+  const number = { style: 'ornament', text: `${toArabicDigits(idInBook)} ` };
   return {
     kind: 'vowelled',
     runs: [number, ...createRunCutter()(tidy(text.replaceAll('*', ` ${STAR} `)))],

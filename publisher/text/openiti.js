@@ -47,7 +47,7 @@ function createBlockMaker({ listsEntries }) {
 
   return (line) => {
     const lead =
-      line.kind === 'entry' ? [{ style: 'number', text: `${line.number || STAR} ` }] : [];
+      line.kind === 'entry' ? [{ style: 'ornament', text: `${line.number || STAR} ` }] : [];
     const block = { kind: line.kind, runs: [...lead, ...cutRuns(line.text)] };
     return { ...block, listings: listingsOf(line, textOf(block).replace(`${STAR} `, '')) };
   };

@@ -1,4 +1,5 @@
 import { readQuran } from '../bundle/quranSource.js';
+import { plainVolumes } from './plainVolumes.js';
 import { plainBlock, toArabicDigits } from './runs.js';
 
 const TRANSLATION_KINDS = { en: 'english', ur: 'urdu' };
@@ -18,21 +19,18 @@ function ayahBlocks(surah, { language, translation }) {
   ]);
 }
 
-/** The Quran as one volume, alone or with the work's `translation` under each ayah. */
+/** The volumes of the Quran, alone or with the work's `translation` under each ayah. */
 export async function readQuranVolumes(work) {
   const surahs = await readQuran();
   const basmala = plainBlock('basmala', surahs[0].arabic[0]);
-  const sheets = surahs.map((surah) => {
+  const blocks = surahs.flatMap((surah) => {
     const name = `سورة ${surah.nameArabic}`;
-    const title = work.language === 'en' ? `${surah.number}. ${surah.name}` : name;
-    return {
-      label: null,
-      blocks: [
-        plainBlock('heading', name, { listings: [{ title, depth: 1 }] }),
-        ...(WITHOUT_OPENING_BASMALA.includes(surah.number) ? [] : [basmala]),
-        ...ayahBlocks(surah, work),
-      ],
-    };
+    const title = work.language === 'en' ? `${surah.name} (${surah.number})` : name;
+    return [
+      plainBlock('heading', name, { listings: [{ title, depth: 1 }] }),
+      ...(WITHOUT_OPENING_BASMALA.includes(surah.number) ? [] : [basmala]),
+      ...ayahBlocks(surah, work),
+    ];
   });
-  return [{ number: 1, sheets }];
+  return plainVolumes(blocks);
 }

@@ -1,11 +1,12 @@
-// All text arrives as JSON strings, so none of it can be read as Typst markup.
-#let (page: frame, inks, styles, sheets) = json("/volume.json")
-#let ink(name) = rgb(inks.at(name))
+// Draws pages whose lines are already broken. All text arrives as JSON strings, so none of it can
+// be read as Typst markup.
+#let (frame, inks, styles, pages) = json("/volume.json")
+#let inks = inks.pairs().map(((name, value)) => (name, rgb(value))).to-dict()
 #let alignments = (justify: start, start: start, center: center, end: end)
 
 #set document(date: none)
 #set text(font: "Amiri", lang: "ar", fallback: false, hyphenate: false, overhang: false)
-#set par(leading: 0pt, spacing: 0pt)
+#set par(leading: 0pt, spacing: 0pt, linebreaks: "simple")
 #set page(
   width: frame.width * 1pt,
   height: frame.height * 1pt,
@@ -13,70 +14,59 @@
   header-ascent: 10pt,
 )
 
-#let rule(length) = line(length: length, stroke: 0.6pt + ink("rule"))
+#let rule(length) = line(length: length, stroke: 0.6pt + inks.rule)
 #let ornament = grid(
   columns: 3,
   gutter: 7pt,
   align: horizon,
-  rule(54pt), rotate(45deg, square(size: 5pt, fill: ink("rule"))), rule(54pt),
+  rule(54pt), rotate(45deg, square(size: 5pt, fill: inks.rule)), rule(54pt),
 )
 
-// A mark stands between the pieces of a run. The page on which each one lands is reported below.
-#let mark = [#metadata(none)<word>]
-#let set-run((style, pieces)) = {
-  let body = pieces.map(text).join(mark)
-  if style == "plain" { body }
-  else if style == "quran" { text(fill: ink("lapis"), body) }
-  else if style == "number" { text(fill: ink("ochre"), weight: "bold", body) }
-  else { text(fill: ink("ochre"), body) }
+#let draw-run(run) = {
+  if run.style == "plain" { text(run.text) }
+  else if run.style == "quran" { text(fill: inks.lapis, run.text) }
+  else { text(fill: inks.ochre, run.text) }
 }
 
-#let set-block((kind, runs)) = {
-  let style = styles.at(kind)
+#let draw-paragraph(paragraph, spacing) = {
+  let style = styles.at(paragraph.kind)
+  let unit = spacing * 1pt
   // Lines stand on a fixed pitch, whatever marks their letters carry.
   set text(
     font: style.font,
     lang: style.lang,
     size: style.size * 1pt,
-    weight: if style.bold { "bold" } else { "regular" },
-    fill: ink(style.ink),
-    top-edge: style.line * 0.66pt,
-    bottom-edge: style.line * -0.34pt,
+    weight: style.weight,
+    fill: inks.at(style.ink),
+    top-edge: style.line * 0.66 * unit,
+    bottom-edge: style.line * -0.34 * unit,
   )
-  set par(justify: style.align == "justify")
   set align(alignments.at(style.align))
-  block(
-    width: 100%,
-    above: style.above * 1pt,
-    below: 0pt,
-    inset: (x: if kind.starts-with("verse") { 22pt } else { 0pt }),
-    sticky: style.keepWithNext,
-    {
-      par(runs.map(set-run).join())
-      if style.ruled { block(inset: (y: 6pt), ornament) }
-    },
-  )
+  let line-end = linebreak(justify: style.align == "justify")
+  block(width: 100%, above: style.above * unit, below: 0pt, inset: (x: style.inset * 1pt), {
+    par({
+      paragraph.lines.map(runs => runs.map(draw-run).join()).join(line-end)
+      if paragraph.runsOn { line-end }
+    })
+    if style.ruled { block(height: frame.ornament * unit, align(horizon, ornament)) }
+  })
 }
 
-#let running-head(sheet) = {
-  set text(size: 13pt, fill: ink("ochre"))
+#let running-head((title, note, number)) = {
+  set text(size: 13pt, fill: inks.ochre)
   grid(
-    columns: (1fr, auto),
+    columns: (1fr, auto, auto),
+    column-gutter: 6pt,
     align: bottom,
-    sheet.head,
-    text(size: 16pt, weight: "bold", sheet.folio),
+    title, note, text(size: 16pt, weight: "bold", number),
   )
   block(above: 8pt, rule(100%))
 }
 
-#let pages-of(label) = query(label).map(found => found.location().page())
-#let report = context [#metadata((sheets: pages-of(<sheet>), words: pages-of(<word>)))<pages>]
-
-#for (at, sheet) in sheets.enumerate() {
-  page(header: if sheet.head != none { running-head(sheet) }, {
-    [#metadata(none)<sheet>]
-    // The title page is the one that holds the report, and the one that starts lower down.
-    if at == 0 { report + v(80pt) }
-    sheet.blocks.map(set-block).join()
+#for (at, sheet) in pages.enumerate() {
+  page(header: if "head" in sheet { running-head(sheet.head) }, {
+    // The title page starts lower down.
+    if at == 0 { v(80pt) }
+    sheet.paragraphs.map(paragraph => draw-paragraph(paragraph, sheet.spacing)).join()
   })
 }

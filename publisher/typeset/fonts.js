@@ -1,10 +1,15 @@
-import { createRequire } from 'node:module';
+import { readFileSync } from 'node:fs';
 
-const { resolve } = createRequire(import.meta.url);
+const read = (file) => readFileSync(new URL(import.meta.resolve(`@expo-google-fonts/${file}`)));
 
-export const FONT_FILES = {
-  amiri: resolve('@expo-google-fonts/amiri/400Regular/Amiri_400Regular.ttf'),
-  amiriBold: resolve('@expo-google-fonts/amiri/700Bold/Amiri_700Bold.ttf'),
-  quran: resolve('@expo-google-fonts/amiri-quran/400Regular/AmiriQuran_400Regular.ttf'),
-  urdu: resolve('@expo-google-fonts/noto-nastaliq-urdu/400Regular/NotoNastaliqUrdu_400Regular.ttf'),
+/** The bytes of each font, by family and weight. */
+export const FONTS = {
+  Amiri: {
+    regular: read('amiri/400Regular/Amiri_400Regular.ttf'),
+    bold: read('amiri/700Bold/Amiri_700Bold.ttf'),
+  },
+  'Amiri Quran': { regular: read('amiri-quran/400Regular/AmiriQuran_400Regular.ttf') },
+  'Noto Nastaliq Urdu': {
+    regular: read('noto-nastaliq-urdu/400Regular/NotoNastaliqUrdu_400Regular.ttf'),
+  },
 };

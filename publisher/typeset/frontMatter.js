@@ -17,7 +17,6 @@ const NOTICES = {
 
 const sheetOf = (lines) => ({
   label: null,
-  head: null,
   blocks: lines.filter(([, text]) => text).map(([kind, text]) => plainBlock(kind, text)),
 });
 

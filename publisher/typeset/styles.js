@@ -4,6 +4,8 @@ export const PAGE = { width: 390, side: 20, top: 54, bottom: 20 };
 // Lapis and ochre. The Reader's night paper inverts them into gold and blue, where green turns pink.
 export const INKS = { text: '#16161a', lapis: '#17457a', ochre: '#86601a', rule: '#c9a96e' };
 
+export const ORNAMENT_HEIGHT = 18;
+
 const BODY = {
   font: ['Amiri'],
   lang: 'ar',
@@ -11,13 +13,15 @@ const BODY = {
   line: 32,
   above: 7,
   align: 'justify',
-  bold: false,
+  weight: 'regular',
+  inset: 0,
   ink: 'text',
   keepWithNext: false,
   ruled: false,
 };
 const CENTRED = { ...BODY, align: 'center' };
-const TITLE = { ...CENTRED, bold: true, ink: 'lapis', keepWithNext: true };
+const TITLE = { ...CENTRED, weight: 'bold', ink: 'lapis', keepWithNext: true };
+const VERSE = { ...BODY, size: 18, line: 30, inset: 22 };
 const LATIN = { ...BODY, lang: 'en', size: 16, line: 22, align: 'start' };
 const QURAN = { ...BODY, font: ['Amiri Quran'], size: 22, line: 50 };
 
@@ -29,8 +33,8 @@ export const STYLES = {
   chapter: { ...TITLE, size: 22, line: 36, above: 20, ruled: true },
   heading: { ...TITLE, above: 16 },
   ayahTitle: { ...TITLE, size: 15, line: 24, above: 10, align: 'start', ink: 'ochre' },
-  verseOpening: { ...BODY, size: 18, line: 30, align: 'start', keepWithNext: true },
-  verseClosing: { ...BODY, size: 18, line: 30, above: 0, align: 'end' },
+  verseOpening: { ...VERSE, align: 'start', keepWithNext: true },
+  verseClosing: { ...VERSE, above: 0, align: 'end' },
   divider: CENTRED,
 
   scripture: QURAN,

@@ -1,10 +1,12 @@
 import { textOf, toArabicDigits } from '../text/runs.js';
+import { drawPages } from './draw.js';
 import { frontMatter } from './frontMatter.js';
 import { addNavigation } from './navigation.js';
-import { pageHeightFor } from './pageSize.js';
-import { paginate } from './paginate.js';
+import { pageText, paragraphsOf } from './pageContent.js';
+import { linesOf, pageHeightFor, paginate } from './paginate.js';
 
 const LONGEST = { runningHead: 44, contentsTitle: 110, chapterTitle: 70 };
+const CONTINUED = 'تتمة';
 
 function shorten(title, length) {
   if (title.length <= length) return title;
@@ -12,31 +14,39 @@ function shorten(title, length) {
 }
 
 const chapterOf = (block) => block.listings?.find((listing) => listing.depth === 1);
-const isChapterTitle = (block) =>
-  block.kind === 'heading' && chapterOf(block) && textOf(block).length <= LONGEST.chapterTitle;
 
-/** Gives each sheet its running head, and sets short titles of the top rank as chapter openings. */
-function dress(sheets, bookTitle) {
-  let head = bookTitle;
-  return sheets.map(({ label, blocks }) => {
-    head = blocks.map(chapterOf).findLast(Boolean)?.title ?? head;
-    return {
-      label,
-      head: shorten(head, LONGEST.runningHead),
-      folio: label ? toArabicDigits(label) : '',
-      blocks: blocks.map((block) =>
-        isChapterTitle(block) ? { ...block, kind: 'chapter' } : block,
-      ),
+/** A short title of the top rank opens a chapter, in larger type over an ornament. */
+function promote(block) {
+  const isShortTitle = block.kind === 'heading' && textOf(block).length <= LONGEST.chapterTitle;
+  return isShortTitle && chapterOf(block) ? { ...block, kind: 'chapter' } : block;
+}
+
+const withLines = ({ label, blocks }) => ({ label, lines: linesOf(blocks.map(promote)) });
+
+const pagesOf = (sheets, height) =>
+  sheets
+    .flatMap((sheet) => paginate(sheet, height))
+    .map(({ lines, ...page }) => ({ ...page, paragraphs: paragraphsOf(lines) }));
+
+function withRunningHeads(pages, bookTitle) {
+  let chapter = bookTitle;
+  return pages.map((page) => {
+    chapter = page.paragraphs.map(chapterOf).findLast(Boolean)?.title ?? chapter;
+    const head = {
+      title: shorten(chapter, LONGEST.runningHead),
+      note: page.label && page.continued ? CONTINUED : '',
+      number: toArabicDigits(page.label ?? ''),
     };
+    return { ...page, head };
   });
 }
 
 /** Sources skip depths, so an entry's level counts only the shallower entries that it lies under. */
 function contentsOf(pages) {
   const depths = [];
-  return pages.flatMap(({ blocks }, at) =>
-    blocks
-      .flatMap((block) => block.listings ?? [])
+  return pages.flatMap(({ paragraphs }, at) =>
+    paragraphs
+      .flatMap((paragraph) => paragraph.listings)
       .map(({ title, depth }) => {
         while (depths.at(-1) >= depth) depths.pop();
         depths.push(depth);
@@ -47,18 +57,19 @@ function contentsOf(pages) {
 
 /** Typesets one volume `{ number, sheets }` of a work, and resolves to `{ pdf, index }`. */
 export async function typesetVolume(work, volume, volumeCount) {
-  const sheets = dress(volume.sheets, work.titleArabic);
-  const { pdf, pages } = paginate(
-    [...frontMatter(work, volume, volumeCount), ...sheets],
-    pageHeightFor(sheets),
-  );
+  const sheets = volume.sheets.map(withLines);
+  const height = pageHeightFor(sheets);
+  const pages = [
+    ...pagesOf(frontMatter(work, volume, volumeCount).map(withLines), height),
+    ...withRunningHeads(pagesOf(sheets, height), work.titleArabic),
+  ];
   const index = {
     version: 1,
-    labels: pages.map((page) => page.sheet.label),
+    labels: pages.map((page) => page.label),
     contents: contentsOf(pages),
-    pages: pages.map((page) => page.text),
+    pages: pages.map(pageText),
   };
   const part = volumeCount > 1 ? ` - الجزء ${toArabicDigits(volume.number)}` : '';
   const facts = { title: work.titleArabic + part, author: work.authorArabic ?? work.author };
-  return { index, pdf: await addNavigation(pdf, { ...facts, index }) };
+  return { index, pdf: await addNavigation(drawPages(pages, height), { ...facts, index }) };
 }
