@@ -1,5 +1,18 @@
-import Screen from '../components/Screen';
+import BookReader from '../components/reader/BookReader';
+import VolumeUnavailable from '../components/reader/VolumeUnavailable';
+import { usePaper } from '../store/readerPreferences';
+import { useShelf } from '../store/shelf';
+import { palettes, ThemeContext, useColors } from '../theme';
 
-export default function ReaderScreen() {
-  return <Screen title="Reader" />;
+export default function ReaderScreen({ route }) {
+  const { volumeId, page } = route.params;
+  const stored = useShelf((shelf) => shelf[volumeId]);
+  const appColors = useColors();
+  const isNight = usePaper() === 'night';
+  if (!stored) return <VolumeUnavailable volumeId={volumeId} />;
+  return (
+    <ThemeContext value={isNight ? palettes.dark : appColors}>
+      <BookReader key={stored.book.id} stored={stored} linkedPage={page} />
+    </ThemeContext>
+  );
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useT } from '../../i18n';
+import { useLanguage, useT } from '../../i18n';
 import { useBook } from '../../store/books';
 import { space } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
+import { titleOf } from '../downloads/wording';
 import Icon from '../Icon';
 import ProgressBar from '../ProgressBar';
 import useLastRead from './useLastRead';
@@ -12,6 +13,7 @@ import useLastRead from './useLastRead';
 /** Opens the downloaded volume that was read last. It is null when there is none. */
 export default function ContinueReading({ style }) {
   const t = useT();
+  const language = useLanguage();
   const navigation = useNavigation();
   const lastRead = useLastRead();
   const book = useBook(lastRead?.book.id);
@@ -31,7 +33,7 @@ export default function ContinueReading({ style }) {
             {t('reader.continue')}
           </AppText>
           <AppText variant="row" numberOfLines={2}>
-            {book.title}
+            {titleOf(book, language)}
           </AppText>
           <AppText variant="detail" tone="muted">
             {t(book.volumes.length > 1 ? 'reader.volumeAndPageOf' : 'reader.pageOf', place)}

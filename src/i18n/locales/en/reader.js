@@ -35,7 +35,6 @@ export default {
   'reader.mode.paged': 'Page by page',
   'reader.mode.scroll': 'Scroll',
   'reader.nightMode': 'Night mode',
-  'reader.noCatalog': 'This volume is not on your device, and the library could not be reached.',
   'reader.noSuchPage': 'Enter a page from 1 to {pageCount}.',
   'reader.noSuchPrinted': 'No page is printed {label}. This volume runs from {first} to {last}.',
   'reader.notDownloaded': 'This volume is not on your device. Download it to read it.',
@@ -45,7 +44,6 @@ export default {
   'reader.numbering.message':
     'Enter the number printed on page {page} of the file. The other pages are counted from it.',
   'reader.numbering.remove': 'Remove the numbers',
-  'reader.openLibrary': 'Open the library',
   'reader.page': 'Page {page}',
   'reader.pageAndPrinted': 'Page {page} · printed {label}',
   'reader.pageOf': 'Page {page} of {pageCount}',

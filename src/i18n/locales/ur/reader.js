@@ -35,7 +35,6 @@ export default {
   'reader.mode.paged': 'صفحہ بہ صفحہ',
   'reader.mode.scroll': 'مسلسل',
   'reader.nightMode': 'نائٹ موڈ',
-  'reader.noCatalog': 'یہ جلد آپ کے آلے میں نہیں ہے، اور کتب خانے سے رابطہ نہیں ہو سکا۔',
   'reader.noSuchPage': '1 سے {pageCount} تک کا صفحہ نمبر لکھیں۔',
   'reader.noSuchPrinted': 'کسی صفحے پر {label} نہیں چھپا۔ یہ جلد {first} سے {last} تک ہے۔',
   'reader.notDownloaded': 'یہ جلد آپ کے آلے میں نہیں ہے۔ پڑھنے کے لیے اسے ڈاؤن لوڈ کریں۔',
@@ -45,7 +44,6 @@ export default {
   'reader.numbering.message':
     'فائل کے صفحہ {page} پر چھپا ہوا نمبر لکھیں۔ باقی صفحات اسی سے گنے جائیں گے۔',
   'reader.numbering.remove': 'نمبر ہٹا دیں',
-  'reader.openLibrary': 'کتب خانہ کھولیں',
   'reader.page': 'صفحہ {page}',
   'reader.pageAndPrinted': 'صفحہ {page}، مطبوعہ {label}',
   'reader.pageOf': '{pageCount} میں سے صفحہ {page}',

@@ -1,0 +1,83 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../i18n';
+import { jumpTo } from '../../store/readerJumps';
+import { space, TOUCH_TARGET, useColors } from '../../theme';
+import { labelAt } from '../../utils/reader/place';
+import { startsRightToLeft } from '../../utils/text/script';
+import AppText from '../AppText';
+import Direction from '../Direction';
+import IconButton from '../IconButton';
+import Touchable from '../Touchable';
+import ChapterTitle from './ChapterTitle';
+import { useSession } from './session';
+
+/** Deeper entries are indented no further, or no room would be left for their titles. */
+const MAX_INDENTS = 4;
+
+/** `isExpanded` is undefined for an entry that cannot be opened. `parent` says where a match lies. */
+function ContentsRow({ at, entry, parent, depth, isCurrent, isExpanded, onToggle }) {
+  const t = useT();
+  const colors = useColors();
+  const session = useSession();
+  const { title, page } = entry;
+  const label = labelAt(session.getState().labels, page);
+  const look = {
+    borderColor: colors.border,
+    backgroundColor: isCurrent ? colors.selected : undefined,
+  };
+  return (
+    <Direction rtl={startsRightToLeft(title)} style={[styles.row, look]}>
+      <Touchable
+        testID={`chapter-${at}`}
+        aria-current={isCurrent ? 'location' : undefined}
+        accessibilityState={{ selected: isCurrent }}
+        style={[styles.entry, { paddingStart: space.lg * (1 + Math.min(depth, MAX_INDENTS)) }]}
+        onPress={() => jumpTo(session, { page, chapter: entry })}
+      >
+        <View style={styles.titles}>
+          <ChapterTitle
+            title={title}
+            variant={depth === 0 ? 'row' : 'body'}
+            tone={isCurrent ? 'accent' : 'text'}
+            numberOfLines={3}
+          />
+          {parent ? (
+            <ChapterTitle title={parent.title} variant="caption" tone="muted" numberOfLines={1} />
+          ) : null}
+        </View>
+        <AppText variant="detail" tone={isCurrent ? 'accent' : 'muted'}>
+          {label ? t('reader.printedShort', { label }) : String(page)}
+        </AppText>
+      </Touchable>
+      {isExpanded === undefined ? null : (
+        <IconButton
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          size={18}
+          tone="muted"
+          label={t('reader.contents.sections', { title })}
+          aria-expanded={isExpanded}
+          style={styles.toggle}
+          onPress={() => onToggle(at)}
+        />
+      )}
+    </Direction>
+  );
+}
+
+export default memo(ContentsRow);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: StyleSheet.hairlineWidth },
+  entry: {
+    flex: 1,
+    minHeight: TOUCH_TARGET + space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+    paddingEnd: space.md,
+  },
+  titles: { flex: 1 },
+  toggle: { marginStart: -space.md },
+});

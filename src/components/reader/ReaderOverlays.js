@@ -1,0 +1,31 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { takeBackButton } from '../../services/backButton';
+import { closeOverlay } from '../../store/readerSession';
+import PrintedNumberDialog from './PrintedNumberDialog';
+import ReaderDrawer from './ReaderDrawer';
+import { useReader, useSession } from './session';
+import VolumeSwitcher from './VolumeSwitcher';
+import WebLinkDialog from './WebLinkDialog';
+
+/** The drawer and the dialogs. The back button closes whatever is open before it leaves the Reader. */
+export default function ReaderOverlays() {
+  const session = useSession();
+  const overlay = useReader((state) => state.overlay);
+
+  useFocusEffect(
+    useCallback(
+      () => (overlay ? takeBackButton(() => closeOverlay(session)) : undefined),
+      [overlay, session],
+    ),
+  );
+
+  return (
+    <>
+      {overlay === 'drawer' ? <ReaderDrawer /> : null}
+      {overlay === 'volumes' ? <VolumeSwitcher /> : null}
+      {overlay === 'numbering' ? <PrintedNumberDialog /> : null}
+      <WebLinkDialog />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { useLanguage, useT } from '../../i18n';
+import { useBook } from '../../store/books';
+import { openOverlay } from '../../store/readerSession';
+import { space, TOUCH_TARGET } from '../../theme';
+import AppText from '../AppText';
+import { titleOf } from '../downloads/wording';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
+import ChapterTitle from './ChapterTitle';
+import { BAR_TEXT } from './metrics';
+import { useReader, useSession } from './session';
+
+/** The title over the current chapter. In a set, it opens the volume switcher. */
+export default function VolumeHeading() {
+  const t = useT();
+  const language = useLanguage();
+  const session = useSession();
+  const { book, volume } = useReader((state) => state.stored);
+  const chapter = useReader((state) => state.chapter);
+  const isSet = useBook(book.id)?.volumes.length > 1;
+  const lines = (
+    <>
+      <View style={styles.title}>
+        <AppText variant="row" style={styles.name} {...BAR_TEXT}>
+          {titleOf(book, language)}
+        </AppText>
+        {isSet ? (
+          <>
+            <AppText variant="label" tone="accent" {...BAR_TEXT}>
+              {t('reader.volumeShort', volume)}
+            </AppText>
+            <Icon name="chevron-down" size={14} tone="accent" />
+          </>
+        ) : null}
+      </View>
+      {chapter ? (
+        <ChapterTitle
+          testID="chapter"
+          title={chapter.title}
+          variant="caption"
+          tone="muted"
+          align="center"
+          {...BAR_TEXT}
+        />
+      ) : null}
+    </>
+  );
+  return isSet ? (
+    <Touchable
+      testID="open-volumes"
+      accessibilityHint={t('reader.volumes')}
+      style={styles.heading}
+      onPress={() => openOverlay(session, 'volumes')}
+    >
+      {lines}
+    </Touchable>
+  ) : (
+    <View role="heading" style={styles.heading}>
+      {lines}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flex: 1,
+    minHeight: TOUCH_TARGET + space.xs,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
+  title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  name: { flexShrink: 1 },
+});

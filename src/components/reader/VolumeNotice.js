@@ -1,0 +1,16 @@
+import { useLanguage } from '../../i18n';
+import VolumeRow from '../downloads/VolumeRow';
+import { titleOf } from '../downloads/wording';
+import EmptyState from '../EmptyState';
+import Screen from '../Screen';
+
+/** Says why a volume cannot be shown, over the row that downloads or deletes it. */
+export default function VolumeNotice({ book, volume, ...notice }) {
+  const language = useLanguage();
+  return (
+    <Screen title={titleOf(book, language)}>
+      <EmptyState testID="reader-notice" {...notice} />
+      <VolumeRow book={book} volume={volume} />
+    </Screen>
+  );
+}
