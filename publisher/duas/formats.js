@@ -2,7 +2,7 @@ import { hasArabicScript } from '../../src/utils/text/script.js';
 import { parseInterleaved, parsePassages } from './companion.js';
 
 const ADHKAR_TIMES = { morning: 1, evening: 2, both: 0 };
-const CITED_BY_LINE = { en: 'Cited under each passage', ur: 'حوالہ ہر عبارت کے نیچے درج ہے' };
+const CITED_BY_LINE = { en: 'cited under each passage', ur: 'ہر عبارت کے نیچے درج ہے' };
 
 function fromQuran({ ayat }, { quran }) {
   const [number, first, last = first] = ayat.split(/[:-]/).map(Number);
@@ -18,14 +18,16 @@ function fromQuran({ ayat }, { quran }) {
   };
 }
 
+/** Some cells were stored with an apostrophe's SQL escape, or with a field separator. */
+const textOfCell = (cell) => cell?.replaceAll("''", "'").replaceAll('\x1f', '').trim() || undefined;
+
 /** `lacksDay` marks a table with a row for each day of the month but that one. */
 async function fromMobi({ table, lacksDay }, { database }) {
   const query = await database('duas/duas-mobi/duas.sqlite');
   const hasUrdu = query(`SELECT 1 FROM pragma_table_info(?) WHERE name = 'urdu'`, [table]).length;
   const rows = query(`SELECT arabic, english, ${hasUrdu ? 'urdu' : 'NULL'} FROM ${table}`);
   const lines = rows
-    // Some apostrophes were stored with their SQL escape.
-    .map((row) => row.map((cell) => cell?.replaceAll("''", "'").trim() || undefined))
+    .map((row) => row.map(textOfCell))
     .filter(([arabic]) => arabic)
     .map(([arabic, english, urdu], at) => ({
       ...(hasArabicScript(arabic) ? { arabic } : { instruction: true }),

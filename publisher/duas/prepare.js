@@ -23,8 +23,8 @@ function sourceOf(works, collection) {
   }
   const { title } = DUA_COLLECTIONS[collection];
   return {
-    en: `From ${title}. The original work is not stated.`,
-    ur: `ماخذ: \u2066${title}\u2069۔ اصل کتاب کا نام درج نہیں۔`,
+    en: `${title}; the original work is not stated`,
+    ur: `مجموعہ \u2066${title}\u2069؛ اصل کتاب کا نام درج نہیں`,
   };
 }
 

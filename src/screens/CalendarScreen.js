@@ -1,5 +1,54 @@
+import { useState } from 'react';
+import Banner from '../components/Banner';
+import HijriOffsetPicker from '../components/calendar/HijriOffsetPicker';
+import MonthGrid from '../components/calendar/MonthGrid';
+import MonthOccasions from '../components/calendar/MonthOccasions';
+import Card from '../components/Card';
+import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
+import SectionTitle from '../components/SectionTitle';
+import { useT } from '../i18n';
+import { useHijriCalendar } from '../store/hijri';
+import { useToday } from '../store/today';
+import { hijriDateIn, LAST_MONTH_INDEX, nearestMonthIndex } from '../utils/hijri/convert';
+import { formatHijriDate } from '../utils/hijri/format';
+import { daysOfMonth } from '../utils/hijri/month';
 
-export default function CalendarScreen() {
-  return <Screen title="Calendar" />;
+export default function CalendarScreen({ navigation }) {
+  const t = useT();
+  const calendar = useHijriCalendar();
+  const { civilDate, hijriCivilDate } = useToday();
+  const [browsedIndex, setBrowsedIndex] = useState(null);
+  const index = browsedIndex ?? nearestMonthIndex(calendar, hijriCivilDate);
+  const days = daysOfMonth(calendar, index);
+  const [isFirst, isLast] = [index === 0, index === LAST_MONTH_INDEX];
+  const openDay = (date) => navigation.navigate('OccasionDetail', { date });
+
+  return (
+    <Screen
+      title={t('calendar.title')}
+      subtitle={formatHijriDate(t, hijriDateIn(calendar, hijriCivilDate))}
+      actions={
+        <IconButton
+          icon="today-outline"
+          label={t('calendar.today')}
+          onPress={() => setBrowsedIndex(null)}
+        />
+      }
+    >
+      {isFirst || isLast ? <Banner message={t('calendar.range')} /> : null}
+      <MonthGrid
+        days={days}
+        today={civilDate}
+        onPrevious={isFirst ? undefined : () => setBrowsedIndex(index - 1)}
+        onNext={isLast ? undefined : () => setBrowsedIndex(index + 1)}
+        onOpenDay={openDay}
+      />
+      <MonthOccasions days={days} onOpenDay={openDay} />
+      <SectionTitle>{t('calendar.offset')}</SectionTitle>
+      <Card>
+        <HijriOffsetPicker />
+      </Card>
+    </Screen>
+  );
 }

@@ -1,5 +1,70 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import Card from '../components/Card';
+import ListRow from '../components/ListRow';
+import PendingContent from '../components/PendingContent';
+import SurahRow from '../components/quran/SurahRow';
 import Screen from '../components/Screen';
+import useContent from '../components/useContent';
+import { useLanguage, useT } from '../i18n';
+import { loadSurahList } from '../services/texts';
+import { useQuranPosition } from '../store/quran';
+import { column, space } from '../theme';
+import { surahName } from '../utils/quran/names';
 
-export default function QuranScreen() {
-  return <Screen title="Quran" />;
+function LastRead({ surahs, onOpen }) {
+  const t = useT();
+  const language = useLanguage();
+  const position = useQuranPosition((state) => state.position);
+  const surah = position && surahs[position.surah - 1];
+  if (!surah) return null;
+  return (
+    <View style={styles.lastRead}>
+      <Card flush selected>
+        <ListRow
+          testID="quran-continue"
+          icon="book-outline"
+          title={t('quran.continue')}
+          detail={t('quran.place', { surah: surahName(surah, language), ayah: position.ayah })}
+          onPress={() => onOpen(position)}
+        />
+      </Card>
+    </View>
+  );
 }
+
+export default function QuranScreen({ navigation }) {
+  const t = useT();
+  const { data: surahs, retry } = useContent(loadSurahList);
+  const open = (place) => navigation.navigate('Surah', place);
+
+  // With no ayah in its address, a surah reopens where it was left, also after a browser's reload.
+  function openFromStart(surah) {
+    const wouldResume = useQuranPosition.getState().position?.surah === surah;
+    open(wouldResume ? { surah, ayah: 1 } : { surah });
+  }
+
+  return (
+    <Screen title={t('quran.title')} scroll={false}>
+      {surahs ? (
+        <>
+          <LastRead surahs={surahs} onOpen={open} />
+          <FlashList
+            data={surahs}
+            contentContainerStyle={styles.list}
+            renderItem={({ item }) => (
+              <SurahRow surah={item} onPress={() => openFromStart(item.number)} />
+            )}
+          />
+        </>
+      ) : (
+        <PendingContent retry={retry} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  lastRead: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  list: { paddingBottom: space.lg },
+});

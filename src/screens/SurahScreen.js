@@ -1,5 +1,56 @@
+import { useState } from 'react';
+import EmptyState from '../components/EmptyState';
+import IconButton from '../components/IconButton';
+import PendingContent from '../components/PendingContent';
+import AyahList from '../components/quran/AyahList';
+import TranslationDialog from '../components/quran/TranslationDialog';
 import Screen from '../components/Screen';
+import useContent from '../components/useContent';
+import { useLanguage, useT } from '../i18n';
+import { loadSurah } from '../services/texts';
+import { numberParam } from '../utils/quran/ayah';
+import { surahDetail, surahName } from '../utils/quran/names';
 
-export default function SurahScreen() {
-  return <Screen title="Surah" />;
+export default function SurahScreen({ navigation, route: { params } }) {
+  const t = useT();
+  const language = useLanguage();
+  const [choosingTranslation, setChoosingTranslation] = useState(false);
+  const { data: surah, retry } = useContent(loadSurah, numberParam(params.surah));
+  const askedAyah = numberParam(params.ayah);
+
+  if (!surah) {
+    return (
+      <Screen title={t('quran.title')}>
+        {surah === null ? (
+          <EmptyState
+            icon="book-outline"
+            message={t('quran.noSuchSurah')}
+            action={{ label: t('quran.allSurahs'), onPress: () => navigation.popTo('Quran') }}
+          />
+        ) : (
+          <PendingContent retry={retry} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      scroll={false}
+      title={surahName(surah, language)}
+      subtitle={surahDetail(t, language, surah, surah.arabic.length)}
+      actions={
+        <IconButton
+          icon="language-outline"
+          label={t('quran.translation')}
+          onPress={() => setChoosingTranslation(true)}
+        />
+      }
+    >
+      <AyahList key={`${surah.number}:${askedAyah}`} surah={surah} askedAyah={askedAyah} />
+      {choosingTranslation ? (
+        <TranslationDialog onClose={() => setChoosingTranslation(false)} />
+      ) : null}
+    </Screen>
+  );
 }

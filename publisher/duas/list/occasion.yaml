@@ -40,12 +40,6 @@ months:
     tradition: sunni
     text: { format: tirmidhi, number: 3451 }
     occasions: [new-year, rajab, ramadan]
-  - id: muharram-first
-    en: Dua for the first of Muharram
-    ur: یکم محرم کی دعا
-    tradition: shia
-    text: { format: mobi, table: muharram1 }
-    occasions: [new-year]
   - id: rajab
     en: Dua after the prayers in Rajab
     ur: رجب میں نماز کے بعد کی دعا

@@ -1,1 +1,25 @@
-export default {};
+export default {
+  'quran.addBookmark': 'Bookmark ayah {reference}',
+  'quran.allSurahs': 'See all surahs',
+  'quran.arabicOnly': 'Arabic only',
+  'quran.ayahCount': '{count} ayat',
+  'quran.continue': 'Continue reading',
+  'quran.credit': 'Uthmani text from the Quranic Universal Library.',
+  'quran.creditWithTranslation':
+    'Uthmani text from the Quranic Universal Library. Translation by {name}.',
+  'quran.meccan': 'Meccan',
+  'quran.medinan': 'Medinan',
+  'quran.nextSurah': 'Next surah',
+  'quran.noSuchSurah': 'There is no such surah. They are numbered 1 to 114.',
+  'quran.place': '{surah}, ayah {ayah}',
+  'quran.removeBookmark': 'Remove the bookmark on ayah {reference}',
+  'quran.title': 'Quran',
+  'quran.translation': 'Translation',
+  'quran.translator.jawadi': 'Syed Zeeshan Haider Jawadi',
+  'quran.translator.maududi': "Abul A'la Maududi",
+  'quran.translator.saheeh': 'Saheeh International',
+  'quran.translator.shakir': 'M. H. Shakir',
+  'texts.language.en': 'English',
+  'texts.language.ur': 'Urdu',
+  'texts.loadFailed': 'This text could not be loaded.',
+};

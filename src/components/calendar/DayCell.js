@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../i18n';
+import { radius, useColors } from '../../theme';
+import { formatHijriDate } from '../../utils/hijri/format';
+import { partsOf } from '../../utils/time/civilDate';
+import { formatCivilDate } from '../../utils/time/format';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+import { KINDS } from './kinds';
+
+const MARK = 5;
+const TEXT = { align: 'center', maxFontSizeMultiplier: 1.4 };
+
+/** The Hijri day over the Gregorian one, with a dot for each occasion. */
+export default function DayCell({ day: { civilDate, hijriDate, occasions }, isToday, onPress }) {
+  const t = useT();
+  const colors = useColors();
+  const label = [
+    formatHijriDate(t, hijriDate),
+    formatCivilDate(t, civilDate),
+    ...(isToday ? [t('calendar.today')] : []),
+    ...occasions.map(({ id }) => t(`occasion.${id}`)),
+  ].join('. ');
+  const fill = isToday ? colors.accent : occasions.length > 0 && colors.goldFill;
+  return (
+    <Touchable testID={`day-${civilDate}`} aria-label={label} style={styles.cell} onPress={onPress}>
+      <View style={[styles.face, fill && { backgroundColor: fill }]}>
+        <AppText {...TEXT} variant="row" tone={isToday ? 'onAccent' : 'text'}>
+          {hijriDate.day}
+        </AppText>
+        <AppText {...TEXT} variant="caption" tone={isToday ? 'onAccent' : 'muted'}>
+          {partsOf(civilDate).day}
+        </AppText>
+        <View style={styles.marks}>
+          {occasions.map(({ id, kind }) => (
+            <View
+              key={id}
+              testID={`mark-${id}`}
+              style={[
+                styles.mark,
+                { backgroundColor: colors[isToday ? 'onAccent' : KINDS[kind].tone] },
+              ]}
+            />
+          ))}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1 },
+  face: { margin: 2, paddingVertical: 4, borderRadius: radius.field, alignItems: 'center' },
+  marks: { height: MARK, marginTop: 2, flexDirection: 'row', gap: 3 },
+  mark: { width: MARK, height: MARK, borderRadius: radius.pill },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { useLanguage, useT } from '../../i18n';
+import { column, space, useColors } from '../../theme';
+import { surahDetail, surahName } from '../../utils/quran/names';
+import AppText from '../AppText';
+import Card from '../Card';
+
+const BADGE = 36;
+
+export default function SurahRow({ surah, onPress }) {
+  const t = useT();
+  const language = useLanguage();
+  const colors = useColors();
+  return (
+    <View style={styles.cell}>
+      <Card testID={`surah-${surah.number}`} style={styles.card} onPress={onPress}>
+        <View style={styles.badge}>
+          <View style={[styles.diamond, { borderColor: colors.gold }]} />
+          <AppText variant="caption" tone="goldText" align="center" maxFontSizeMultiplier={1.2}>
+            {surah.number}
+          </AppText>
+        </View>
+        <View style={styles.names}>
+          <AppText variant="row" script={language === 'ur' ? 'arabic' : 'latin'}>
+            {surahName(surah, language)}
+          </AppText>
+          <AppText variant="detail" tone="muted">
+            {surahDetail(t, language, surah, surah.ayahCount)}
+          </AppText>
+        </View>
+        {language === 'ur' ? null : (
+          <AppText script="arabic" size={20} tone="accent" maxFontSizeMultiplier={1.2}>
+            {surah.nameArabic}
+          </AppText>
+        )}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { ...column, paddingHorizontal: space.lg, paddingTop: space.sm },
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  badge: { width: BADGE, height: BADGE, alignItems: 'center', justifyContent: 'center' },
+  diamond: {
+    position: 'absolute',
+    width: 28,
+    height: 28,
+    borderWidth: 1.5,
+    borderRadius: 5,
+    transform: [{ rotate: '45deg' }],
+  },
+  names: { flex: 1 },
+});

@@ -1,0 +1,19 @@
+import { parseWholeNumber } from '../text/digits.js';
+
+const END_OF_AYAH = '\u06dd';
+const ARABIC_ZERO = 0x660;
+
+/** The ayah with its number, which the font draws inside the closing rosette. */
+export function withAyahMark(text, number) {
+  const digits = String(number).replace(/\d/g, (it) => String.fromCharCode(ARABIC_ZERO + +it));
+  return `${text}\u00a0${END_OF_AYAH}${digits}`;
+}
+
+/** A number from a route, which a link gives as any text. Null if it is not one. */
+export const numberParam = (param) => parseWholeNumber(String(param));
+
+/** Where a surah opens: at the ayah asked for, or else at the last place read if that is in it. */
+export function openingAyah({ number, arabic }, asked, position) {
+  const ayah = asked ?? (position?.surah === number ? position.ayah : 1);
+  return Math.min(Math.max(ayah, 1), arabic.length);
+}
