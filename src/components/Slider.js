@@ -1,8 +1,8 @@
 import NativeSlider from '@react-native-community/slider';
-import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET, useColors } from '../theme';
 import Direction, { useIsRtl } from './Direction';
+import useSliderHold from './useSliderHold';
 
 /**
  * `onChange` follows the thumb, and must update `value`. `onCommit` comes when it is let go.
@@ -23,19 +23,7 @@ export default function Slider({
 }) {
   const colors = useColors();
   const layoutIsRtl = useIsRtl();
-  const held = useRef(false);
-
-  function change(next) {
-    onChange(next);
-    // A screen reader moves the thumb without holding it, so no release follows.
-    if (!held.current) onCommit?.(next);
-  }
-
-  function release(last) {
-    held.current = false;
-    onCommit?.(last);
-  }
-
+  const { hold, move, release } = useSliderHold({ onChange, onCommit });
   return (
     <Direction rtl={false} style={style}>
       <NativeSlider
@@ -48,8 +36,8 @@ export default function Slider({
         minimumValue={min}
         maximumValue={max}
         step={step}
-        onSlidingStart={() => (held.current = true)}
-        onValueChange={change}
+        onSlidingStart={hold}
+        onValueChange={move}
         onSlidingComplete={release}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.control}

@@ -1,7 +1,12 @@
-import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { TOUCH_TARGET, useColors } from '../theme';
 import { useIsRtl } from './Direction';
+import useSliderHold from './useSliderHold';
+
+const THUMB =
+  'appearance: none; width: 18px; height: 18px; border: 0; border-radius: 50%; background: currentColor';
+/** Only a style sheet reaches the thumb. */
+const THUMB_RULES = `.slider::-webkit-slider-thumb {${THUMB}} .slider::-moz-range-thumb {${THUMB}}`;
 
 /** The browser's own slider, since the package's web version takes no keys. */
 export default function Slider({
@@ -19,36 +24,39 @@ export default function Slider({
 }) {
   const colors = useColors();
   const layoutIsRtl = useIsRtl();
-  const input = useRef(null);
-
-  // React's onChange is the DOM's input event. Only the DOM's change event waits for the release.
-  useEffect(() => {
-    const element = input.current;
-    const commit = () => onCommit?.(element.valueAsNumber);
-    element.addEventListener('change', commit);
-    return () => element.removeEventListener('change', commit);
-  }, [onCommit]);
-
+  const isRtl = rtl ?? layoutIsRtl;
+  const { hold, move, release } = useSliderHold({ onChange, onCommit });
+  const filled = `${((value - min) / (max - min)) * 100}%`;
+  const track = `linear-gradient(to ${isRtl ? 'left' : 'right'}, ${colors.accent} ${filled}, ${colors.control} ${filled})`;
+  const letGo = (event) => release(event.target.valueAsNumber);
   return (
     <View style={style}>
+      <style href="slider" precedence="default">
+        {THUMB_RULES}
+      </style>
       <input
-        ref={input}
+        className="slider"
         type="range"
         data-testid={testID}
         aria-label={label}
         aria-valuetext={valueText}
-        dir={(rtl ?? layoutIsRtl) ? 'rtl' : 'ltr'}
+        dir={isRtl ? 'rtl' : 'ltr'}
         value={value}
         min={min}
         max={max}
         step={step}
-        onChange={(event) => onChange(event.target.valueAsNumber)}
+        onPointerDown={hold}
+        onChange={(event) => move(event.target.valueAsNumber)}
+        onPointerUp={letGo}
+        onPointerCancel={letGo}
         style={{
           width: '100%',
           height: TOUCH_TARGET,
           margin: 0,
-          accentColor: colors.accent,
-          colorScheme: colors.isDark ? 'dark' : 'light',
+          appearance: 'none',
+          touchAction: 'pan-y',
+          color: colors.accent,
+          background: `${track} center / 100% 3px no-repeat`,
         }}
       />
     </View>

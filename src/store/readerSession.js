@@ -47,6 +47,8 @@ export const createSession = ({ stored, linkedPage, visit }) =>
     hasShownPage: false,
     /** The page field's complaint, as `{ key, values }`. */
     pageError: null,
+    /** The page under the scrubber's thumb, while it is held. */
+    scrubbedPage: null,
     barsShown: true,
     /** 'drawer', 'display', 'volumes', 'numbering' or null. */
     overlay: null,

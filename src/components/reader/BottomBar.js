@@ -79,7 +79,7 @@ export default function BottomBar() {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   // The two rows become one where the screen is wide, and so perhaps short.
-  rows: { flexDirection: 'row', flexWrap: 'wrap' },
+  rows: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: 2 },
   row: {
     flexGrow: 1,
     flexShrink: 1,

@@ -12,7 +12,7 @@ export default function Floating({ pill, style, ...viewProps }) {
 
 const styles = StyleSheet.create({
   surface: { alignSelf: 'center', borderWidth: 1, boxShadow: '0 2px 10px rgba(0, 0, 0, 0.14)' },
-  card: { width: '100%', maxWidth: 480, flexShrink: 1, borderRadius: radius.dialog },
+  card: { width: '100%', flexShrink: 1, borderRadius: radius.dialog },
   pill: {
     maxWidth: '100%',
     flexDirection: 'row',

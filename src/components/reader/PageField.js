@@ -16,6 +16,7 @@ export default function PageField() {
   const countsPrinted = useCountsPrinted();
   const isInvalid = useReader((state) => state.pageError !== null);
   const [typed, setTyped] = useState('');
+  const [isFocused, setFocused] = useState(false);
   const input = useRef(null);
 
   function edit(text) {
@@ -37,9 +38,10 @@ export default function PageField() {
     }
   }
 
+  const borderColor = isFocused ? colors.accent : colors.border;
   const look = {
     backgroundColor: colors.background,
-    borderColor: isInvalid ? colors.danger : colors.border,
+    borderColor: isInvalid ? colors.danger : borderColor,
   };
   return (
     <View style={[styles.field, look]}>
@@ -66,6 +68,8 @@ export default function PageField() {
         maxLength={40}
         maxFontSizeMultiplier={BAR_TEXT.maxFontSizeMultiplier}
         value={typed}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         onChangeText={edit}
         onSubmitEditing={submit}
         style={[styles.input, { color: colors.text }]}
@@ -101,6 +105,8 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     fontSize: 16,
     textAlign: 'center',
+    // The pill's border shows the focus.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { takeBackButton } from '../../services/backButton';
 import { closeOverlay } from '../../store/readerSession';
+import NoteEditor from '../bookmarks/NoteEditor';
 import PrintedNumberDialog from './PrintedNumberDialog';
 import ReaderDrawer from './ReaderDrawer';
 import { useReader, useSession } from './session';
@@ -26,6 +27,7 @@ export default function ReaderOverlays() {
       {overlay === 'volumes' ? <VolumeSwitcher /> : null}
       {overlay === 'numbering' ? <PrintedNumberDialog /> : null}
       <WebLinkDialog />
+      <NoteEditor />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n';
 import { usePaper } from '../../store/readerPreferences';
@@ -10,6 +10,7 @@ import Direction from '../Direction';
 import Touchable from '../Touchable';
 import ChapterTitle from './ChapterTitle';
 import { HEAD_HEIGHT } from './metrics';
+import NextVolumeButton from './NextVolumeButton';
 import { paletteOn } from './palette';
 import { useReader, useSession } from './session';
 
@@ -28,23 +29,27 @@ export default function RunningHead() {
   const text = { variant: 'caption', tone: 'muted', numberOfLines: 1, allowFontScaling: false };
   return (
     <ThemeContext value={paletteOn(paper)}>
-      <Touchable
-        testID="show-bars"
-        aria-label={t('reader.showBars')}
-        style={[styles.head, { top: insets.top, left: insets.left, right: insets.right }]}
-        onPress={() => toggleBars(session)}
-      >
-        <Direction rtl={readsRightToLeft(book)} style={styles.line}>
-          <ChapterTitle title={title} style={styles.title} {...text} />
-          <AppText {...text}>{position}</AppText>
-        </Direction>
-      </Touchable>
+      <View style={[styles.head, { top: insets.top, left: insets.left, right: insets.right }]}>
+        <Touchable
+          testID="show-bars"
+          aria-label={t('reader.showBars')}
+          style={styles.button}
+          onPress={() => toggleBars(session)}
+        >
+          <Direction rtl={readsRightToLeft(book)} style={styles.line}>
+            <ChapterTitle title={title} style={styles.title} {...text} />
+            <AppText {...text}>{position}</AppText>
+          </Direction>
+        </Touchable>
+        <NextVolumeButton />
+      </View>
     </ThemeContext>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { position: 'absolute', height: TOUCH_TARGET },
+  head: { position: 'absolute', flexDirection: 'row' },
+  button: { flex: 1, height: TOUCH_TARGET },
   line: {
     height: HEAD_HEIGHT,
     flexDirection: 'row',

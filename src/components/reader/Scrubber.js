@@ -1,11 +1,8 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
 import { jumpTo } from '../../store/readerJumps';
-import { space } from '../../theme';
 import { readsRightToLeft } from '../../utils/reader/direction';
 import Slider from '../Slider';
-import ScrubberPreview from './ScrubberPreview';
 import { useReader, useSession } from './session';
 
 /** Runs through the volume in its own direction. The page changes when the thumb is let go. */
@@ -15,33 +12,31 @@ export default function Scrubber() {
   const rtl = useReader((state) => readsRightToLeft(state.stored.book));
   const page = useReader((state) => state.page);
   const pageCount = useReader((state) => state.pageCount);
-  const [heldPage, setHeldPage] = useState(null);
-  if (pageCount === 1) return null;
+  const shownPage = useReader((state) => state.scrubbedPage) ?? page;
+  const scrubTo = (scrubbedPage) => session.setState({ scrubbedPage });
+  if (pageCount <= 1) return null;
 
   function release(target) {
-    setHeldPage(null);
-    jumpTo(session, { page: target });
+    scrubTo(null);
+    if (target !== page) jumpTo(session, { page: target });
   }
 
   return (
-    <View style={styles.scrubber}>
-      {heldPage ? <ScrubberPreview page={heldPage} style={styles.preview} /> : null}
-      <Slider
-        testID="scrubber"
-        label={t('reader.scrubber')}
-        valueText={t('reader.pageOf', { page: heldPage ?? page, pageCount })}
-        value={heldPage ?? page}
-        min={1}
-        max={pageCount}
-        rtl={rtl}
-        onChange={setHeldPage}
-        onCommit={release}
-      />
-    </View>
+    <Slider
+      testID="scrubber"
+      label={t('reader.scrubber')}
+      valueText={t('reader.pageOf', { page: shownPage, pageCount })}
+      value={shownPage}
+      min={1}
+      max={pageCount}
+      rtl={rtl}
+      onChange={scrubTo}
+      onCommit={release}
+      style={styles.scrubber}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   scrubber: { flex: 1 },
-  preview: { position: 'absolute', bottom: '100%', marginBottom: space.sm },
 });

@@ -41,6 +41,7 @@ export default function VolumeHeading() {
           variant="caption"
           tone="muted"
           align="center"
+          style={styles.chapter}
           {...BAR_TEXT}
         />
       ) : null}
@@ -68,7 +69,10 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET + space.xs,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
+    paddingTop: space.xs,
   },
   title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  // Arabic lines carry spare height of their own, and each point of the bar hides a point of the page.
+  chapter: { marginTop: -space.xs },
   name: { flexShrink: 1 },
 });

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { jumpToMatch } from '../../store/readerJumps';
+import { useToast } from '../../store/toast';
+import { space, TOUCH_TARGET } from '../../theme';
+import SearchStepper from '../search/SearchStepper';
+import BackToPage from './BackToPage';
+import DisplayPanel from './DisplayPanel';
+import NextVolumeOffer from './NextVolumeOffer';
+import ScrubberPreview from './ScrubberPreview';
+import { useReader, useSession } from './session';
+
+/** The space between the bars, where cards stack up from the bottom. */
+export default function FloatingStack() {
+  const session = useSession();
+  const book = useReader((state) => state.stored.book);
+  const overlay = useReader((state) => state.overlay);
+  const isScrubbing = useReader((state) => state.scrubbedPage !== null);
+  const hasToast = useToast((state) => state.toast !== null);
+
+  function renderCards() {
+    if (isScrubbing) return <ScrubberPreview />;
+    if (overlay) return overlay === 'display' ? <DisplayPanel /> : null;
+    return (
+      <>
+        <BackToPage />
+        <NextVolumeOffer />
+        <SearchStepper book={book} onJump={(match) => jumpToMatch(session, match)} />
+      </>
+    );
+  }
+
+  return <View style={[styles.stack, hasToast && styles.aboveToast]}>{renderCards()}</View>;
+}
+
+const styles = StyleSheet.create({
+  stack: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 500,
+    alignSelf: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    padding: space.sm,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  aboveToast: { paddingBottom: TOUCH_TARGET + space.xl },
+});
