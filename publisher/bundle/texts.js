@@ -6,7 +6,9 @@ import { writeGenerated } from './output.js';
  * is opened.
  */
 export function writeTexts(folder, index, texts) {
-  const loaders = texts.map(([id]) => `  ['${id}', () => import('./texts/${id}.json')],\n`);
+  const loaders = texts.map(
+    ([id]) => `  [${JSON.stringify(id)}, () => import('./texts/${id}.json')],\n`,
+  );
   return Promise.all([
     writeGenerated(`${folder}/index.json`, JSON.stringify(index)),
     writeGenerated(`${folder}/loaders.js`, `export default new Map([\n${loaders.join('')}]);\n`),

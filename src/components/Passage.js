@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
+import { scriptForUrdu } from '../utils/text/nastaliq';
 import AppText from './AppText';
 
 const SCALE = { english: 0.6, urdu: 0.62 };
@@ -18,7 +19,7 @@ export default function Passage({ arabic, english, urdu, script, size }) {
       {urdu ? (
         <AppText
           lang="ur"
-          script="urdu"
+          script={scriptForUrdu(urdu)}
           size={sizeOf('urdu')}
           align="natural"
           style={styles.marked}
@@ -36,7 +37,7 @@ export default function Passage({ arabic, english, urdu, script, size }) {
 }
 
 const styles = StyleSheet.create({
-  passage: { gap: space.xs },
+  passage: { gap: space.sm },
   // Android clips marks and strokes that overhang a text's box.
   marked: { paddingHorizontal: space.xs },
 });

@@ -9,7 +9,7 @@ import useContent from '../components/useContent';
 import { useLanguage, useT } from '../i18n';
 import { loadSurah } from '../services/texts';
 import { numberParam } from '../utils/quran/ayah';
-import { surahDetail, surahName } from '../utils/quran/names';
+import { surahName } from '../utils/quran/names';
 
 export default function SurahScreen({ navigation, route: { params } }) {
   const t = useT();
@@ -38,7 +38,7 @@ export default function SurahScreen({ navigation, route: { params } }) {
     <Screen
       scroll={false}
       title={surahName(surah, language)}
-      subtitle={surahDetail(t, language, surah, surah.arabic.length)}
+      subtitle={`${t(`quran.${surah.place}`)} · ${t('quran.ayahCount', { count: surah.arabic.length })}`}
       actions={
         <IconButton
           icon="language-outline"

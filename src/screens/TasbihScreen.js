@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import ChipGroup from '../components/ChipGroup';
 import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
 import CounterActions from '../components/tasbih/CounterActions';
+import CounterChips from '../components/tasbih/CounterChips';
 import CounterDialog from '../components/tasbih/CounterDialog';
 import CounterRing from '../components/tasbih/CounterRing';
 import { useT } from '../i18n';
-import { chooseCounter, useChosenCounter, useTasbih } from '../store/tasbih';
+import { useChosenCounter, useTasbih } from '../store/tasbih';
 import { showToast } from '../store/toast';
-import { column, space } from '../theme';
-import { counterName, LIMITS } from '../utils/tasbih/counter';
+import { LIMITS } from '../utils/tasbih/counter';
 
 export default function TasbihScreen() {
   const t = useT();
@@ -34,13 +33,7 @@ export default function TasbihScreen() {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <ChipGroup
-            label={t('tasbih.counters')}
-            options={counters.map((it) => ({ value: it.id, label: counterName(t, it) }))}
-            value={counter.id}
-            onChange={chooseCounter}
-            style={styles.chips}
-          />
+          <CounterChips counters={counters} chosenId={counter.id} />
           <CounterRing counter={counter} />
           <CounterActions counter={counter} />
         </ScrollView>
@@ -56,7 +49,4 @@ export default function TasbihScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  chips: { ...column, justifyContent: 'center', padding: space.md, paddingBottom: 0 },
-});
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

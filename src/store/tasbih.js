@@ -29,7 +29,7 @@ export function addCounter({ name, target }) {
   // A deleted counter's id may still be held by an Undo, so ids follow the clock and never return.
   const id = Math.max(Date.now(), ...counters.map((counter) => counter.id + 1));
   const counter = { id, name, count: 0, target, vibrate: true, updatedAt: Date.now() };
-  useTasbih.setState({ counters: [...counters, counter], chosenId: id });
+  useTasbih.setState({ counters: [counter, ...counters], chosenId: id });
 }
 
 export function deleteCounter(id) {

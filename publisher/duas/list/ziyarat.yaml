@@ -50,50 +50,50 @@ ziyarat:
 
 weekdayZiyarat:
   - id: ziyarat-prophet
-    en: 'Saturday: the Prophet'
-    ur: 'ہفتہ: زیارتِ رسولِ اکرم'
+    en: Ziyarat of the Prophet (Saturday)
+    ur: زیارتِ رسولِ اکرم (ہفتہ)
     tradition: shia
     text: { format: mobi, table: prophet }
     works: [jamal]
     occasions: [prophet-birth, prophet-death]
   - id: ziyarat-ali
-    en: 'Sunday: Imam Ali'
-    ur: 'اتوار: زیارتِ امام علی'
+    en: Ziyarat of Imam Ali (Sunday)
+    ur: زیارتِ امام علی (اتوار)
     tradition: shia
     text: { format: mobi, table: imamali }
     works: [jamal]
     occasions: [ali-birth, ali-death]
   - id: ziyarat-fatima
-    en: 'Sunday: Lady Fatima'
-    ur: 'اتوار: زیارتِ حضرت فاطمہ'
+    en: Ziyarat of Lady Fatima (Sunday)
+    ur: زیارتِ حضرت فاطمہ (اتوار)
     tradition: shia
     text: { format: mobi, table: fatimasunday }
     works: [jamal]
     occasions: [fatima-birth, fatima-death]
   - id: ziyarat-hasan
-    en: 'Monday: Imam Hasan'
-    ur: 'پیر: زیارتِ امام حسن'
+    en: Ziyarat of Imam Hasan (Monday)
+    ur: زیارتِ امام حسن (پیر)
     tradition: shia
     text: { format: mobi, table: imamhasan }
     works: [jamal]
     occasions: [hasan-birth, hasan-death]
   - id: ziyarat-husayn
-    en: 'Monday: Imam Husayn'
-    ur: 'پیر: زیارتِ امام حسین'
+    en: Ziyarat of Imam Husayn (Monday)
+    ur: زیارتِ امام حسین (پیر)
     tradition: shia
     text: { format: mobi, table: imamhusainmonday }
     works: [jamal]
     occasions: [husayn-birth]
   - id: ziyarat-baqi
-    en: 'Tuesday: Imams Zayn al-Abidin, al-Baqir and al-Sadiq'
-    ur: 'منگل: زیارتِ امام زین العابدین، امام باقر اور امام صادق'
+    en: Ziyarat of Imams Zayn al-Abidin, al-Baqir and al-Sadiq (Tuesday)
+    ur: زیارتِ امام زین العابدین، امام باقر اور امام صادق (منگل)
     tradition: shia
     text: { format: mobi, table: baqeeh }
     works: [jamal]
     occasions: [sajjad-birth, sajjad-death, baqir-birth, baqir-death, sadiq-birth, sadiq-death]
   - id: ziyarat-four-imams
-    en: 'Wednesday: Imams al-Kazim, al-Rida, al-Jawad and al-Hadi'
-    ur: 'بدھ: زیارتِ امام کاظم، امام رضا، امام جواد اور امام ہادی'
+    en: Ziyarat of Imams al-Kazim, al-Rida, al-Jawad and al-Hadi (Wednesday)
+    ur: زیارتِ امام کاظم، امام رضا، امام جواد اور امام ہادی (بدھ)
     tradition: shia
     text: { format: mobi, table: wednesdayziyarat }
     works: [jamal]
@@ -109,15 +109,15 @@ weekdayZiyarat:
         hadi-death,
       ]
   - id: ziyarat-askari
-    en: 'Thursday: Imam al-Askari'
-    ur: 'جمعرات: زیارتِ امام حسن عسکری'
+    en: Ziyarat of Imam al-Askari (Thursday)
+    ur: زیارتِ امام حسن عسکری (جمعرات)
     tradition: shia
     text: { format: mobi, table: imamaskari }
     works: [jamal]
     occasions: [askari-birth, askari-death]
   - id: ziyarat-mahdi
-    en: 'Friday: Imam al-Mahdi'
-    ur: 'جمعہ: زیارتِ امام مہدی'
+    en: Ziyarat of Imam al-Mahdi (Friday)
+    ur: زیارتِ امام مہدی (جمعہ)
     tradition: shia
     text: { format: companion, file: J3 }
     works: [jamal]

@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
+import { space } from '../../theme';
 import { formatOccasionDate } from '../../utils/hijri/format';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -22,7 +24,11 @@ export default function MonthOccasions({ days, onOpenDay }) {
   return (
     <>
       <SectionTitle>{t('calendar.occasions')}</SectionTitle>
-      <Card flush>{rows}</Card>
+      <Card flush style={styles.card}>
+        {rows}
+      </Card>
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.sm } });

@@ -5,16 +5,13 @@ import AppText from '../AppText';
 import Banner from '../Banner';
 import Ornament from '../Ornament';
 
-/** The whole title and the source, and what the source lacks of the translations shown. */
+/** The source, and what it lacks of the translations shown. */
 export default function DuaOpening({ dua, shown }) {
   const t = useT();
   const language = useLanguage();
   const englishFollows = dua.lines.some((line) => !line.arabic && !line.instruction);
   return (
     <View style={styles.opening}>
-      <AppText variant="title" tone="accent" align="center">
-        {dua.title[language]}
-      </AppText>
       <AppText testID="dua-source" variant="detail" tone="muted" align="center">
         {t('duas.source', { source: dua.source[language] })}
       </AppText>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { column, space, useColors } from '../../theme';
-import { surahDetail, surahName } from '../../utils/quran/names';
+import { surahName } from '../../utils/quran/names';
 import AppText from '../AppText';
 import Card from '../Card';
 
@@ -25,7 +25,7 @@ export default function SurahRow({ surah, onPress }) {
             {surahName(surah, language)}
           </AppText>
           <AppText variant="detail" tone="muted">
-            {surahDetail(t, language, surah, surah.ayahCount)}
+            {`${surah.meaning[language]} · ${t('quran.ayahCount', { count: surah.ayahCount })}`}
           </AppText>
         </View>
         {language === 'ur' ? null : (
