@@ -9,6 +9,7 @@ import { isRtlLanguage, LanguageContext } from './src/i18n';
 import AppNavigator from './src/navigation/AppNavigator';
 import FailureScreen from './src/screens/FailureScreen';
 import { preloadPdfEngine } from './src/services/pdf/engine';
+import { startCalendar } from './src/store/hijri';
 import { loadStores, useStorageStatus } from './src/store/persistence/records';
 import { useSettings } from './src/store/settings';
 import { startLibrary } from './src/store/startLibrary';
@@ -30,7 +31,7 @@ export default function App() {
   useEffect(() => {
     if (phase !== 'ready') return undefined;
     preloadPdfEngine();
-    const stops = [startLibrary(), startPrayer()];
+    const stops = [startLibrary(), startPrayer(), startCalendar()];
     return () => stops.forEach((stop) => stop());
   }, [phase]);
 

@@ -1,1 +1,17 @@
-export default {};
+export default {
+  'library.anyTradition': 'All',
+  'library.empty': 'This library has no books yet.',
+  'library.noMatch': 'No book matches. Try part of a title or a name.',
+  'library.noneHere': 'Nothing under this tab and tradition.',
+  'library.onlyDownloaded': 'These are your downloaded books. Connect to see the whole library.',
+  'library.partlyDownloaded': '{stored} of {total} downloaded',
+  'library.search': 'Search title, author or tradition',
+  'library.section.all': 'All',
+  'library.section.hadith': 'Hadith',
+  'library.section.history': 'History & Seerah',
+  'library.section.rijal': 'Rijal',
+  'library.section.tafseer': 'Tafseer',
+  'library.showAll': 'Show {count} other books',
+  'library.showAll.one': 'Show 1 other book',
+  'library.tradition': 'Tradition',
+};

@@ -1,0 +1,77 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../i18n';
+import { useShelf } from '../../store/shelf';
+import { radius, space, useColors } from '../../theme';
+import AppText from '../AppText';
+import Card from '../Card';
+import { joinFacts } from '../downloads/wording';
+import Icon from '../Icon';
+
+function BookCard({ book, onOpen }) {
+  const t = useT();
+  const colors = useColors();
+  const total = book.volumes.length;
+  const stored = useShelf((shelf) => book.volumes.filter(({ id }) => shelf[id]).length);
+  const facts = [
+    t(`tradition.${book.tradition}`),
+    t(`book.category.${book.category}`),
+    t('book.volumes', { count: total }),
+  ];
+  return (
+    <Card testID={`book-${book.id}`} onPress={() => onOpen(book.id)} style={styles.card}>
+      <View style={styles.line}>
+        <AppText variant="row" style={styles.shrink}>
+          {book.title}
+        </AppText>
+        {book.titleArabic ? (
+          <AppText variant="row" script="arabic" tone="accent" align="end" style={styles.arabic}>
+            {book.titleArabic}
+          </AppText>
+        ) : null}
+      </View>
+      <AppText variant="detail">
+        {joinFacts([book.author, book.died && t('book.died', { year: book.died })])}
+      </AppText>
+      <View style={styles.line}>
+        <AppText variant="detail" tone="muted" style={styles.shrink}>
+          {joinFacts(facts)}
+        </AppText>
+        {stored > 0 ? (
+          <View style={[styles.badge, { backgroundColor: colors.selected }]}>
+            <Icon name="checkmark-circle" size={14} tone="accent" />
+            <AppText variant="caption" tone="accent">
+              {t(stored === total ? 'download.done' : 'library.partlyDownloaded', {
+                stored,
+                total,
+              })}
+            </AppText>
+          </View>
+        ) : null}
+      </View>
+    </Card>
+  );
+}
+
+export default memo(BookCard);
+
+const styles = StyleSheet.create({
+  card: { gap: 2, paddingVertical: space.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  shrink: { flexShrink: 1 },
+  arabic: { flexGrow: 1, flexShrink: 1 },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+  },
+});
