@@ -9,8 +9,17 @@ import Header from './Header';
 /**
  * A screen's frame: safe areas, the keyboard, and a header when there is a `title`. Its content
  * scrolls, unless `scroll` is false because the screen brings its own list. `footer` stays put.
+ * `readOnly` lets a keyboard scroll content that has no control of its own.
  */
-export default function Screen({ title, subtitle, actions, scroll = true, footer, children }) {
+export default function Screen({
+  title,
+  subtitle,
+  actions,
+  scroll = true,
+  readOnly,
+  footer,
+  children,
+}) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
@@ -35,7 +44,11 @@ export default function Screen({ title, subtitle, actions, scroll = true, footer
       ) : null}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {scroll ? (
-          <ScrollView contentContainerStyle={listContent} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            tabIndex={readOnly ? 0 : undefined}
+            contentContainerStyle={listContent}
+            keyboardShouldPersistTaps="handled"
+          >
             {children}
           </ScrollView>
         ) : (

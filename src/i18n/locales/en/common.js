@@ -16,6 +16,8 @@ export default {
   'common.save': 'Save',
   'common.undo': 'Undo',
   'failure.screen': 'Something went wrong on this screen. Your books and bookmarks are safe.',
+  'language.en': 'English',
+  'language.ur': 'اردو',
   'storage.loadFailed': 'Your saved data could not be read. Nothing has been changed.',
   'storage.saveFailed': 'Your latest changes are not saved. Free some space, then retry.',
   'storage.setAside':
@@ -25,6 +27,9 @@ export default {
   'tab.home': 'Home',
   'tab.library': 'Library',
   'tab.settings': 'Settings',
+  'theme.dark': 'Dark',
+  'theme.light': 'Light',
+  'theme.system': 'System',
   'tradition.general': 'General',
   'tradition.shia': 'Shia',
   'tradition.sunni': 'Sunni',

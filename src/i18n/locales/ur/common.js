@@ -16,6 +16,8 @@ export default {
   'common.save': 'محفوظ کریں',
   'common.undo': 'واپس لیں',
   'failure.screen': 'اس اسکرین پر خرابی پیش آئی۔ آپ کی کتابیں اور بک مارکس محفوظ ہیں۔',
+  'language.en': 'English',
+  'language.ur': 'اردو',
   'storage.loadFailed': 'آپ کا محفوظ ڈیٹا پڑھا نہیں جا سکا۔ کچھ بھی تبدیل نہیں ہوا۔',
   'storage.saveFailed': 'تازہ تبدیلیاں محفوظ نہیں ہوئیں۔ کچھ جگہ خالی کر کے دوبارہ کوشش کریں۔',
   'storage.setAside':
@@ -25,6 +27,9 @@ export default {
   'tab.home': 'ہوم',
   'tab.library': 'کتب خانہ',
   'tab.settings': 'ترتیبات',
+  'theme.dark': 'گہرا',
+  'theme.light': 'روشن',
+  'theme.system': 'فون کے مطابق',
   'tradition.general': 'عمومی',
   'tradition.shia': 'شیعہ',
   'tradition.sunni': 'سنی',
