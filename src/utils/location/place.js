@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import { isKnownZone } from '../time/zone.js';
 import { formatCoordinates, isOnAxis } from './coordinates.js';
 
+export const MAX_CITY_QUERY_LENGTH = 100;
+
 const onAxis = (axis) => v.custom((value) => isOnAxis(axis, value));
 
 /** A place as city search gives it. The name is empty where no city is near. */
