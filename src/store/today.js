@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { deviceZone, watchClock } from '../services/clock';
-import { hijriCivilDateAt } from '../utils/prayer/days';
+import { hijriCivilDateAt, nextPrayer } from '../utils/prayer/days';
 import { MINUTE_MS } from '../utils/time/units';
 import { civilDateIn } from '../utils/time/zone';
 import { useLocation } from './location';
@@ -30,4 +30,10 @@ export function useToday() {
     inputs ? hijriCivilDateAt(inputs, now) : civilDateIn(now, zone),
   );
   return { civilDate, hijriCivilDate };
+}
+
+/** The next of the five prayers, as `{ date, name, at }`, or null without `inputs`. */
+export function useNextPrayer(inputs) {
+  // As text, so that an unchanged answer renders nothing.
+  return JSON.parse(useClockValue((now) => JSON.stringify(inputs && nextPrayer(inputs, now))));
 }

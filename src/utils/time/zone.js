@@ -26,6 +26,8 @@ const OLDER_NAMES = new Map([
   ['Pacific/Pohnpei', 'Pacific/Ponape'],
 ]);
 
+export const olderNameOf = (zone) => OLDER_NAMES.get(zone);
+
 const NUMERIC_PARTS = {
   year: 'numeric',
   month: 'numeric',
@@ -42,7 +44,7 @@ function createFormatter(timeZone) {
   try {
     return new Intl.DateTimeFormat('en-US', { ...NUMERIC_PARTS, timeZone });
   } catch {
-    return OLDER_NAMES.has(timeZone) ? createFormatter(OLDER_NAMES.get(timeZone)) : null;
+    return olderNameOf(timeZone) ? createFormatter(olderNameOf(timeZone)) : null;
   }
 }
 

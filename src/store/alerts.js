@@ -1,0 +1,100 @@
+import * as v from 'valibot';
+import { create } from 'zustand';
+import { translate } from '../i18n';
+import { AlertScheduler } from '../services/alertScheduler';
+import { uses24HourClock } from '../services/clock';
+import { placeLabel } from '../utils/location/place';
+import { planAlerts } from '../utils/prayer/alertPlan';
+import { soundingVoices } from '../utils/prayer/voices';
+import { formatClock } from '../utils/time/format';
+import { MINUTE_MS } from '../utils/time/units';
+import { useLocation } from './location';
+import { createPersistedStore } from './persistence/stores';
+import { bundledVoices, playVoice, stopVoice } from './playback';
+import { prayerInputsOf, usePrayerSettings } from './prayerSettings';
+import { useSettings } from './settings';
+import { showToast } from './toast';
+
+/** What the scheduler was last given, soonest first. */
+export const useAlerts = createPersistedStore({
+  key: 'alerts',
+  schema: v.object({
+    pending: v.array(v.object({ id: v.string(), at: v.number(), voiceId: v.nullable(v.string()) })),
+  }),
+  defaults: { pending: [] },
+});
+
+/** `permission` is null until it is known. `failed` says that the last rebuild did not finish. */
+export const useAlertStatus = create(() => ({ permission: null, failed: false }));
+
+const t = (key, values) => translate(useSettings.getState().uiLang, key, values);
+
+const soundNameOf = (voiceId) => t(`prayer.voice.${voiceId ?? 'tone'}`);
+
+function withWords(alert, place, isLast) {
+  const { name, at, minutesBefore, voiceId } = alert;
+  const title = t(minutesBefore ? 'alerts.reminder' : 'alerts.title', {
+    name: t(`prayer.time.${name}`),
+    time: formatClock(at + minutesBefore * MINUTE_MS, place.timezone, uses24HourClock()),
+    count: minutesBefore,
+  });
+  const body = isLast ? t('alerts.last') : placeLabel(place);
+  return { ...alert, title, body, soundName: soundNameOf(voiceId) };
+}
+
+function plannedAlerts() {
+  const { place } = useLocation.getState();
+  const settings = usePrayerSettings.getState();
+  const inputs = prayerInputsOf(place, settings);
+  if (!inputs) return [];
+  const voices = soundingVoices(settings, bundledVoices());
+  const plan = planAlerts({ ...settings, inputs, voices, now: Date.now() });
+  return plan.map((alert) => withWords(alert, place, alert === plan.at(-1)));
+}
+
+async function rebuild() {
+  const permission = await AlertScheduler.permissionStatus();
+  useAlertStatus.setState({ permission });
+  const alerts = permission === 'granted' ? plannedAlerts() : [];
+  await (alerts.length > 0 ? AlertScheduler.schedule(alerts) : AlertScheduler.cancelAll());
+  const pending = alerts.map(({ id, at, voiceId }) => ({ id, at, voiceId }));
+  if (JSON.stringify(pending) !== JSON.stringify(useAlerts.getState().pending)) {
+    useAlerts.setState({ pending });
+  }
+}
+
+let latest = Promise.resolve();
+let isQueued = false;
+
+/** Rebuilds run one at a time, and all that are asked for meanwhile become one more. */
+export function rebuildAlerts() {
+  if (isQueued) return latest;
+  isQueued = true;
+  latest = latest
+    .then(() => {
+      isQueued = false;
+      return rebuild();
+    })
+    .then(
+      () => useAlertStatus.setState({ failed: false }),
+      () => useAlertStatus.setState({ failed: true }),
+    );
+  return latest;
+}
+
+export async function askForAlerts() {
+  // A prompt that fails leaves the permission as it was, which the rebuild then reports.
+  await AlertScheduler.requestPermission(soundNameOf(null)).catch(() => {});
+  await rebuildAlerts();
+}
+
+export function openAlertSettings() {
+  if (AlertScheduler.openSettings) AlertScheduler.openSettings();
+  else showToast(t('alerts.allowInBrowser'));
+}
+
+/** Shows and sounds an alert that the system does not sound itself. */
+export async function announceAlert({ title, voiceId }) {
+  const isPlaying = voiceId !== null && (await playVoice(voiceId));
+  showToast(title, isPlaying ? { label: t('alerts.stop'), onPress: stopVoice } : undefined);
+}
