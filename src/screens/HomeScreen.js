@@ -1,5 +1,33 @@
+import DayCard from '../components/home/DayCard';
+import Notices from '../components/home/Notices';
+import PlaceBar from '../components/home/PlaceBar';
+import Tiles from '../components/home/Tiles';
+import Timetable from '../components/home/Timetable';
+import MethodStep from '../components/onboarding/MethodStep';
+import PlacePrompt from '../components/prayer/PlacePrompt';
+import ContinueReading from '../components/reader/ContinueReading';
 import Screen from '../components/Screen';
+import { useT } from '../i18n';
+import { useLocation } from '../store/location';
+import { usePrayerInputs } from '../store/prayerSettings';
+import { useNextPrayer, useToday } from '../store/today';
 
 export default function HomeScreen() {
-  return <Screen title="Home" />;
+  const t = useT();
+  const place = useLocation((state) => state.place);
+  const inputs = usePrayerInputs();
+  const next = useNextPrayer(inputs);
+  const today = useToday();
+  return (
+    <Screen>
+      <PlaceBar place={place} />
+      <DayCard {...today} next={next} zone={place?.timezone} />
+      {inputs ? <Notices place={place} /> : null}
+      <Tiles />
+      <ContinueReading />
+      {inputs ? <Timetable inputs={inputs} civilDate={today.civilDate} next={next} /> : null}
+      {place && !inputs ? <MethodStep /> : null}
+      {place ? null : <PlacePrompt title={t('home.needsPlace')} />}
+    </Screen>
+  );
 }

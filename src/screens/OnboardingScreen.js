@@ -1,5 +1,88 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Button from '../components/Button';
+import IconButton from '../components/IconButton';
+import AlertsStep from '../components/onboarding/AlertsStep';
+import LanguageStep from '../components/onboarding/LanguageStep';
+import LocationStep from '../components/onboarding/LocationStep';
+import MethodStep from '../components/onboarding/MethodStep';
+import ProgressDots from '../components/onboarding/ProgressDots';
+import ThemeStep from '../components/onboarding/ThemeStep';
+import Footer from '../components/prayer/Footer';
 import Screen from '../components/Screen';
+import { useT } from '../i18n';
+import { takeBackButton } from '../services/backButton';
+import { useLocation } from '../store/location';
+import { usePrayerSettings } from '../store/prayerSettings';
+import { useSettings } from '../store/settings';
+import { listContent, space } from '../theme';
 
-export default function OnboardingScreen() {
-  return <Screen title="Onboarding" />;
+const STEPS = [LanguageStep, ThemeStep, LocationStep, MethodStep, AlertsStep];
+
+const finish = () => useSettings.setState({ onboardingDone: true });
+
+export default function OnboardingScreen({ navigation }) {
+  const t = useT();
+  const [reached, setReached] = useState(0);
+  const hasPlace = useLocation((state) => state.place !== null);
+  const hasMethod = usePrayerSettings((state) => state.method !== null);
+  // Without a place there are no times, so nothing later is worth asking.
+  const index = hasPlace ? reached : Math.min(reached, STEPS.indexOf(LocationStep));
+  const Step = STEPS[index];
+  const declines = Step === AlertsStep || (Step === LocationStep && !hasPlace);
+  const next = () => (Step === AlertsStep ? finish() : setReached(index + 1));
+
+  useFocusEffect(
+    useCallback(
+      () => (index > 0 ? takeBackButton(() => setReached(index - 1)) : undefined),
+      [index],
+    ),
+  );
+
+  function skipToLibrary() {
+    navigation.navigate('Library');
+    finish();
+  }
+
+  const footer = (
+    <Footer>
+      <ProgressDots index={index} count={STEPS.length} />
+      <Button
+        testID="onboarding-next"
+        kind={declines ? 'plain' : 'primary'}
+        label={t(declines ? 'onboarding.notNow' : 'onboarding.continue')}
+        disabled={Step === MethodStep && !hasMethod}
+        onPress={declines ? finish : next}
+      />
+    </Footer>
+  );
+  return (
+    <Screen scroll={false} footer={footer}>
+      <View style={styles.bar}>
+        {index > 0 ? (
+          <IconButton
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={() => setReached(index - 1)}
+          />
+        ) : null}
+        <Button
+          testID="onboarding-skip"
+          kind="plain"
+          label={t('onboarding.skip')}
+          style={styles.skip}
+          onPress={skipToLibrary}
+        />
+      </View>
+      <ScrollView key={index} contentContainerStyle={listContent}>
+        <Step onNext={next} />
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', padding: space.xs },
+  skip: { flexShrink: 1, marginStart: 'auto' },
+});

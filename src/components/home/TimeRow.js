@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import { useT } from '../../i18n';
+import { toggleAlert, usePrayerSettings } from '../../store/prayerSettings';
+import { radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { PRAYER_NAMES } from '../../utils/prayer/names';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
+
+/** One time of the day. The whole row is the switch of its alert. */
+export default function TimeRow({ name, time, isNext, isEstimated }) {
+  const t = useT();
+  const colors = useColors();
+  const alertOn = usePrayerSettings((state) => state.alertsOn[name]);
+  const isPrayer = PRAYER_NAMES.includes(name);
+  const title = t(`prayer.time.${name}`);
+  const look = isPrayer
+    ? { variant: 'row', tone: isNext ? 'accent' : 'text' }
+    : { variant: 'body', tone: 'muted' };
+  return (
+    <Touchable
+      testID={`time-${name}`}
+      role="switch"
+      aria-checked={alertOn}
+      aria-label={t(isEstimated ? 'home.row.estimated' : 'home.row', { name: title, time })}
+      style={[styles.row, isNext && { backgroundColor: colors.selected }]}
+      onPress={() => toggleAlert(name)}
+    >
+      <AppText {...look} style={styles.name}>
+        {title}
+      </AppText>
+      <AppText {...look} style={styles.time}>
+        {isEstimated ? `≈ ${time}` : time}
+      </AppText>
+      <Icon
+        name={alertOn ? 'notifications' : 'notifications-off-outline'}
+        size={18}
+        tone={alertOn ? 'accent' : 'control'}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+  },
+  name: { flex: 1 },
+  time: { fontVariant: ['tabular-nums'] },
+});

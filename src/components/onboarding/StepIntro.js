@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import AppText from '../AppText';
+import Rosette from '../home/Rosette';
+import Icon from '../Icon';
+import Ornament from '../Ornament';
+
+const EMBLEM = 132;
+
+/** A step's title and reason. An `icon` is set in a rosette above them. */
+export default function StepIntro({ icon, title, message }) {
+  return (
+    <View style={styles.intro}>
+      {icon ? (
+        <View style={styles.emblem}>
+          <Rosette size={EMBLEM} style={styles.rosette} />
+          <Icon name={icon} size={30} tone="accent" />
+        </View>
+      ) : null}
+      <AppText role="heading" variant="display" align="center">
+        {title}
+      </AppText>
+      <AppText tone="muted" align="center">
+        {message}
+      </AppText>
+      <Ornament />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: space.sm },
+  emblem: {
+    width: EMBLEM,
+    height: EMBLEM,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginVertical: space.md,
+  },
+  rosette: { position: 'absolute' },
+});

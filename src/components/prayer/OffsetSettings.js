@@ -1,0 +1,48 @@
+import { useT } from '../../i18n';
+import { uses24HourClock } from '../../services/clock';
+import { useToday } from '../../store/today';
+import { prayerDay } from '../../utils/prayer/days';
+import { TIME_NAMES } from '../../utils/prayer/names';
+import { MAX_OFFSET_MINUTES } from '../../utils/prayer/times';
+import { formatClock } from '../../utils/time/format';
+import Card from '../Card';
+import ListRow from '../ListRow';
+import SectionTitle from '../SectionTitle';
+import Stepper from '../Stepper';
+import Hint from './Hint';
+
+const signed = (minutes) => (minutes > 0 ? `+${minutes}` : String(minutes).replace('-', '−'));
+
+/** A stepper for each time. With `inputs`, each also shows what it makes of today's time. */
+export default function OffsetSettings({ offsets, inputs, onChange }) {
+  const t = useT();
+  const { civilDate } = useToday();
+  const times = inputs && prayerDay(inputs, civilDate).times;
+  const uses24Hours = uses24HourClock();
+  return (
+    <>
+      <SectionTitle>{t('prayer.offsets')}</SectionTitle>
+      <Hint>{t('prayer.offsets.hint')}</Hint>
+      <Card flush>
+        {TIME_NAMES.map((name) => (
+          <ListRow
+            key={name}
+            testID={`offset-${name}`}
+            title={t(`prayer.time.${name}`)}
+            detail={times && formatClock(times[name], inputs.timezone, uses24Hours)}
+            end={
+              <Stepper
+                label={t(`prayer.time.${name}`)}
+                value={offsets[name]}
+                text={signed(offsets[name])}
+                min={-MAX_OFFSET_MINUTES}
+                max={MAX_OFFSET_MINUTES}
+                onChange={(minutes) => onChange({ ...offsets, [name]: minutes })}
+              />
+            }
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
