@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import Card from '../components/Card';
 import ListRow from '../components/ListRow';
 import PendingContent from '../components/PendingContent';
@@ -9,7 +8,7 @@ import useContent from '../components/useContent';
 import { useLanguage, useT } from '../i18n';
 import { loadSurahList } from '../services/texts';
 import { useQuranPosition } from '../store/quran';
-import { column, space } from '../theme';
+import { column, listContent, space } from '../theme';
 import { surahName } from '../utils/quran/names';
 
 function LastRead({ surahs, onOpen }) {
@@ -49,9 +48,11 @@ export default function QuranScreen({ navigation }) {
       {surahs ? (
         <>
           <LastRead surahs={surahs} onOpen={open} />
-          <FlashList
+          <FlatList
+            windowSize={5}
+            keyExtractor={({ number }) => String(number)}
             data={surahs}
-            contentContainerStyle={styles.list}
+            contentContainerStyle={listContent}
             renderItem={({ item }) => (
               <SurahRow surah={item} onPress={() => openFromStart(item.number)} />
             )}
@@ -65,6 +66,10 @@ export default function QuranScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  lastRead: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  list: { paddingBottom: space.lg },
+  lastRead: {
+    ...column,
+    paddingHorizontal: space.lg,
+    paddingTop: space.lg,
+    paddingBottom: space.xs,
+  },
 });

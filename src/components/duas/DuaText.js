@@ -33,6 +33,7 @@ export default function DuaText({ dua }) {
         // Nothing in the text takes the focus, so a keyboard could not scroll it otherwise.
         tabIndex={0}
         data={lines}
+        drawDistance={250}
         ListHeaderComponent={<DuaOpening dua={dua} shown={shown} />}
         ListFooterComponent={credit}
         renderItem={({ item }) => (

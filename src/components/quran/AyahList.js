@@ -23,7 +23,7 @@ export default function AyahList({ surah, askedAyah }) {
     <FlashList
       testID="ayah-list"
       data={surah.arabic}
-      extraData={translationId}
+      drawDistance={250}
       initialScrollIndex={firstAyah > 1 ? firstAyah - 1 : undefined}
       viewabilityConfig={VIEWABILITY}
       onViewableItemsChanged={keepPlace}

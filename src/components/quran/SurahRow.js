@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
-import { column, space, useColors } from '../../theme';
+import { space, useColors } from '../../theme';
 import { surahName } from '../../utils/quran/names';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -12,34 +12,31 @@ export default function SurahRow({ surah, onPress }) {
   const language = useLanguage();
   const colors = useColors();
   return (
-    <View style={styles.cell}>
-      <Card testID={`surah-${surah.number}`} style={styles.card} onPress={onPress}>
-        <View style={styles.badge}>
-          <View style={[styles.diamond, { borderColor: colors.gold }]} />
-          <AppText variant="caption" tone="goldText" align="center" maxFontSizeMultiplier={1.2}>
-            {surah.number}
-          </AppText>
-        </View>
-        <View style={styles.names}>
-          <AppText variant="row" script={language === 'ur' ? 'arabic' : 'latin'}>
-            {surahName(surah, language)}
-          </AppText>
-          <AppText variant="detail" tone="muted">
-            {`${surah.meaning[language]} · ${t('quran.ayahCount', { count: surah.ayahCount })}`}
-          </AppText>
-        </View>
-        {language === 'ur' ? null : (
-          <AppText script="arabic" size={20} tone="accent" maxFontSizeMultiplier={1.2}>
-            {surah.nameArabic}
-          </AppText>
-        )}
-      </Card>
-    </View>
+    <Card testID={`surah-${surah.number}`} style={styles.card} onPress={onPress}>
+      <View style={styles.badge}>
+        <View style={[styles.diamond, { borderColor: colors.gold }]} />
+        <AppText variant="caption" tone="goldText" align="center" maxFontSizeMultiplier={1.2}>
+          {surah.number}
+        </AppText>
+      </View>
+      <View style={styles.names}>
+        <AppText variant="row" script={language === 'ur' ? 'arabic' : 'latin'}>
+          {surahName(surah, language)}
+        </AppText>
+        <AppText variant="detail" tone="muted">
+          {`${surah.meaning[language]} · ${t('quran.ayahCount', { count: surah.ayahCount })}`}
+        </AppText>
+      </View>
+      {language === 'ur' ? null : (
+        <AppText script="arabic" size={20} tone="accent" maxFontSizeMultiplier={1.2}>
+          {surah.nameArabic}
+        </AppText>
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { ...column, paddingHorizontal: space.lg, paddingTop: space.sm },
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
   badge: { width: BADGE, height: BADGE, alignItems: 'center', justifyContent: 'center' },
   diamond: {
