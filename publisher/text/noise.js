@@ -1,4 +1,5 @@
 const EDITOR_SECTION = /### \|EDITOR\|[^]*?(?=\n###|$)/g;
+const SURAH_IN_MID_LINE = /= (?=\d{1,3} سورة)/g;
 const PAGE_MARKERS = /PageV\d+P\d+/g;
 
 /** What stands in the transcription and not in the book. None of it holds a word of the text. */
@@ -8,6 +9,7 @@ const NOISE = [
   /\bms\d+|@(?:HAD|QUR)(?:@\d*|\d+)|NoteV\d+P\d+N[\d٠-٩]*/g,
   /\b(?:AUTO|CHECK|DIC_NIS|BIO_MAN)\b|#{0,5}ENDNOTES#|-{0,9}NO PAGE NO-{0,9}|(?<=> )S\d+/g,
   /\\ ?\d{1,5} ?\\|\(¬\d{1,3}\)/g,
+  /(?<=الرحيم) \d{1,3} 1(?= *\n# < <)/g,
   // Controls, direction marks, private-use characters and the mark of a lost image.
   /[^\P{C}\n\u200c\u200d]|\ufffc/gu,
 ];
@@ -33,5 +35,6 @@ export function bodyOf(source, { startsAfter = '', editorEndsAt }) {
   const joined = withoutEditor(body, editorEndsAt).replace(/\r?\n(?!#)(?:~~)?/g, ' ');
   return NOISE.reduce((text, noise) => text.replace(noise, ' '), joined)
     .replace(/[^\S\n]+/g, ' ')
+    .replace(SURAH_IN_MID_LINE, '\n# ')
     .replace(/(?<![\n#])(?=#{1,3} )/g, '\n');
 }

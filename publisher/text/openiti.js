@@ -1,56 +1,26 @@
+import { createBlockMaker } from './blocks.js';
 import { readLine } from './lines.js';
 import { bodyOf } from './noise.js';
 import { withoutNoteCalls } from './noteCalls.js';
 import { plainVolumes } from './plainVolumes.js';
 import { printedPages } from './printedPages.js';
 import { markQuotations } from './quotations.js';
-import { createRunCutter, STAR, textOf } from './runs.js';
 
-/** Entries of a biographical dictionary lie below every heading in the contents. */
-const ENTRY_DEPTH = 9;
-const NAME_WORDS = 8;
+/** A letter, a digit or an end of a quotation: what is never dropped. */
+const SUBSTANCE = /[\p{L}\p{N}\ue000\ue001]/u;
 
 /** Joins to its paragraph a number that stands alone, and punctuation that was cut off from it. */
 function joinFragments(lines) {
   const joined = [];
   for (const line of lines) {
     const previous = joined.at(-1);
-    const isProse = line.kind === 'paragraph';
-    if (isProse && previous?.kind === 'entry' && !previous.text) previous.text = line.text;
-    else if (!isProse || /[\p{L}\p{N}]/u.test(line.text)) joined.push(line);
-    else if (previous && !previous.text.endsWith(line.text)) previous.text += line.text;
-    else if (/[\ue000\ue001]/.test(line.text)) joined.push(line);
+    if (line.kind !== 'paragraph') joined.push(line);
+    else if (previous?.kind === 'entry' && !previous.text) previous.text = line.text;
+    else if (SUBSTANCE.test(line.text)) joined.push(line);
+    else if (previous?.kind === 'paragraph' && /\p{L}/u.test(previous.text.at(-1)))
+      previous.text += line.text;
   }
   return joined.filter((line) => line.text || line.number);
-}
-
-/** Returns a function that turns the lines of a work, in order, into blocks. */
-function createBlockMaker({ listsEntries }) {
-  const cutRuns = createRunCutter();
-  let markedDepth = 0;
-  let surah;
-
-  function listingsOf(line, title) {
-    if (line.kind === 'heading') {
-      markedDepth = line.depth ?? markedDepth;
-      return [{ title, depth: line.depth ?? markedDepth + 1 }];
-    }
-    if (line.kind === 'ayahTitle') {
-      const opensSurah = line.surah !== surah;
-      surah = line.surah;
-      return [...(opensSurah && surah ? [{ title: surah, depth: 1 }] : []), { title, depth: 3 }];
-    }
-    if (!line.isEntry || !listsEntries) return [];
-    const name = title.split(/[،:.]/)[0].split(' ').slice(0, NAME_WORDS).join(' ');
-    return [{ title: name, depth: ENTRY_DEPTH }];
-  }
-
-  return (line) => {
-    const lead =
-      line.kind === 'entry' ? [{ style: 'ornament', text: `${line.number || STAR} ` }] : [];
-    const block = { kind: line.kind, runs: [...lead, ...cutRuns(line.text)] };
-    return { ...block, listings: listingsOf(line, textOf(block).replace(`${STAR} `, '')) };
-  };
 }
 
 /**
@@ -59,19 +29,20 @@ function createBlockMaker({ listsEntries }) {
  */
 export function readOpeniti(source, { category, markup = {} }) {
   const pages = printedPages(markQuotations(bodyOf(source, markup), markup));
-  const toBlock = createBlockMaker({ listsEntries: category === 'rijal' });
-  const sheets = withoutNoteCalls(pages.map((page) => page.text))
-    .map((text, at) => ({
-      volume: pages[at].volume,
-      label: pages[at].page && String(pages[at].page),
-      blocks: joinFragments(text.split('\n').flatMap(readLine)).map(toBlock),
-    }))
-    .filter((sheet) => sheet.blocks.length > 0);
-  if (pages.length === 1) return plainVolumes(sheets.flatMap((sheet) => sheet.blocks));
+  const lines = withoutNoteCalls(pages.map((page) => page.text)).map((text) =>
+    joinFragments(text.split('\n').flatMap((line) => readLine(line, markup))),
+  );
+  const toBlock = createBlockMaker(lines.flat(), { listsEntries: category === 'rijal' });
+  if (pages.length === 1) return plainVolumes(lines[0].map(toBlock));
 
-  const marked = [...new Set(sheets.map((sheet) => sheet.volume))];
-  return marked.map((volume) => ({
-    number: markup.volumeOrder ? markup.volumeOrder.indexOf(volume) + 1 : volume,
-    sheets: sheets.filter((sheet) => sheet.volume === volume),
-  }));
+  const volumes = new Map();
+  pages.forEach(({ volume, page }, at) => {
+    if (lines[at].length === 0) return;
+    const number = markup.volumeOrder?.[volume - 1] ?? volume;
+    if (!volumes.has(number)) volumes.set(number, { number, sheets: [] });
+    volumes
+      .get(number)
+      .sheets.push({ label: page && String(page), blocks: lines[at].map(toBlock) });
+  });
+  return [...volumes.values()];
 }

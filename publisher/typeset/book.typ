@@ -24,8 +24,8 @@
 
 #let draw-run(run) = {
   if run.style == "plain" { text(run.text) }
-  else if run.style == "quran" { text(fill: inks.lapis, run.text) }
-  else { text(fill: inks.ochre, run.text) }
+  else if run.style == "ornament" { text(fill: inks.ochre, run.text) }
+  else { text(fill: inks.lapis, run.text) }
 }
 
 #let draw-paragraph(paragraph, spacing) = {

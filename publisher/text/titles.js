@@ -1,0 +1,36 @@
+import { STAR, tidy } from './runs.js';
+
+export const AYAH_TITLE = /^(?<surah>[\p{L} ]{1,20}): \([٠-٩][٠-٩ -]*\)|^\[[٠-٩]+\.[٠-٩-]+\]$/u;
+export const PART_TITLE = /^\P{L}{0,15}(?:كتاب|أبواب|جماع أبواب|الجزء|مقدمة) /u;
+export const CHAPTER_TITLE = /^[^\p{L}\ue000]{0,15}(?:(?:ال)?(?:باب|فصل|مجلس)|سورة)(?!\p{L})/u;
+
+const SURAH = String.raw`سورة (?:(?!مكية|مدنية|سورة)\p{L}+\)* ){1,2}(?=.{0,40}(?:مكية|مدنية))`;
+const NUMBERED_CHAPTER = String.raw`(?:المجلس|الباب) ال\p{L}+(?: عشر| وال\p{L}+ون)?`;
+const RUN_IN_TITLE = new RegExp(
+  String.raw`^\(*(?:[٠-٩]+\) )?(?:(?<whole>${SURAH}|${NUMBERED_CHAPTER})|(?<chapter>باب )|(?:فصل|احتجاج)(?=[: ]))`,
+  'u',
+);
+
+/** Takes off the stars, brackets and colon that editions put around a title. */
+export function bareTitle(text) {
+  const title = tidy(text.replaceAll(STAR, ' ')).replace(/^[-:. ]+|[: ]$/g, '');
+  return title.replace(/^\(([^()]*)\)\.?$|^\[([^[\]]*)\]\.?$/, '$1$2');
+}
+
+/** Many works leave their chapter titles unmarked, as short paragraphs. */
+export const looksLikeTitle = (text) =>
+  text.length <= 120 && CHAPTER_TITLE.test(text) && !/[،.؟]$|قال|\ue001/.test(text);
+
+export const openingWords = (text) => text.split(' ', 8).join(' ');
+
+/**
+ * A title that runs on into its paragraph, as `{ lead, title, depth }`. Where the title ends is
+ * known only for surahs and numbered chapters, so the others are listed by their opening words.
+ */
+export function runInTitle(text) {
+  const match = RUN_IN_TITLE.exec(text);
+  if (!match) return null;
+  const { whole, chapter } = match.groups;
+  const title = whole?.replaceAll(')', '').trim() ?? `${openingWords(text)}…`;
+  return { lead: match[0], title, depth: whole || chapter ? 1 : 2 };
+}
