@@ -20,7 +20,9 @@ export const createVisit = ({ volume, linkedPage, openVolume }) =>
   createStore(() => ({
     openVolume,
     history: placesBeforeLink(volume, linkedPage),
+    /** The search result that was opened last, and whether the history has its starting point. */
     lastMatch: null,
+    isWalking: false,
     countsPrinted: false,
     drawerTab: 'contents',
   }));
@@ -97,9 +99,10 @@ export async function jumpToTypedPage(session, typed) {
 /** A walk from one search result to the next takes one step of the history, not one each. */
 export function jumpToMatch(session, match) {
   const { visit } = session.getState();
-  const isWalking = isSamePlace(visit.getState().lastMatch, currentPlace(session));
-  visit.setState({ lastMatch: match });
-  (isWalking ? showPlace : jumpTo)(session, match);
+  const { lastMatch, isWalking } = visit.getState();
+  const go = isWalking && isSamePlace(lastMatch, currentPlace(session)) ? showPlace : jumpTo;
+  visit.setState({ lastMatch: match, isWalking: true });
+  go(session, match);
 }
 
 export const noteLinkJump = (session, fromPage) =>
@@ -108,9 +111,9 @@ export const noteLinkJump = (session, fromPage) =>
 export function jumpBack(session) {
   const { visit } = session.getState();
   const { history } = visit.getState();
-  visit.setState({ history: history.slice(0, -1), lastMatch: null });
+  visit.setState({ history: history.slice(0, -1), isWalking: false });
   showPlace(session, history.at(-1));
 }
 
 export const forgetJumps = (session) =>
-  session.getState().visit.setState({ history: [], lastMatch: null });
+  session.getState().visit.setState({ history: [], isWalking: false });

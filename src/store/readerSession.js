@@ -128,6 +128,14 @@ export function setPrintedNumber(session, printed) {
 
 export const openOverlay = (session, overlay) => session.setState({ overlay });
 
+/** Opens the search, or else whichever of the contents and the bookmarks was showing last. */
+export function openDrawer(session, { search }) {
+  const { visit } = session.getState();
+  if (search) visit.setState({ drawerTab: 'search' });
+  else if (visit.getState().drawerTab === 'search') visit.setState({ drawerTab: 'contents' });
+  openOverlay(session, 'drawer');
+}
+
 export const closeOverlay = (session) => session.setState({ overlay: null });
 
 /** A tap on the page closes what floats over it: a panel if there is one, or else the bars. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n';
 import { toggleNight, usePaper } from '../../store/readerPreferences';
-import { openOverlay } from '../../store/readerSession';
+import { openDrawer, openOverlay } from '../../store/readerSession';
 import { space, TOUCH_TARGET, useColors } from '../../theme';
 import IconButton from '../IconButton';
 import PageError from './PageError';
@@ -19,11 +19,6 @@ export default function BottomBar() {
   const isNight = usePaper() === 'night';
   const isLoaded = useReader((state) => state.isLoaded);
   const showsDisplay = useReader((state) => state.overlay === 'display');
-
-  function openDrawer(drawerTab) {
-    session.getState().visit.setState({ drawerTab });
-    openOverlay(session, 'drawer');
-  }
 
   const look = {
     backgroundColor: colors.card,
@@ -45,13 +40,13 @@ export default function BottomBar() {
             testID="open-contents"
             icon="list-outline"
             label={t('reader.contentsAndBookmarks')}
-            onPress={() => openDrawer('contents')}
+            onPress={() => openDrawer(session, { search: false })}
           />
           <IconButton
             testID="open-search"
             icon="search-outline"
             label={t('reader.searchBook')}
-            onPress={() => openDrawer('search')}
+            onPress={() => openDrawer(session, { search: true })}
           />
           <PageField />
           <IconButton

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useT } from '../../i18n';
 import {
   ancestorsOf,
@@ -7,8 +7,12 @@ import {
   matchingEntries,
   visibleEntries,
 } from '../../utils/reader/contentsTree';
+import { startsRightToLeft } from '../../utils/text/script';
+import { scriptOf } from '../AppText';
+import Direction from '../Direction';
 import EmptyState from '../EmptyState';
-import ContentsRow from './ContentsRow';
+import ContentsRow, { rowHeightOf } from './ContentsRow';
+import EvenList from './EvenList';
 import { useReader } from './session';
 
 /** Rows shown above the current chapter when the list opens. */
@@ -17,6 +21,8 @@ const LEAD_IN = 2;
 /** The tree, opened at the current chapter, or with a `query` the entries that match it. */
 export default function ContentsList({ contents, query }) {
   const t = useT();
+  const { fontScale } = useWindowDimensions();
+  const language = useReader((state) => state.stored.book.language);
   const current = contents.indexOf(useReader((state) => state.chapter));
   const [expanded, setExpanded] = useState(
     () => new Set([current, ...ancestorsOf(contents, current)]),
@@ -26,6 +32,10 @@ export default function ContentsList({ contents, query }) {
     [contents, query, expanded],
   );
   const [firstRow] = useState(() => Math.max(0, entries.indexOf(current) - LEAD_IN));
+  const tallestScript = useMemo(
+    () => scriptOf(contents.find(({ title }) => startsRightToLeft(title))?.title, language),
+    [contents, language],
+  );
 
   const toggle = useCallback((at) => {
     setExpanded((before) => {
@@ -38,11 +48,14 @@ export default function ContentsList({ contents, query }) {
   if (entries.length === 0) {
     return <EmptyState icon="search-outline" message={t('reader.contents.noMatch')} />;
   }
-  const renderItem = ({ item: at }) => (
+  // The middle entry speaks for the book, as front matter is often in another language.
+  const rtl = startsRightToLeft(contents[contents.length >> 1].title);
+  const showsParents = query !== '' && contents.some(({ level }) => level > 1);
+  const renderItem = (at) => (
     <ContentsRow
       at={at}
       entry={contents[at]}
-      parent={query ? contents[ancestorsOf(contents, at)[0]] : undefined}
+      parent={showsParents ? contents[ancestorsOf(contents, at)[0]] : undefined}
       depth={query ? 0 : contents[at].level - 1}
       isCurrent={at === current}
       isExpanded={!query && hasChildren(contents, at) ? expanded.has(at) : undefined}
@@ -50,15 +63,17 @@ export default function ContentsList({ contents, query }) {
     />
   );
   return (
-    <FlashList
-      key={query}
-      testID="contents"
-      data={entries}
-      renderItem={renderItem}
-      keyExtractor={String}
-      initialScrollIndex={query ? undefined : firstRow}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
+    <Direction rtl={rtl} style={styles.list}>
+      <EvenList
+        key={query}
+        testID="contents"
+        items={entries}
+        rowHeight={rowHeightOf({ script: tallestScript, showsParents, fontScale })}
+        firstRow={query ? 0 : firstRow}
+        renderItem={renderItem}
+      />
+    </Direction>
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { jumpTo } from '../../store/readerJumps';
 import { space, TOUCH_TARGET, useColors } from '../../theme';
+import { typeStyle } from '../../theme/type';
 import { labelAt } from '../../utils/reader/place';
-import { startsRightToLeft } from '../../utils/text/script';
 import AppText from '../AppText';
-import Direction from '../Direction';
 import IconButton from '../IconButton';
 import Touchable from '../Touchable';
 import ChapterTitle from './ChapterTitle';
@@ -14,6 +13,13 @@ import { useSession } from './session';
 
 /** Deeper entries are indented no further, or no room would be left for their titles. */
 const MAX_INDENTS = 4;
+const TITLE_LINES = 2;
+
+export function rowHeightOf({ script, showsParents, fontScale }) {
+  const title = TITLE_LINES * typeStyle('body', script).lineHeight;
+  const parent = showsParents ? typeStyle('caption', script).lineHeight : 0;
+  return Math.max(TOUCH_TARGET + space.sm, Math.ceil((title + parent) * fontScale) + 2);
+}
 
 /** `isExpanded` is undefined for an entry that cannot be opened. `parent` says where a match lies. */
 function ContentsRow({ at, entry, parent, depth, isCurrent, isExpanded, onToggle }) {
@@ -27,7 +33,7 @@ function ContentsRow({ at, entry, parent, depth, isCurrent, isExpanded, onToggle
     backgroundColor: isCurrent ? colors.selected : undefined,
   };
   return (
-    <Direction rtl={startsRightToLeft(title)} style={[styles.row, look]}>
+    <View style={[styles.row, look]}>
       <Touchable
         testID={`chapter-${at}`}
         aria-current={isCurrent ? 'location' : undefined}
@@ -38,9 +44,8 @@ function ContentsRow({ at, entry, parent, depth, isCurrent, isExpanded, onToggle
         <View style={styles.titles}>
           <ChapterTitle
             title={title}
-            variant={depth === 0 ? 'row' : 'body'}
             tone={isCurrent ? 'accent' : 'text'}
-            numberOfLines={3}
+            numberOfLines={TITLE_LINES}
           />
           {parent ? (
             <ChapterTitle title={parent.title} variant="caption" tone="muted" numberOfLines={1} />
@@ -61,21 +66,25 @@ function ContentsRow({ at, entry, parent, depth, isCurrent, isExpanded, onToggle
           onPress={() => onToggle(at)}
         />
       )}
-    </Direction>
+    </View>
   );
 }
 
 export default memo(ContentsRow);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: StyleSheet.hairlineWidth },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+  },
   entry: {
     flex: 1,
-    minHeight: TOUCH_TARGET + space.xs,
+    height: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingVertical: space.xs,
     paddingEnd: space.md,
   },
   titles: { flex: 1 },

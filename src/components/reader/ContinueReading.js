@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
-import { useBook } from '../../store/books';
+import { useVolume } from '../../store/books';
 import { space } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -16,9 +16,10 @@ export default function ContinueReading({ style }) {
   const language = useLanguage();
   const navigation = useNavigation();
   const lastRead = useLastRead();
-  const book = useBook(lastRead?.book.id);
-  if (!lastRead) return null;
-  const { volume, page } = lastRead;
+  const listing = useVolume(lastRead?.volumeId);
+  if (!listing) return null;
+  const { book, volume } = listing;
+  const { page } = lastRead;
   const place = { number: volume.number, page, pageCount: Math.max(page, volume.pageCount) };
   return (
     <Card

@@ -7,12 +7,13 @@ import BackToPage from './BackToPage';
 import DisplayPanel from './DisplayPanel';
 import NextVolumeOffer from './NextVolumeOffer';
 import ScrubberPreview from './ScrubberPreview';
-import { useReader, useSession } from './session';
+import { useReader, useSession, useVisit } from './session';
 
 /** The space between the bars, where cards stack up from the bottom. */
 export default function FloatingStack() {
   const session = useSession();
-  const book = useReader((state) => state.stored.book);
+  const { book, volume } = useReader((state) => state.stored);
+  const showsMatch = useVisit((visit) => visit.lastMatch?.volumeId === volume.id);
   const overlay = useReader((state) => state.overlay);
   const isScrubbing = useReader((state) => state.scrubbedPage !== null);
   const hasToast = useToast((state) => state.toast !== null);
@@ -24,7 +25,9 @@ export default function FloatingStack() {
       <>
         <BackToPage />
         <NextVolumeOffer />
-        <SearchStepper book={book} onJump={(match) => jumpToMatch(session, match)} />
+        {showsMatch ? (
+          <SearchStepper book={book} onJump={(match) => jumpToMatch(session, match)} />
+        ) : null}
       </>
     );
   }

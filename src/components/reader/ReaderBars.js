@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BottomBar from './BottomBar';
@@ -8,7 +8,7 @@ import { useReader } from './session';
 import TopBar from './TopBar';
 
 /** All that floats over the page. Only this layer gives way to the keyboard, so the page is never resized. */
-function ReaderBars() {
+function Layer({ children }) {
   const insets = useSafeAreaInsets();
   const barsShown = useReader((state) => state.barsShown);
   const isCovered = useReader((state) => state.overlay === 'drawer');
@@ -21,17 +21,29 @@ function ReaderBars() {
         keyboardVerticalOffset={-insets.bottom}
         style={[StyleSheet.absoluteFill, styles.layer, (!barsShown || isCovered) && styles.hidden]}
       >
-        <TopBar />
-        <FloatingStack />
-        <BottomBar />
+        {children}
       </KeyboardAvoidingView>
     </>
+  );
+}
+
+function ReaderBars() {
+  // The bars are built just after the page is asked for, while it is being drawn.
+  const isTime = useDeferredValue(true, false);
+  if (!isTime) return null;
+  return (
+    <Layer>
+      <TopBar />
+      <FloatingStack />
+      <BottomBar />
+    </Layer>
   );
 }
 
 export default memo(ReaderBars);
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: 'box-none' },
+  // If the keyboard leaves too little room, the top bar gives way and the page field stays.
+  layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   hidden: { display: 'none' },
 });

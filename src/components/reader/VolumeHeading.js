@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
-import { useBook } from '../../store/books';
 import { openOverlay } from '../../store/readerSession';
 import { space, TOUCH_TARGET } from '../../theme';
 import AppText from '../AppText';
@@ -9,7 +8,7 @@ import Icon from '../Icon';
 import Touchable from '../Touchable';
 import ChapterTitle from './ChapterTitle';
 import { BAR_TEXT } from './metrics';
-import { useReader, useSession } from './session';
+import { useReader, useSession, useWholeBook } from './session';
 
 /** The title over the current chapter. In a set, it opens the volume switcher. */
 export default function VolumeHeading() {
@@ -18,7 +17,7 @@ export default function VolumeHeading() {
   const session = useSession();
   const { book, volume } = useReader((state) => state.stored);
   const chapter = useReader((state) => state.chapter);
-  const isSet = useBook(book.id)?.volumes.length > 1;
+  const isSet = useWholeBook().volumes.length > 1;
   const lines = (
     <>
       <View style={styles.title}>
@@ -27,7 +26,7 @@ export default function VolumeHeading() {
         </AppText>
         {isSet ? (
           <>
-            <AppText variant="label" tone="accent" {...BAR_TEXT}>
+            <AppText variant="label" tone="accent" style={styles.number} {...BAR_TEXT}>
               {t('reader.volumeShort', volume)}
             </AppText>
             <Icon name="chevron-down" size={14} tone="accent" />
@@ -74,5 +73,6 @@ const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
   // Arabic lines carry spare height of their own, and each point of the bar hides a point of the page.
   chapter: { marginTop: -space.xs },
+  number: { flexShrink: 0 },
   name: { flexShrink: 1 },
 });

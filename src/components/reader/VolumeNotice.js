@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n';
 import VolumeRow from '../downloads/VolumeRow';
 import { titleOf } from '../downloads/wording';
@@ -9,8 +10,12 @@ export default function VolumeNotice({ book, volume, ...notice }) {
   const language = useLanguage();
   return (
     <Screen title={titleOf(book, language)}>
-      <EmptyState testID="reader-notice" {...notice} />
-      <VolumeRow book={book} volume={volume} />
+      <View style={styles.notice}>
+        <EmptyState testID="reader-notice" {...notice} />
+        <VolumeRow book={book} volume={volume} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginVertical: 'auto' } });

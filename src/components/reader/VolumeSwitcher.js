@@ -1,13 +1,12 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
-import { useBook } from '../../store/books';
 import { jumpTo } from '../../store/readerJumps';
 import { closeOverlay } from '../../store/readerSession';
 import { useShelf } from '../../store/shelf';
 import { space } from '../../theme';
 import Dialog from '../Dialog';
-import { useReader, useSession } from './session';
+import { useReader, useSession, useWholeBook } from './session';
 import VolumeOffer from './VolumeOffer';
 import VolumeTile from './VolumeTile';
 
@@ -23,13 +22,13 @@ export default function VolumeSwitcher() {
   const t = useT();
   const session = useSession();
   const shelf = useShelf();
-  const stored = useReader((state) => state.stored);
-  const book = useBook(stored.book.id);
+  const openId = useReader((state) => state.stored.volume.id);
+  const book = useWholeBook();
   const [wantedId, setWantedId] = useState(null);
   const close = () => closeOverlay(session);
 
   function choose(volumeId) {
-    if (volumeId === stored.volume.id) close();
+    if (volumeId === openId) close();
     else if (shelf[volumeId]) jumpTo(session, { volumeId });
     else setWantedId(volumeId);
   }
@@ -44,7 +43,7 @@ export default function VolumeSwitcher() {
               key={volume.id}
               volume={volume}
               isStored={Boolean(shelf[volume.id])}
-              isOpen={volume.id === stored.volume.id}
+              isOpen={volume.id === openId}
               style={styles.tile}
               onPress={() => choose(volume.id)}
             />

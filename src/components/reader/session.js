@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
+import { useVolume } from '../../store/books';
 import { mayHaveLabels } from '../../store/readerSession';
 
 export const SessionContext = createContext(null);
@@ -14,6 +15,9 @@ export const useVisit = (selector) =>
     useReader((state) => state.visit),
     selector,
   );
+
+/** The open volume's book as the library lists it now, with all its volumes. */
+export const useWholeBook = () => useVolume(useReader((state) => state.stored.volume.id)).book;
 
 /** Whether the page field means printed pages. The choice lapses in a volume that has none. */
 export function useCountsPrinted() {

@@ -3,7 +3,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { usePositions } from '../../store/positions';
 import { useShelf } from '../../store/shelf';
 
-/** The shelf entry of the volume that was read last, with its `page`, or undefined. */
+/** The `{ volumeId, page }` last read in a downloaded volume, or undefined. */
 export default function useLastRead() {
   const shelf = useShelf();
   const isFocused = useIsFocused();
@@ -16,5 +16,5 @@ export default function useLastRead() {
   const [volumeId] = Object.keys(positions)
     .filter((id) => shelf[id])
     .sort((a, b) => positions[b].updatedAt - positions[a].updatedAt);
-  return volumeId && { ...shelf[volumeId], page: positions[volumeId].page };
+  return volumeId && { volumeId, page: positions[volumeId].page };
 }

@@ -1,11 +1,10 @@
-import { useBook } from '../../store/books';
-import { useReader } from './session';
+import { useReader, useWholeBook } from './session';
 
 /** At the last page, the `{ book, volume }` that follows the open one. Otherwise undefined. */
 export default function useNextVolume() {
   const stored = useReader((state) => state.stored);
   const isAtEnd = useReader((state) => state.hasShownPage && state.page === state.pageCount);
-  const book = useBook(stored.book.id);
-  const volume = book?.volumes.find(({ number }) => number > stored.volume.number);
+  const book = useWholeBook();
+  const volume = book.volumes.find(({ number }) => number > stored.volume.number);
   return isAtEnd && volume ? { book, volume } : undefined;
 }
