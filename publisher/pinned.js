@@ -18,13 +18,14 @@ export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('he
 export async function readPinned(source) {
   const local = path.join(sourcesDir(), source.file);
   if (existsSync(local)) return verified(source, await readFile(local));
-  if (existsSync(`${local}.gz`)) return verified(source, gunzipSync(await readFile(`${local}.gz`)));
+  if (existsSync(`${local}.gz`)) return verified(source, await unzipped(`${local}.gz`));
 
   const cached = path.join(
     process.env.SOURCES_CACHE || path.join(CACHE_DIR, 'sources'),
     source.sha256,
   );
-  if (existsSync(cached)) return verified(source, await readFile(cached));
+  const kept = existsSync(cached) && (await readFile(cached));
+  if (kept && sha256Of(kept) === source.sha256) return kept;
 
   const bytes = verified(source, await download(source));
   const partial = `${cached}.${randomUUID()}`;
@@ -32,6 +33,14 @@ export async function readPinned(source) {
   await writeFile(partial, bytes);
   await rename(partial, cached);
   return bytes;
+}
+
+async function unzipped(file) {
+  try {
+    return gunzipSync(await readFile(file));
+  } catch (error) {
+    throw new SourceUnavailableError(`${file} cannot be read (${error.message})`);
+  }
 }
 
 function verified(source, bytes) {

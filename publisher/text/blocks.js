@@ -9,7 +9,8 @@ const FEW_HEADINGS = 10;
 
 /**
  * Returns a function that turns each of a work's `lines`, in order, into a block `{ kind, runs,
- * listings }`. A listing `{ title, depth }` is an entry of the contents.
+ * listings }`. A listing `{ title, depth }` is an entry of the contents; `isGuess` says that
+ * the source does not mark it.
  */
 export function createBlockMaker(lines, { listsEntries }) {
   const cutRuns = createRunCutter();
@@ -26,7 +27,7 @@ export function createBlockMaker(lines, { listsEntries }) {
     }
     if (line.kind === 'heading' && !namesSurahs) {
       markedDepth = line.depth ?? markedDepth;
-      return [{ title, depth: line.depth ?? markedDepth + 1 }];
+      return [{ title, depth: line.depth ?? markedDepth + 1, isGuess: !line.depth }];
     }
     if (!line.isMarked || !listsEntries || !line.text) return [];
     const name = openingWords(title.replace(`${STAR} `, '').split(/(?<=\p{L})[،:.]/u)[0]);
@@ -42,7 +43,13 @@ export function createBlockMaker(lines, { listsEntries }) {
       ...cutRuns(runIn ? text.slice(runIn.lead.length) : text),
     ];
     const listings = runIn
-      ? [{ title: textOf({ runs: createRunCutter()(runIn.title) }), depth: runIn.depth }]
+      ? [
+          {
+            title: textOf({ runs: createRunCutter()(runIn.title) }),
+            depth: runIn.depth,
+            isGuess: true,
+          },
+        ]
       : listingsOf(line, textOf({ runs }));
     return { kind, runs, listings };
   };

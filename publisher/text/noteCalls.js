@@ -2,11 +2,12 @@ import { toLatinDigits } from '../../src/utils/text/digits.js';
 
 // A number that opens a paragraph and is followed by words counts the paragraph instead.
 const call = (brackets) =>
-  new RegExp(`(?!(?<=\\n#[#|$ ]{1,9})[^\\n\\p{L}]{1,12}\\p{L})${brackets}`, 'gu');
+  new RegExp(`(?!(?<=\\n#[-*#|$ ]{1,9})[^\\n\\p{L}]{1,12}\\p{L})${brackets}`, 'gu');
 const NUMBER = '([\\d٠-٩]{1,2})';
 const STYLES = [
   `\\[ ?\\(${NUMBER}\\) ?\\]`,
   `\\(${NUMBER}\\)`,
+  `\\( ${NUMBER} \\)`,
   `\\[${NUMBER}\\]`,
   `«${NUMBER}»`,
 ].map(call);
@@ -18,7 +19,10 @@ const valueOf = (digits) => Number(toLatinDigits(digits));
 /** Footnote calls start again on each page. Numbers of ayat and hadith run on. */
 function restartsEachPage(texts, style) {
   const firsts = texts.flatMap((text) => text.matchAll(style).next().value?.[1] ?? []).map(valueOf);
-  return firsts.length >= 5 && firsts.filter((first) => first <= 2).length > firsts.length * 0.6;
+  return (
+    firsts.length >= 5 &&
+    firsts.filter((first) => first <= LARGEST_STEP).length > firsts.length * 0.7
+  );
 }
 
 function withoutCalls(text, style) {

@@ -48,11 +48,13 @@ function addOutline(document, contents) {
 }
 
 /** Gives a PDF the title, direction, outline and page labels of its index, for other readers. */
-export async function addNavigation(pdf, { title, author, index: { labels, contents } }) {
+export async function addNavigation(pdf, { title, author, rtl, index: { labels, contents } }) {
   const document = await PDFDocument.load(pdf, { updateMetadata: false, parseSpeed: Infinity });
   document.setTitle(title, { showInWindowTitleBar: true });
   document.setAuthor(author);
-  document.catalog.getOrCreateViewerPreferences().setReadingDirection(ReadingDirection.R2L);
+  document.catalog
+    .getOrCreateViewerPreferences()
+    .setReadingDirection(rtl ? ReadingDirection.R2L : ReadingDirection.L2R);
   // Typst's XMP record has no title, and some readers would prefer it.
   document.context.delete(document.catalog.get(PDFName.of('Metadata')));
   document.catalog.delete(PDFName.of('Metadata'));

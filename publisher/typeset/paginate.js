@@ -8,8 +8,7 @@ const SHORTEST = 600;
 const TALLEST = 1560;
 /** A long printed page closes up its lines by one of these, if that saves a page. */
 const SPACINGS = [1, 0.97, 0.94, 0.91, 0.88];
-/** The share of a volume's printed pages that each fit on one page, at the closest spacing. */
-const FITTING = 0.94;
+const WELL_FILLED = 0.6;
 
 /** The lines of a sheet's blocks, each with the room that it needs. */
 export function linesOf(blocks) {
@@ -30,15 +29,20 @@ export function linesOf(blocks) {
 const heightOf = (lines) =>
   lines.reduce((sum, line, at) => sum + line.height + (at > 0 ? line.above : 0), 0);
 
-/** The shortest page that holds most of a volume's printed pages whole. */
+const roomOn = (pageHeight) => pageHeight - MARGINS - 1;
+
+/** The height at which most of a volume's printed pages fit on one page, and fill it well. */
 export function pageHeightFor(sheets) {
-  const heights = sheets
-    .filter((sheet) => sheet.label)
-    .map((sheet) => heightOf(sheet.lines))
-    .sort((a, b) => a - b);
-  if (heights.length === 0) return PLAIN_HEIGHT;
-  const needed = heights[Math.floor((heights.length - 1) * FITTING)] * SPACINGS.at(-1) + MARGINS;
-  return Math.min(TALLEST, Math.max(SHORTEST, Math.ceil((needed + 1) / 10) * 10));
+  const needs = sheets.filter((sheet) => sheet.label).map((sheet) => heightOf(sheet.lines));
+  if (needs.length === 0) return PLAIN_HEIGHT;
+  let best = { height: SHORTEST, suited: 0 };
+  for (let height = SHORTEST; height <= TALLEST; height += 10) {
+    const room = roomOn(height);
+    const suits = (need) => need >= room * WELL_FILLED && need * SPACINGS.at(-1) <= room;
+    const suited = needs.filter(suits).length;
+    if (suited > best.suited) best = { height, suited };
+  }
+  return best.height;
 }
 
 function fillPages(lines, room) {
@@ -59,7 +63,7 @@ function fillPages(lines, room) {
 
 /** Divides the lines of a sheet into pages `{ label, continued, spacing, lines }`. */
 export function paginate({ label, lines }, pageHeight) {
-  const room = pageHeight - MARGINS - 1;
+  const room = roomOn(pageHeight);
   const { spacing, pages } = (label ? SPACINGS : [1])
     .map((tried) => ({ spacing: tried, pages: fillPages(lines, room / tried) }))
     .reduce((best, other) => (other.pages.length < best.pages.length ? other : best));

@@ -1,3 +1,4 @@
+import { readsRightToLeft } from '../../src/utils/reader/direction.js';
 import { textOf, toArabicDigits } from '../text/runs.js';
 import { drawPages } from './draw.js';
 import { frontMatter } from './frontMatter.js';
@@ -31,7 +32,9 @@ const pagesOf = (sheets, height) =>
 function withRunningHeads(pages, bookTitle) {
   let chapter = bookTitle;
   return pages.map((page) => {
-    chapter = page.paragraphs.map(chapterOf).findLast(Boolean)?.title ?? chapter;
+    // Guessed titles have gaps, so the last one may name a chapter that is long over.
+    const opened = page.paragraphs.map(chapterOf).findLast((found) => found && !found.isGuess);
+    chapter = opened?.title ?? chapter;
     const head = {
       title: shorten(chapter, LONGEST.runningHead),
       note: page.label && page.continued ? CONTINUED : '',
@@ -70,6 +73,10 @@ export async function typesetVolume(work, volume, volumeCount) {
     pages: pages.map(pageText),
   };
   const part = volumeCount > 1 ? ` - الجزء ${toArabicDigits(volume.number)}` : '';
-  const facts = { title: work.titleArabic + part, author: work.authorArabic ?? work.author };
+  const facts = {
+    title: work.titleArabic + part,
+    author: work.authorArabic ?? work.author,
+    rtl: readsRightToLeft(work),
+  };
   return { index, pdf: await addNavigation(drawPages(pages, height), { ...facts, index }) };
 }
