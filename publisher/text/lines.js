@@ -16,7 +16,7 @@ function entry(text, isMarked) {
   return {
     kind: 'entry',
     number: number.replace(/ ?-$/, ''),
-    text: text.slice(number.length).replace(/^[-٭ ]+/, ''),
+    text: text.slice(number.length).replace(/^[-٭. ]+/, ''),
     isMarked,
   };
 }
@@ -27,7 +27,11 @@ const prose = (text) =>
 /** `depth` is undefined for a title that the source does not mark as one. */
 function heading(text, depth) {
   const ayah = AYAH_TITLE.exec(text);
-  if (ayah) return { kind: 'ayahTitle', text: bareTitle(text), surah: ayah.groups.surah };
+  if (ayah) {
+    // In "[4.140]" the full stop would be read as an Arabic zero.
+    const title = ayah.groups.surah ? bareTitle(text) : text.replace('.', ': ');
+    return { kind: 'ayahTitle', text: title, surah: ayah.groups.surah };
+  }
   if (!/\p{L}/u.test(text) || text.length > LONGEST_HEADING) return prose(text);
   return { kind: 'heading', text: bareTitle(text), depth };
 }

@@ -5,21 +5,26 @@ import { withoutNoteCalls } from './noteCalls.js';
 import { plainVolumes } from './plainVolumes.js';
 import { printedPages } from './printedPages.js';
 import { markQuotations } from './quotations.js';
+import { tidy } from './runs.js';
 
 /** A letter, a digit or an end of a quotation: what is never dropped. */
 const SUBSTANCE = /[\p{L}\p{N}\ue000\ue001]/u;
+const LONGEST_NAME = 60;
 
-/** Joins to its paragraph a number that stands alone, and punctuation that was cut off from it. */
+/** Joins to its paragraph a number or name that stands alone, and punctuation cut off from it. */
 function joinFragments(lines) {
   const joined = [];
-  for (const line of lines) {
+  lines.forEach((line, at) => {
     const previous = joined.at(-1);
+    const opening = lines[at - 1]?.kind === 'entry' && previous;
+    const standsAlone = opening && opening.text.length <= (opening.isMarked ? LONGEST_NAME : 0);
     if (line.kind !== 'paragraph') joined.push(line);
-    else if (previous?.kind === 'entry' && !previous.text) previous.text = line.text;
+    else if (standsAlone) opening.text = tidy(`${opening.text} ${line.text}`);
     else if (SUBSTANCE.test(line.text)) joined.push(line);
-    else if (previous?.kind === 'paragraph' && /\p{L}/u.test(previous.text.at(-1)))
+    else if (previous?.kind === 'paragraph' && /\p{L}/u.test(previous.text.at(-1))) {
       previous.text += line.text;
-  }
+    }
+  });
   return joined.filter((line) => line.text || line.number);
 }
 
@@ -30,7 +35,12 @@ function joinFragments(lines) {
 export function readOpeniti(source, { category, markup = {} }) {
   const pages = printedPages(markQuotations(bodyOf(source, markup), markup));
   const lines = withoutNoteCalls(pages.map((page) => page.text)).map((text) =>
-    joinFragments(text.split('\n').flatMap((line) => readLine(line, markup))),
+    joinFragments(
+      text
+        .split('\n')
+        .flatMap((line) => readLine(line, markup))
+        .filter((line) => line.text || line.kind === 'entry'),
+    ),
   );
   const toBlock = createBlockMaker(lines.flat(), { listsEntries: category === 'rijal' });
   if (pages.length === 1) return plainVolumes(lines[0].map(toBlock));

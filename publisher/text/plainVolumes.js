@@ -3,7 +3,7 @@ import { textOf } from './runs.js';
 /** About 600 pages. */
 const LETTERS_A_VOLUME = 450_000;
 
-const opensChapter = (block) => block.listings?.some((listing) => listing.depth === 1);
+export const opensChapter = (block) => block.listings?.some((listing) => listing.depth === 1);
 const lettersIn = (blocks) =>
   blocks.reduce((sum, block) => sum + textOf(block).replace(/\P{L}/gu, '').length, 0);
 

@@ -5,12 +5,16 @@ const NOTICES = {
     ar: 'هذه نسخة رقمية منضّدة، وليست صورة عن المطبوع. لم تُقابَل عليه، وقد تقع فيها أخطاء.',
     en: 'This is a digital transcription, not a scan. It was not proofread against print, and may have typing errors.',
   },
+  quran: {
+    ar: 'هذه نسخة رقمية منضّدة، ونصها كما ورد في مصدرها.',
+    en: 'This is a digital edition, with its text unchanged from its source.',
+  },
   printedPages: {
     ar: 'الرقم في أعلى الصفحة هو رقمها في المطبوع.',
     en: 'The number at the head of a page is that of the printed edition.',
   },
   noPrintedPages: {
-    ar: 'الصفحات والأجزاء هنا لا توافق طبعة بعينها.',
+    ar: 'الصفحات والمجلدات هنا لا توافق طبعة بعينها.',
     en: 'Its pages and volumes follow no printed edition.',
   },
 };
@@ -25,7 +29,7 @@ export function frontMatter(work, volume, volumeCount) {
   const ofSet = volumeCount > 1;
   const isPrinted = volume.sheets.some((sheet) => sheet.label);
   const notices = [
-    NOTICES.transcription,
+    work.collection === 'quran' ? NOTICES.quran : NOTICES.transcription,
     isPrinted ? NOTICES.printedPages : NOTICES.noPrintedPages,
   ];
   const noticeIn = (language) => notices.map((notice) => notice[language]).join(' ');
@@ -34,7 +38,7 @@ export function frontMatter(work, volume, volumeCount) {
       ['bookTitle', work.titleArabic],
       ['byline', work.authorArabic],
       ['divider', work.died && `المتوفى سنة ${toArabicDigits(work.died)} هـ`],
-      ['byline', ofSet && `الجزء ${toArabicDigits(volume.number)}`],
+      ['byline', ofSet && `المجلد ${toArabicDigits(volume.number)}`],
       ['latinTitle', work.title],
       ['latinByline', work.died ? `${work.author} (d. ${work.died} AH)` : work.author],
       ['latinByline', ofSet && `Volume ${volume.number} of ${volumeCount}`],

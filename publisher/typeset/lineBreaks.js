@@ -2,6 +2,8 @@ import { textOf } from '../text/runs.js';
 import { rulerFor } from './measure.js';
 import { PAGE, STYLES } from './styles.js';
 
+/** A Quranic pause or prostration sign stays with the word before it. */
+const WORD = /[^ ]+(?: [\u06d6-\u06dc\u06e9][^ ]*)*/g;
 /** Words are measured apart, and kerning with spaces can add this many points to a line. */
 const KERNING_ALLOWANCE = 5;
 
@@ -34,7 +36,7 @@ function evenBreaks(widths, space, room, centred) {
 export function breakLines(block) {
   const { font, weight, size, align, inset } = STYLES[block.kind];
   const ruler = rulerFor(font, weight);
-  const words = [...textOf(block).matchAll(/[^ ]+/g)];
+  const words = [...textOf(block).matchAll(WORD)];
   const room = PAGE.width - 2 * (PAGE.side + inset) - KERNING_ALLOWANCE;
   const breaks = evenBreaks(
     words.map(([word]) => ruler(word) * size),

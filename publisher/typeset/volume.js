@@ -1,4 +1,5 @@
 import { readsRightToLeft } from '../../src/utils/reader/direction.js';
+import { opensChapter } from '../text/plainVolumes.js';
 import { textOf, toArabicDigits } from '../text/runs.js';
 import { drawPages } from './draw.js';
 import { frontMatter } from './frontMatter.js';
@@ -14,12 +15,10 @@ function shorten(title, length) {
   return `${title.slice(0, length).replace(/ \S*$/, '')}…`;
 }
 
-const chapterOf = (block) => block.listings?.find((listing) => listing.depth === 1);
-
 /** A short title of the top rank opens a chapter, in larger type over an ornament. */
 function promote(block) {
   const isShortTitle = block.kind === 'heading' && textOf(block).length <= LONGEST.chapterTitle;
-  return isShortTitle && chapterOf(block) ? { ...block, kind: 'chapter' } : block;
+  return isShortTitle && opensChapter(block) ? { ...block, kind: 'chapter' } : block;
 }
 
 const withLines = ({ label, blocks }) => ({ label, lines: linesOf(blocks.map(promote)) });
@@ -29,12 +28,16 @@ const pagesOf = (sheets, height) =>
     .flatMap((sheet) => paginate(sheet, height))
     .map(({ lines, ...page }) => ({ ...page, paragraphs: paragraphsOf(lines) }));
 
+// Guessed titles have gaps, so the last one may name a chapter that is long over.
+const markedListings = (page) =>
+  page.paragraphs.flatMap((paragraph) => paragraph.listings).filter((listing) => !listing.isGuess);
+
+/** Heads each page with the latest title of the volume's top rank. */
 function withRunningHeads(pages, bookTitle) {
+  const topDepth = Math.min(...new Set(pages.flatMap(markedListings).map(({ depth }) => depth)));
   let chapter = bookTitle;
   return pages.map((page) => {
-    // Guessed titles have gaps, so the last one may name a chapter that is long over.
-    const opened = page.paragraphs.map(chapterOf).findLast((found) => found && !found.isGuess);
-    chapter = opened?.title ?? chapter;
+    chapter = markedListings(page).findLast(({ depth }) => depth === topDepth)?.title ?? chapter;
     const head = {
       title: shorten(chapter, LONGEST.runningHead),
       note: page.label && page.continued ? CONTINUED : '',
@@ -72,7 +75,7 @@ export async function typesetVolume(work, volume, volumeCount) {
     contents: contentsOf(pages),
     pages: pages.map(pageText),
   };
-  const part = volumeCount > 1 ? ` - الجزء ${toArabicDigits(volume.number)}` : '';
+  const part = volumeCount > 1 ? ` - المجلد ${toArabicDigits(volume.number)}` : '';
   const facts = {
     title: work.titleArabic + part,
     author: work.authorArabic ?? work.author,
