@@ -44,7 +44,7 @@ const schema = v.strictObject(FIELDS, ({ expected }) =>
 const spelling = (name) =>
   name
     .toLowerCase()
-    .replace(/[\s_-]/g, '')
+    .replace(/[\s\p{Cf}_-]/gu, '')
     .replace('license', 'licence');
 const fieldNamed = (name) =>
   Object.keys(FIELDS).find((field) => spelling(field) === spelling(name)) ?? name;
@@ -59,7 +59,7 @@ function readFields(bytes) {
   let fields;
   try {
     // Every value stays text, so that a title such as 1001 or "No" is not read as something else.
-    fields = parse(source, { schema: 'failsafe', logLevel: 'error' });
+    fields = parse(source.replaceAll('\u00a0', ' '), { schema: 'failsafe', logLevel: 'error' });
   } catch (error) {
     const cause = error.message.split(/:?\n/)[0];
     throw new Error(`${cause}. Write one "field: value" a line, and quote a value with a colon`);
