@@ -18,10 +18,12 @@ export const useCatalog = create(() => ({
   stale: false,
 }));
 
+let shownText;
 let cachedText;
 let request;
 
-function show(books) {
+function show(books, text) {
+  shownText = text;
   useCatalog.setState({ status: 'ready', books, listings: volumesById(books) });
 }
 
@@ -30,8 +32,9 @@ async function fetchCatalog(signal) {
     await fetchJson('/catalog.json', { maxBytes: MAX_CATALOG_BYTES, signal }),
   );
   const text = JSON.stringify(books);
-  if (text === cachedText || signal.aborted) return;
-  show(books);
+  if (signal.aborted) return;
+  if (text !== shownText) show(books, text);
+  if (text === cachedText) return;
   await files.writeText(CACHE_FILE, text).then(
     () => (cachedText = text),
     // The catalog still serves until the app closes, and the next refresh tries to save it again.
@@ -63,7 +66,7 @@ export async function openCatalog(signal) {
   try {
     const text = await files.readText(CACHE_FILE);
     if (signal.aborted || useCatalog.getState().status === 'ready') return;
-    show(parseCatalog(JSON.parse(text)));
+    show(parseCatalog(JSON.parse(text)), text);
     cachedText = text;
   } catch {
     // A missing or damaged cache is the same as a first run.
@@ -75,6 +78,7 @@ export async function openCatalog(signal) {
 export function closeCatalog() {
   request?.controller.abort();
   request = undefined;
+  shownText = undefined;
   cachedText = undefined;
   useCatalog.setState(useCatalog.getInitialState());
 }

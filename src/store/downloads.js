@@ -20,7 +20,7 @@ export const useDownloadSettings = createPersistedStore({
   defaults: { wifiOnly: false },
 });
 
-/** A map from volume id to `{ phase, bytesDone, bytesPerSecond?, cause? }`, apart from the jobs so that it redraws little. */
+/** Maps a job's volume id to `{ phase, bytesDone, bytesPerSecond?, cause? }`. It is never saved. */
 export const useProgress = create(() => new Map());
 
 /** Only the leading tab transfers, and only while the network is `allowed`. */

@@ -5,25 +5,29 @@ import { holdsAll, holdsPdf } from './records.js';
 import { transfer } from './transfer.js';
 
 /** How long a verified PDF waits for a silent index before it is shelved without. */
-const INDEX_PATIENCE_MS = 4000;
+const INDEX_PATIENCE_MS = 5000;
 
 /** Gives the queue's `run`: it takes one job as far as it can go, and records how that ended. */
 export function createJobRunner({ files, fetch, urlOf, jobs, shelf, keeper, conditions, report }) {
+  /** Another volume may have brought the file, and may take it away while it is being read. */
+  const isInPlace = async (file, path) =>
+    (await files.sizeOf(path)) === file.sizeBytes &&
+    (await files.sha256Of(path).catch(() => null)) === file.sha256;
+
   return async function run(job, signal, retries) {
     const { volume } = job;
     const progress = createProgress((state) => report(volume.id, state));
     const shelved = () => shelf.getState()[volume.id];
     const isWanted = () => jobs.getState()[volume.id]?.volume.sha256 === volume.sha256;
 
-    /** Resolves to where the verified file is. Another volume may have brought it already. */
+    /** Resolves to where the verified file is: 'stored' or 'partial'. */
     async function obtain(file, path, { bytesBefore = 0, stallMs }) {
       const onVerify = () => progress.halt('verifying');
       const onBytes = (bytes) => {
         retries.reach(bytesBefore + bytes);
         progress.advance(bytesBefore + bytes);
       };
-      const inPlace = (await files.sizeOf(path)) === file.sizeBytes;
-      if (inPlace && (await files.sha256Of(path)) === file.sha256) return 'stored';
+      if (await isInPlace(file, path)) return 'stored';
       await transfer(file, { files, fetch, url: urlOf(file), signal, stallMs, onBytes, onVerify });
       return 'partial';
     }

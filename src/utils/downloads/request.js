@@ -1,27 +1,29 @@
 import { DownloadError } from './errors.js';
 
+/** Silence is counted in ticks, not read from the clock, so time asleep does not count. */
+const TICK_MS = 2500;
+
 /**
  * Makes one request, and hands `read` the response and a `nextChunk` function that gives undefined
- * at the body's end. A whole period of `stallMs` without a byte ends it as stalled.
+ * at the body's end. It ends as stalled after `stallMs` without a byte.
  */
 export async function withResponse({ fetch, url, headers, signal, stallMs }, read) {
   const request = new AbortController();
   const abort = () => request.abort();
-  let heard = false;
-  let stalled = false;
+  let silentTicks = 0;
+  const isStalled = () => silentTicks * TICK_MS > stallMs;
   const watchdog = setInterval(() => {
-    stalled = !heard;
-    heard = false;
-    if (stalled) abort();
-  }, stallMs);
+    silentTicks++;
+    if (isStalled()) abort();
+  }, TICK_MS);
 
   async function receive(step) {
     try {
       const value = await step();
-      heard = true;
+      silentTicks = 0;
       return value;
     } catch {
-      throw new DownloadError(stalled ? 'stalled' : 'network');
+      throw new DownloadError(isStalled() ? 'stalled' : 'network');
     }
   }
 

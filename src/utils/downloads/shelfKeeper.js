@@ -20,16 +20,19 @@ export function createShelfKeeper({ files, shelf }) {
   const entries = () => Object.values(shelf.getState());
   const othersThan = ({ volume }) => entries().filter((other) => other.volume.id !== volume.id);
   const sharing = (entry, among) => among.filter((other) => other.localPath === entry.localPath);
+  const isMissing = async (path) => (await files.sizeOf(path)) === undefined;
   const describe = (entry) =>
     writeDescription(files, [...sharing(entry, othersThan(entry)), entry]);
 
   /** Removes the files of `entry` that none of `keepers` uses. */
   async function release(entry, keepers) {
+    const sharers = sharing(entry, keepers);
+    // A full disk fails this write, so it comes before anything is removed.
+    if (sharers.length > 0) await writeDescription(files, sharers);
     if (entry.indexPath && !keepers.some((other) => other.indexPath === entry.indexPath)) {
       await files.remove(entry.indexPath);
     }
-    const sharers = sharing(entry, keepers);
-    if (sharers.length > 0) return writeDescription(files, sharers);
+    if (sharers.length > 0) return;
     await files.remove(entry.localPath);
     await files.remove(descriptionPath(entry.volume));
   }
@@ -44,9 +47,12 @@ export function createShelfKeeper({ files, shelf }) {
     // Later than the entry that it replaces, even if the clock has been set back.
     const savedAt = Math.max(Date.now(), (previous?.savedAt ?? 0) + 1);
     const entry = shelfEntry({ book: job.book, volume }, { hasIndex: Boolean(index), savedAt });
-    // A file that was found in place may since have gone with a volume that shared it.
-    if (pdf === 'stored' && (await files.sizeOf(entry.localPath)) === undefined) return;
-    if (index === 'stored' && (await files.sizeOf(entry.indexPath)) === undefined) return;
+    // A file that was in place may have gone since. The job then stays queued, and fetches it.
+    if (pdf === 'stored' && (await isMissing(entry.localPath))) {
+      if (samePdf) shelf.put(volume.id, undefined);
+      return;
+    }
+    if (index === 'stored' && (await isMissing(entry.indexPath))) return;
 
     await describe(entry);
     if (pdf === 'partial') await files.move(partialPath(volume), pdfPath(volume));
