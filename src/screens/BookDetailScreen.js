@@ -28,7 +28,7 @@ export default function BookDetailScreen({ route }) {
       <TitlePage book={book} />
       {book.volumes.length > 1 ? (
         <>
-          <DownloadAll volumes={book.volumes} />
+          <DownloadAll book={book} />
           <QueueCard bookId={book.id} />
         </>
       ) : null}

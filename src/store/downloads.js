@@ -58,11 +58,11 @@ export const downloader = createDownloader({
 const listingOf = (volumeId) => useCatalog.getState().listings.get(volumeId);
 
 /**
- * Downloads, updates, resumes or retries volumes, as the catalog lists them now. Resolves to
- * `{ neededBytes, freeBytes }` if they do not fit.
+ * Downloads, updates, resumes or retries each `{ book, volume }`: as the catalog lists it now, or
+ * else as given. Resolves to `{ neededBytes, freeBytes }` if they do not fit.
  */
-export const downloadVolumes = (volumeIds) =>
-  downloader.download(volumeIds.flatMap((id) => listingOf(id) ?? useJobs.getState()[id] ?? []));
+export const downloadVolumes = (wanted) =>
+  downloader.download(wanted.map((given) => listingOf(given.volume.id) ?? given));
 
 export const fetchMissingIndexes = () =>
   downloader.fetchMissingIndexes((volumeId) => listingOf(volumeId)?.volume);

@@ -33,7 +33,7 @@ function catchUp() {
 
 function onNetworkChange(now, before) {
   applyNetworkRule();
-  if (!now.online || before.online) return;
+  if (!now.online || (before.online && now.metered === before.metered)) return;
   if (useQueueConditions.getState().leading) downloader.retryConnectionFailures();
   catchUp();
 }

@@ -8,7 +8,7 @@ export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('he
 /** The right answer to a request for `bytes`, as a plan that a fault can change. */
 export function honestAnswer(bytes, range) {
   if (!bytes) return { status: 404 };
-  const headers = { 'Content-Type': 'application/pdf', ETag: `"${bytes.length}-${bytes.at(-1)}"` };
+  const headers = { 'Content-Type': 'application/pdf', ETag: `"${sha256Of(bytes.subarray(-64))}"` };
   if (!range) return { status: 200, headers, body: bytes };
   if (range.start >= bytes.length) return { status: 416 };
   const body = bytes.subarray(range.start, range.end + 1);
@@ -60,9 +60,11 @@ export async function createFaultServer(books, fallback) {
     files,
     faults: new Map(),
     requests: [],
+    /** The first byte that each request for `key` asked for. */
+    startsOf: (key) => server.requestsFor(key).map(({ range }) => range?.start ?? 0),
     requestsFor: (key) => server.requests.filter((request) => request.key === key),
     async handler(request, response) {
-      const [, encodedKey] = /^\/(?:volumes\/|(?=catalog\.json$))(.+)/.exec(request.url) ?? [];
+      const [, encodedKey] = /^\/(?:volumes\/|(?=catalog\.json$))([^?]+)/.exec(request.url) ?? [];
       if (!encodedKey)
         return fallback ? fallback(request, response) : response.writeHead(404).end();
       const key = decodeURIComponent(encodedKey);

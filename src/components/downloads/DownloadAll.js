@@ -8,12 +8,12 @@ import { useDownloadRequest } from './useDownloadRequest';
 import { formatSize } from './wording';
 
 /** Queues the volumes of a set that are neither stored nor already in the queue. */
-export default function DownloadAll({ volumes }) {
+export default function DownloadAll({ book }) {
   const t = useT();
   const shelf = useShelf();
   const jobs = useJobs();
   const { request, refusal } = useDownloadRequest();
-  const rest = volumes.filter(({ id }) => !shelf[id] && !jobs[id]);
+  const rest = book.volumes.filter(({ id }) => !shelf[id] && !jobs[id]);
   if (rest.length === 0) return null;
   return (
     <>
@@ -21,7 +21,7 @@ export default function DownloadAll({ volumes }) {
         testID="download-all"
         icon="cloud-download-outline"
         label={t('download.all', { size: formatSize(t, sumOf(rest, downloadBytes)) })}
-        onPress={() => request(rest.map(({ id }) => id))}
+        onPress={() => request(rest.map((volume) => ({ book, volume })))}
       />
       {refusal ? <Banner danger testID="download-all-refusal" message={refusal} /> : null}
     </>

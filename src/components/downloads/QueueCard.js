@@ -60,7 +60,7 @@ export default function QueueCard({ bookId }) {
             icon="play-outline"
             label={t(inState('paused').length > 0 ? 'queue.resumeAll' : 'queue.retryAll')}
             style={styles.button}
-            onPress={() => request(idsOf(stopped))}
+            onPress={() => request(stopped)}
           />
         ) : null}
         <Button

@@ -15,36 +15,35 @@ import VolumeActions from './VolumeActions';
 import VolumeSeal from './VolumeSeal';
 import { formatSize, joinFacts, titleOf } from './wording';
 
-function offerOf({ entry, job, listed }) {
+/** By what Download would do, what a volume that is not in the queue says about itself. */
+const RESTING_KEYS = { start: 'download.notDownloaded', update: 'download.updateAvailable' };
+
+function offerOf(entry, job, latest) {
   if (job) return job.state === 'failed' ? 'retry' : undefined;
-  if (!listed || holdsPdf(entry, listed)) return undefined;
-  return entry ? 'update' : 'start';
+  if (!entry) return 'start';
+  return holdsPdf(entry, latest) ? undefined : 'update';
 }
 
-/** What a volume that is not in the queue says about itself. */
-function restingKeyOf({ entry, offer, catalogReady }) {
-  if (entry) return offer ? 'download.updateAvailable' : 'download.done';
-  return !offer && catalogReady ? 'download.unlisted' : 'download.notDownloaded';
-}
-
-/** A volume's state, and whichever of Download, Pause, Cancel, Read and Delete apply to it. */
+/**
+ * A volume's state, and whichever of Download, Pause, Cancel, Read and Delete apply to it. One that
+ * the catalog has dropped is requested as given, since its file may still be on the server.
+ */
 export default function VolumeRow({ book, volume }) {
   const t = useT();
   const language = useLanguage();
   const { id, number } = volume;
   const entry = useShelf((shelf) => shelf[id]);
   const anyJob = useJobs((jobs) => jobs[id]);
-  const listed = useCatalog((catalog) => catalog.listings.get(id)?.volume);
-  const catalogReady = useCatalog((catalog) => catalog.status === 'ready');
+  const listing = useCatalog((catalog) => catalog.listings.get(id));
   const { request, refusal } = useDownloadRequest();
 
   const job = awaitsPdf(anyJob, entry) ? anyJob : undefined;
-  const offer = offerOf({ entry, job, listed });
-  const shown = entry?.volume ?? listed ?? job?.volume;
+  const latest = listing ?? job ?? entry ?? { book, volume };
+  const shown = (entry ?? latest).volume;
+  const offer = offerOf(entry, job, latest.volume);
   const name = t('book.volumeOf', { title: titleOf(book, language), number });
-  const isMoving = job && job.state !== 'failed';
-  const problem =
-    (!isMoving && offer && refusal) || (job?.error && t(`download.error.${job.error}`));
+  const failure = job?.error && t(`download.error.${job.error}`);
+  const problem = offer && (refusal ?? failure);
 
   return (
     <Card testID={`volume-${id}`} style={styles.card}>
@@ -52,23 +51,21 @@ export default function VolumeRow({ book, volume }) {
         <VolumeSeal number={number} stored={Boolean(entry)} />
         <View style={styles.text}>
           <AppText variant="row">{t('book.volume', { number })}</AppText>
-          {shown ? (
-            <AppText variant="detail" tone="muted">
-              {joinFacts([
-                formatSize(t, downloadBytes(shown)),
-                shown.pageCount > 0 && t('book.pages', { count: shown.pageCount }),
-              ])}
-            </AppText>
-          ) : null}
+          <AppText variant="detail" tone="muted">
+            {joinFacts([
+              formatSize(t, downloadBytes(shown)),
+              shown.pageCount > 0 && t('book.pages', { count: shown.pageCount }),
+            ])}
+          </AppText>
           {job || problem ? null : (
             <AppText testID={`status-${id}`} variant="caption" tone={entry ? 'accent' : 'muted'}>
-              {t(restingKeyOf({ entry, offer, catalogReady }))}
+              {t(RESTING_KEYS[offer] ?? 'download.done')}
             </AppText>
           )}
         </View>
-        <VolumeActions {...{ id, name, entry, job, offer }} onDownload={() => request([id])} />
+        <VolumeActions {...{ id, name, entry, job, offer }} onDownload={() => request([latest])} />
       </View>
-      {isMoving ? <JobProgress job={job} name={name} /> : null}
+      {job && !offer ? <JobProgress job={job} name={name} /> : null}
       {problem ? <Banner danger testID={`status-${id}`} message={problem} /> : null}
       {job?.state === 'paused' && refusal ? <Banner danger message={refusal} /> : null}
       {!job && anyJob?.state === 'failed' ? (

@@ -3,14 +3,14 @@ import { useT } from '../../i18n';
 import { downloadVolumes } from '../../store/downloads';
 import { formatSize } from './wording';
 
-/** Gives `request(volumeIds)`, and the `refusal` to show if the latest request was turned down. */
+/** Gives `request([{ book, volume }])`, and the `refusal` to show if it was turned down. */
 export function useDownloadRequest() {
   const t = useT();
   const [refusal, setRefusal] = useState();
 
-  async function request(volumeIds) {
+  async function request(wanted) {
     try {
-      const shortage = await downloadVolumes(volumeIds);
+      const shortage = await downloadVolumes(wanted);
       setRefusal(
         shortage &&
           t('download.noSpace', {

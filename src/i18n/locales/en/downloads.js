@@ -71,7 +71,6 @@ export default {
   'download.storedVolumes': '{count} volumes to read offline',
   'download.storedVolumes.one': '1 volume to read offline',
   'download.toGo': '{size} to go',
-  'download.unlisted': 'Not downloaded, and no longer in the library',
   'download.update': 'Update',
   'download.updateAvailable': 'Update available',
   'download.verifying': 'Checking the file',

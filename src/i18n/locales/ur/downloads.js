@@ -71,7 +71,6 @@ export default {
   'download.storedVolumes': 'آف لائن مطالعے کے لیے {count} جلدیں',
   'download.storedVolumes.one': 'آف لائن مطالعے کے لیے 1 جلد',
   'download.toGo': '{size} باقی',
-  'download.unlisted': 'ڈاؤن لوڈ نہیں ہوئی، اور اب کتب خانے میں بھی نہیں',
   'download.update': 'اپ ڈیٹ',
   'download.updateAvailable': 'نیا نسخہ دستیاب ہے',
   'download.verifying': 'فائل کی جانچ جاری ہے',

@@ -97,8 +97,8 @@ function fetchOf(world, app) {
   };
 }
 
-/** Runs `use` in a new world, whose `app` is the running copy of the downloader and its stores. */
-export async function inWorld(remoteFiles, use) {
+/** Runs `play` in a new world, whose `app` is the running copy of the downloader and its stores. */
+export async function inWorld(remoteFiles, play) {
   const toFake = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date'];
   const clock = FakeTimers.install({ toFake, now: 1e12 });
   const world = {
@@ -153,7 +153,7 @@ export async function inWorld(remoteFiles, use) {
   };
   try {
     await world.launch();
-    await use(world);
+    await play(world);
     assert.deepEqual(world.violations, []);
   } finally {
     clock.uninstall();
