@@ -7,7 +7,8 @@ const NUMBER = '([\\d٠-٩]{1,2})';
 const STYLES = [
   `\\[ ?\\(${NUMBER}\\) ?\\]`,
   `\\(${NUMBER}\\)`,
-  `\\( ${NUMBER} \\)`,
+  // The works that space their parentheses also number and count in their headings this way.
+  `\\( ${NUMBER} \\)(?<!\\n#+ \\|[^\\n]{0,200})`,
   `\\[${NUMBER}\\]`,
   `«${NUMBER}»`,
 ].map(call);
