@@ -1,5 +1,5 @@
 import wasmAsset from '@embedpdf/pdfium/pdfium.wasm';
-import { wrap } from 'comlink';
+import { transfer, wrap } from 'comlink';
 import { Asset } from 'expo-asset';
 
 let engine = null;
@@ -56,6 +56,11 @@ export function openDocument(localPath) {
   return {
     pageCount: ask('open', localPath),
     draw: (tile, density) => ask('draw', tile, density),
+    /** Gives a drawing's memory back, once it has been shown or is not wanted. */
+    release({ buffer, bitmap }) {
+      bitmap?.close();
+      if (buffer) call('recycle', transfer(buffer, [buffer])).catch(() => {});
+    },
     outline: () => ask('outline'),
     linkAt: (spot) => ask('linkAt', spot),
     close: () => ask('close').catch(() => {}),

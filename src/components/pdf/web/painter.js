@@ -1,4 +1,5 @@
 import { planTiles } from '../../../utils/pdf/tiles';
+import { createCanvasPool } from './canvasPool';
 import { createSheet } from './sheet';
 
 /**
@@ -7,16 +8,17 @@ import { createSheet } from './sheet';
  */
 export function createPainter(surface, pdf, { onDrawn, onError }) {
   const sheets = new Map();
+  const canvases = createCanvasPool();
   let plan = [];
   let drawing = false;
 
   async function draw(tile, density) {
     drawing = true;
-    const { aspect, bitmap } = await pdf.draw(tile, density);
+    const drawn = await pdf.draw(tile, density);
     drawing = false;
-    if (plan.some(({ key }) => key === tile.key)) sheets.get(tile.page).add(tile, bitmap);
-    else bitmap.close();
-    onDrawn(tile.page, aspect);
+    if (plan.some(({ key }) => key === tile.key)) sheets.get(tile.page).add(tile, drawn);
+    pdf.release(drawn);
+    onDrawn(tile.page, drawn.aspect);
   }
 
   function keepSheets(frames) {
@@ -38,7 +40,8 @@ export function createPainter(surface, pdf, { onDrawn, onError }) {
 
       keepSheets(frames);
       for (const frame of frames) {
-        if (!sheets.has(frame.page)) sheets.set(frame.page, createSheet(surface, frame.page));
+        if (!sheets.has(frame.page))
+          sheets.set(frame.page, createSheet(surface, frame.page, canvases));
         const sheet = sheets.get(frame.page);
         sheet.place(frame, scene.density);
         sheet.keep(plan.filter((tile) => tile.page === frame.page));
@@ -48,6 +51,7 @@ export function createPainter(surface, pdf, { onDrawn, onError }) {
     clear() {
       plan = [];
       keepSheets([]);
+      canvases.clear();
     },
   };
 }

@@ -77,6 +77,9 @@ export function watchPointers(surface, motion, onTap, signal) {
     else waitingTap = null;
   }
 
+  // Otherwise Chromium starts a fling of its own, unseen, and spends the next tap on stopping it.
+  const claim = (event) => event.preventDefault();
+  surface.addEventListener('touchmove', claim, { passive: false, signal });
   surface.addEventListener('pointerdown', down, { signal });
   surface.addEventListener('pointermove', move, { signal });
   surface.addEventListener('pointerup', up, { signal });

@@ -2,34 +2,29 @@ import { PAPERS } from '../../../theme/papers';
 
 const percent = (part, whole) => `${(part / whole) * 100}%`;
 
-function createCanvas(tile, bitmap) {
-  const canvas = document.createElement('canvas');
-  canvas.width = bitmap.width;
-  canvas.height = bitmap.height;
-  canvas.getContext('bitmaprenderer', { alpha: false }).transferFromImageBitmap(bitmap);
-  // In shares of the page, so that a tile stretches with it until a sharper one comes.
+/** In shares of the page, so that a tile stretches with it until a sharper one comes. */
+function placeCanvas(canvas, tile, drawing) {
   const { size = { width: 1, height: 1 }, area = { left: 0, top: 0, ...size } } = tile;
   Object.assign(canvas.style, {
     position: 'absolute',
+    zIndex: tile.area ? 1 : 0,
     left: percent(area.left, size.width),
     top: percent(area.top, size.height),
-    width: percent(area.width, size.width),
-    height: percent(area.height, size.height),
+    // What a canvas has to spare hangs over the edge of the page, which cuts it off.
+    width: percent(area.width * canvas.width, size.width * drawing.width),
+    height: percent(area.height * canvas.height, size.height * drawing.height),
   });
-  return canvas;
-}
-
-/** Frees the pixels now. The garbage collector would let hundreds of megabytes gather first. */
-function discard(canvas) {
-  canvas.getContext('bitmaprenderer').transferFromImageBitmap(null);
-  canvas.remove();
 }
 
 /** The element of one page, with its bitmaps. It is `aria-busy` until it is sharp. */
-export function createSheet(parent, page) {
+export function createSheet(parent, page, canvases) {
   const element = document.createElement('div');
   element.dataset.page = page;
-  Object.assign(element.style, { position: 'absolute', background: PAPERS.white.color });
+  Object.assign(element.style, {
+    position: 'absolute',
+    overflow: 'hidden',
+    background: PAPERS.white.color,
+  });
   parent.append(element);
   const drawn = new Map();
 
@@ -43,9 +38,9 @@ export function createSheet(parent, page) {
       element.style.transform = `translate(${snap(left)}px, ${snap(top)}px)`;
     },
 
-    add(tile, bitmap) {
-      const canvas = createCanvas(tile, bitmap);
-      canvas.style.zIndex = tile.area ? 1 : 0;
+    add(tile, drawing) {
+      const canvas = canvases.take(drawing, { exact: Boolean(tile.area) });
+      placeCanvas(canvas, tile, drawing);
       element.append(canvas);
       drawn.set(tile.key, { tile, canvas });
     },
@@ -57,7 +52,7 @@ export function createSheet(parent, page) {
       for (const [key, { tile, canvas }] of drawn) {
         const outOfView = tile.area && tile.size.width === scale;
         if ((sharp || outOfView) && !wanted.some((each) => each.key === key)) {
-          discard(canvas);
+          canvases.giveBack(canvas);
           drawn.delete(key);
         }
       }
@@ -65,7 +60,7 @@ export function createSheet(parent, page) {
     },
 
     remove() {
-      drawn.forEach(({ canvas }) => discard(canvas));
+      drawn.forEach(({ canvas }) => canvases.giveBack(canvas));
       element.remove();
     },
   };

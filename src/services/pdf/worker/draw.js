@@ -1,6 +1,7 @@
-import { fitPage } from '../../../utils/pdf/camera';
-import { wholePageDensity } from '../../../utils/pdf/tiles';
-import { pdfium, view, withMemory } from './pdfium';
+import { fitPage } from '../../../utils/pdf/camera.js';
+import { wholePageDensity } from '../../../utils/pdf/tiles.js';
+import { pdfium, view, withMemory } from './pdfium.js';
+import { drawBitonal, drawJpeg, plainPicture } from './scan.js';
 
 const BITMAP_BGRX = 3;
 const WITH_ANNOTATIONS = 0x01;
@@ -13,25 +14,80 @@ const toPixels = (lengths, density) =>
     Object.entries(lengths).map(([name, points]) => [name, Math.ceil(points * density)]),
   );
 
-function rasterize(page, size, { left, top, width, height }) {
+let spareBuffer = new ArrayBuffer(0);
+
+/** Takes back a drawing's buffer. Writing to fresh memory takes longer than drawing a typeset page. */
+export function recycle(buffer) {
+  spareBuffer = buffer;
+}
+
+function copyOut({ data, width, height }) {
+  // A little more than is needed, as the pages of a scan differ in size.
+  if (spareBuffer.byteLength < data.length) spareBuffer = new ArrayBuffer(data.length * 1.25);
+  new Uint8Array(spareBuffer).set(data);
+  return { buffer: spareBuffer, width, height };
+}
+
+/**
+ * Draws an `area` of a page of `size`. `drawBackdrop` may first draw some of the page's objects
+ * into `target()`, and return them, for PDFium to leave out.
+ */
+function rasterize(page, size, { left, top, width, height }, drawBackdrop = () => []) {
   const bytes = width * height * 4;
   return withMemory(bytes, (pixels) => {
+    const target = () => new ImageData(view(Uint8ClampedArray, pixels, bytes), width, height);
     view(Uint8Array, pixels, bytes).fill(255);
-    const target = pdfium.FPDFBitmap_CreateEx(width, height, BITMAP_BGRX, pixels, width * 4);
+    const drawn = drawBackdrop(target);
+
+    const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, BITMAP_BGRX, pixels, width * 4);
     const flags = WITH_ANNOTATIONS | RGB_ORDER;
-    pdfium.FPDF_RenderPageBitmap(target, page, -left, -top, size.width, size.height, 0, flags);
-    pdfium.FPDFBitmap_Destroy(target);
-    return createImageBitmap(new ImageData(view(Uint8ClampedArray, pixels, bytes), width, height));
+    drawn.forEach((object) => pdfium.FPDFPageObj_SetIsActive(object, false));
+    pdfium.FPDF_RenderPageBitmap(bitmap, page, -left, -top, size.width, size.height, 0, flags);
+    drawn.forEach((object) => pdfium.FPDFPageObj_SetIsActive(object, true));
+    pdfium.FPDFBitmap_Destroy(bitmap);
+    return copyOut(target());
   });
 }
 
-/** Draws a tile of `planTiles`. `aspect` is the page's height over its width, as it is shown. */
-export async function drawTile(document, tile, screenDensity) {
+async function drawWholePage(document, page, size) {
+  const area = { left: 0, top: 0, ...size };
+  const first = plainPicture(document, page, size, 0);
+
+  const jpeg = first?.kind === 'jpeg' && (await drawJpeg(first, size));
+  if (jpeg) {
+    const alone = pdfium.FPDFPage_CountObjects(page) + pdfium.FPDFPage_GetAnnotCount(page) === 1;
+    if (alone) return { bitmap: jpeg.canvas.transferToImageBitmap(), ...size };
+    return rasterize(page, size, area, (target) => {
+      target().data.set(jpeg.getImageData(0, 0, size.width, size.height).data);
+      return [first.object];
+    });
+  }
+
+  return rasterize(page, size, area, (target) => {
+    const drawn = [];
+    let picture = first?.kind === 'jpeg' ? null : first;
+    while (picture && drawBitonal(picture, target)) {
+      drawn.push(picture.object);
+      // Any other picture's white would have to cover the ink below it.
+      const next = plainPicture(document, page, size, drawn.length);
+      picture = next?.kind === 'stencil' ? next : null;
+    }
+    return drawn;
+  });
+}
+
+/**
+ * Draws a tile of `planTiles`, as `{ width, height }` and an RGBA `buffer` or a `bitmap`. `aspect`
+ * is the page's height over its width, as it is shown.
+ */
+export async function drawTile(document, tile, density) {
   const page = document.page(tile.page);
   const aspect = pdfium.FPDF_GetPageHeightF(page) / pdfium.FPDF_GetPageWidthF(page) || BLANK_ASPECT;
-  const size = tile.size ?? fitPage(aspect, tile.box);
-  const area = tile.area ?? { left: 0, top: 0, ...size };
-  const density = tile.area ? screenDensity : wholePageDensity(size, screenDensity);
-  const bitmap = await rasterize(page, toPixels(size, density), toPixels(area, density));
-  return { aspect, bitmap };
+  if (tile.area) {
+    const [size, area] = [tile.size, tile.area].map((lengths) => toPixels(lengths, density));
+    return { aspect, ...rasterize(page, size, area) };
+  }
+  const fitted = fitPage(aspect, tile.box);
+  const size = toPixels(fitted, wholePageDensity(fitted, density));
+  return { aspect, ...(await drawWholePage(document, page, size)) };
 }

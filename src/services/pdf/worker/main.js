@@ -1,9 +1,10 @@
+import './importMeta.js';
 import { expose, transfer } from 'comlink';
-import { loadDocument } from './document';
-import { drawTile } from './draw';
-import { findLink, readOutline } from './navigation';
-import { loadPdfium } from './pdfium';
-import { openStoredFile } from './storedFile';
+import { loadDocument } from './document.js';
+import { drawTile, recycle } from './draw.js';
+import { findLink, readOutline } from './navigation.js';
+import { loadPdfium } from './pdfium.js';
+import { openStoredFile } from './storedFile.js';
 
 const books = new Map();
 let queue = Promise.resolve();
@@ -40,8 +41,9 @@ expose({
   }),
   draw: withDocument(async (document, tile, density) => {
     const drawn = await drawTile(document, tile, density);
-    return transfer(drawn, [drawn.bitmap]);
+    return transfer(drawn, [drawn.buffer ?? drawn.bitmap]);
   }),
+  recycle,
   outline: withDocument(readOutline),
   linkAt: withDocument(findLink),
   close: inTurn((id) => {

@@ -1,4 +1,4 @@
-import { pdfium, readText, view, withMemory } from './pdfium';
+import { pdfium, readText, view, withMemory } from './pdfium.js';
 
 const ACTION_GO_TO = 1;
 const ACTION_URI = 3;

@@ -1,4 +1,4 @@
-import './importMeta';
+// Plain Node imports this folder's PDFium modules too, so they name extensions.
 import { init } from '@embedpdf/pdfium';
 
 /** PDFium's C functions, by their own names. */
