@@ -53,13 +53,19 @@ function showPlace(session, { volumeId, page, chapter }) {
 /** `chapter` tells apart the entries of the contents that begin on one page. */
 export function jumpTo(session, target) {
   const here = currentPlace(session);
-  if (!isSamePlace(here, { ...here, page: undefined, ...target })) remember(session, here);
+  if (!isSamePlace(here, { volumeId: here.volumeId, ...target })) remember(session, here);
   showPlace(session, target);
 }
 
 function rejectPage(session) {
   const { pageCount } = session.getState();
   session.setState({ pageError: { key: 'reader.noSuchPage', values: { pageCount } } });
+}
+
+function rejectLabel(session, label) {
+  const { labels } = session.getState();
+  const values = { label, first: labels.find(Boolean), last: labels.findLast(Boolean) };
+  session.setState({ pageError: { key: 'reader.noSuchPrinted', values } });
 }
 
 /** Checks a link's page against the opened file, whose page count wins over the catalog's. */
@@ -79,20 +85,13 @@ export async function jumpToTypedPage(session, typed) {
   const { countsPrinted } = visit.getState();
   if (countsPrinted && indexStatus === 'pending') await loadIndex(session);
   const { labels, page, pageCount } = session.getState();
-  const meansPrinted = countsPrinted && labels;
+  const meansPrinted = countsPrinted && labels !== null;
   const pages = meansPrinted
     ? findTypedPrintedPages(typed, labels, page)
     : [parsePage(typed, pageCount)].filter(Boolean);
   if (pages.length > 0) jumpTo(session, { page: pages[0] });
-  else if (!meansPrinted) rejectPage(session);
-  else {
-    const values = {
-      label: parseLabel(typed),
-      first: labels.find(Boolean),
-      last: labels.findLast(Boolean),
-    };
-    session.setState({ pageError: { key: 'reader.noSuchPrinted', values } });
-  }
+  else if (meansPrinted) rejectLabel(session, parseLabel(typed));
+  else rejectPage(session);
   return pages;
 }
 

@@ -6,8 +6,6 @@ import { numberingOf, saveNumbering } from './numbering';
 import { savePosition, usePositions } from './positions';
 import { loadVolumeIndex } from './volumeIndex';
 
-const NO_CONTENTS = [];
-
 /** The page to open at: the link's, or else the last one read, which may lie in an earlier file. */
 function startOf(volume, linkedPage) {
   const saved = usePositions.getState()[volume.id];
@@ -35,14 +33,15 @@ export const createSession = ({ stored, linkedPage, visit }) =>
     isLoaded: false,
     /** A `PdfView` error, or null. */
     failure: null,
-    pageCount: stored.volume.pageCount,
-    outline: NO_CONTENTS,
+    /** The catalog's count, until the file has given its own. */
+    pageCount: Math.max(1, stored.volume.pageCount),
+    outline: [],
     /** 'pending', 'ready', 'none' or 'failed'. */
     indexStatus: stored.indexPath ? 'pending' : 'none',
     index: null,
     labels: null,
     isNumberedByHand: false,
-    contents: NO_CONTENTS,
+    contents: [],
     chapter: null,
     hasShownPage: false,
     /** The page field's complaint, as `{ key, values }`. */
@@ -63,6 +62,7 @@ export function setPage(session, page, chapter) {
   if (state.hasShownPage && page === state.page && !chapter) return;
   session.setState({
     page,
+    // Until the index has loaded, the opening page keeps the label that was saved with it.
     label: labelAt(state.labels, page) ?? (page === state.page ? state.label : null),
     chapter: chapter ?? chapterAt(state.contents, page),
     hasShownPage: true,
@@ -100,6 +100,8 @@ export function setDocument(session, { pageCount, outline }) {
   chooseGuides(session);
 }
 
+export const retryOpening = (session) => session.setState({ failure: null });
+
 export async function loadIndex(session) {
   const loaded = await loadVolumeIndex(session.getState().stored.volume.id);
   session.setState({
@@ -128,11 +130,15 @@ export function setPrintedNumber(session, printed) {
 
 export const openOverlay = (session, overlay) => session.setState({ overlay });
 
-/** Opens the search, or else whichever of the contents and the bookmarks was showing last. */
-export function openDrawer(session, { search }) {
+export function openSearch(session) {
+  session.getState().visit.setState({ drawerTab: 'search' });
+  openOverlay(session, 'drawer');
+}
+
+/** Opens the contents, or the bookmarks if they were showing last. */
+export function openContents(session) {
   const { visit } = session.getState();
-  if (search) visit.setState({ drawerTab: 'search' });
-  else if (visit.getState().drawerTab === 'search') visit.setState({ drawerTab: 'contents' });
+  if (visit.getState().drawerTab === 'search') visit.setState({ drawerTab: 'contents' });
   openOverlay(session, 'drawer');
 }
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n';
 import { toggleNight, usePaper } from '../../store/readerPreferences';
-import { openDrawer, openOverlay } from '../../store/readerSession';
+import { openContents, openOverlay, openSearch } from '../../store/readerSession';
 import { space, TOUCH_TARGET, useColors } from '../../theme';
 import IconButton from '../IconButton';
 import PageError from './PageError';
@@ -40,13 +40,13 @@ export default function BottomBar() {
             testID="open-contents"
             icon="list-outline"
             label={t('reader.contentsAndBookmarks')}
-            onPress={() => openDrawer(session, { search: false })}
+            onPress={() => openContents(session)}
           />
           <IconButton
             testID="open-search"
             icon="search-outline"
             label={t('reader.searchBook')}
-            onPress={() => openDrawer(session, { search: true })}
+            onPress={() => openSearch(session)}
           />
           <PageField />
           <IconButton

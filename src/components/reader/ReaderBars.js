@@ -29,8 +29,8 @@ function Layer({ children }) {
 
 function ReaderBars() {
   // The bars are built just after the page is asked for, while it is being drawn.
-  const isTime = useDeferredValue(true, false);
-  if (!isTime) return null;
+  const isPageRequested = useDeferredValue(true, false);
+  if (!isPageRequested) return null;
   return (
     <Layer>
       <TopBar />

@@ -1,6 +1,6 @@
 const MAX_STEPS = 50;
 
-export const isSamePlace = (a, b) => a?.volumeId === b?.volumeId && a?.page === b?.page;
+export const isSamePlace = (a, b) => a?.volumeId === b.volumeId && a.page === b.page;
 
 /** `history` after a jump away from `place`, a `{ volumeId, page }`. The newest comes last. */
 export function rememberPlace(history, place) {
