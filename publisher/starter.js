@@ -3,6 +3,9 @@ import { readPinned, SourceUnavailableError } from './pinned.js';
 import { publishWorks } from './publishWorks.js';
 import { isQuranFallback, QURAN_FALLBACK, STARTER_WORKS } from './works.js';
 
+const leftOut = (id, error) =>
+  `${id} is left out: ${error.message}. To try again: npm run library -- ${id}`;
+
 /** Fetches every source at once, so that a dead network costs one wait. Resolves to the failures. */
 async function fetchSources(works) {
   const failures = new Map();
@@ -33,10 +36,10 @@ export async function publishStarterShelf({
     log(`The books' sources cannot be had, so the shelf holds the Quran for now: ${reason}.`);
   } else {
     log(`Typesetting a starter shelf of ${available.length} works. This happens once.`);
-    for (const [work, error] of failures) log(`${work.id} is left out: ${error.message}.`);
+    for (const [work, error] of failures) log(leftOut(work.id, error));
   }
 
   const shelf = available.length > 0 ? available : QURAN_FALLBACK;
   const outcomes = await publishWorks(shelf, { libraryDir });
-  for (const { id, error } of outcomes) if (error) log(`${id} is left out: ${error.message}.`);
+  for (const { id, error } of outcomes) if (error) log(leftOut(id, error));
 }
