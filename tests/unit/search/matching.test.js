@@ -55,8 +55,8 @@ test('a result keeps the original wording, and cuts no word in two', () => {
   const filler = 'كَلِمَةٌ '.repeat(30);
   const [hit] = hitsIn([`ﷺ ﻻ ${filler}بَابُ،\nالبَيْتِ ${filler}`], 'باب البيت');
   assert.equal(hit.match, 'بَابُ، البَيْتِ');
-  assert.match(hit.before, /^… (كَلِمَةٌ )+$/);
-  assert.match(hit.after, /^( كَلِمَةٌ)+ …$/);
+  assert.match(hit.before, /^…(كَلِمَةٌ )+$/);
+  assert.match(hit.after, /^( كَلِمَةٌ)+…$/);
   assert.equal(hitsIn(['«والبيتان»، هنا'], 'بيت')[0].match, 'والبيتان');
   assert.equal(hitsIn(['عبد ﷲ هنا'], 'الله')[0].match, 'ﷲ');
 });
