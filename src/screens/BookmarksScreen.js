@@ -23,7 +23,7 @@ export default function BookmarksScreen({ navigation }) {
   const transfer = (
     <IconButton
       testID="bookmarks-transfer"
-      icon="swap-vertical-outline"
+      icon="ellipsis-horizontal-circle-outline"
       label={t('bookmarks.transfer')}
       onPress={() => setTransferring(true)}
     />

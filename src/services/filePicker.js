@@ -2,10 +2,16 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 /**
- * Lets the user choose a file, and resolves to `{ size, text() }`, or to null if they choose none.
- * Any type is offered, since messaging apps often change a JSON file's.
+ * Lets the user choose a file, and resolves to what `read({ size, text() })` gives, or to null if
+ * they choose none. Any type is offered, as messaging apps often change a file's type.
  */
-export async function pickFile() {
+export async function pickFile(read) {
   const { assets } = await getDocumentAsync();
-  return assets ? new File(assets[0].uri) : null;
+  if (!assets) return null;
+  const copy = new File(assets[0].uri);
+  try {
+    return await read(copy);
+  } finally {
+    copy.delete();
+  }
 }

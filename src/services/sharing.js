@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -8,9 +8,18 @@ export async function shareText(message) {
   return 'shared';
 }
 
+const outbox = () => new Directory(Paths.cache, 'shared');
+
+/** A shared file is not removed at once, because the app that receives it may read it later. */
+export function discardSharedFiles() {
+  if (outbox().exists) outbox().delete();
+}
+
 /** Hands the user a JSON file to keep or send. */
 export async function shareJsonFile(name, text) {
-  const file = new File(Paths.cache, name);
+  discardSharedFiles();
+  outbox().create();
+  const file = new File(outbox(), name);
   file.write(text);
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }

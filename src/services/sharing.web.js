@@ -13,6 +13,9 @@ export async function shareText(text) {
   return 'shared';
 }
 
+/** A browser's download leaves no copy with the app. */
+export function discardSharedFiles() {}
+
 export async function shareJsonFile(name, text) {
   const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
   Object.assign(document.createElement('a'), { href, download: name }).click();

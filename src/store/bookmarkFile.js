@@ -15,13 +15,7 @@ export function exportBookmarks() {
   return shareJsonFile(name, writeBookmarksFile(useBookmarks.getState()));
 }
 
-/**
- * Merges a file of the user's choice into the bookmarks. Resolves to how many are new, or to null
- * if no file is chosen. When it rejects, nothing has changed.
- */
-export async function importBookmarks() {
-  const file = await pickFile();
-  if (!file) return null;
+async function mergeFile(file) {
   if (file.size > MAX_FILE_MEGABYTES * 1e6) {
     throw new ImportRefusal('tooLarge', { megabytes: MAX_FILE_MEGABYTES });
   }
@@ -30,3 +24,9 @@ export async function importBookmarks() {
   changed.forEach((record, id) => useBookmarks.put(id, record));
   return count;
 }
+
+/**
+ * Merges a file of the user's choice into the bookmarks. Resolves to how many are new, or to null
+ * if no file is chosen. When it rejects, nothing has changed.
+ */
+export const importBookmarks = () => pickFile(mergeFile);

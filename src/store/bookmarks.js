@@ -32,6 +32,8 @@ const recordOf = (volumeId) => useBookmarks.getState()[volumeId] ?? EMPTY_RECORD
 
 function change(volumeId, changes, source) {
   const record = { ...recordOf(volumeId), ...source };
+  // An Undo or a note can come after all data has been cleared.
+  if (!record.volume && volumeId !== QURAN_ID) return;
   useBookmarks.put(volumeId, changeRecord(record, changes, Date.now()));
 }
 
@@ -74,6 +76,9 @@ export function restoreJustRemoved(volumeId, isHere) {
   showToast(say('bookmarks.restored'));
   return true;
 }
+
+export const useHasBookmarks = () =>
+  useBookmarks((records) => Object.values(records).some(({ marks }) => marks.length > 0));
 
 const isAyah = (surah, ayah) => (mark) => mark.surah === surah && mark.ayah === ayah;
 

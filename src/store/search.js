@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { compileQuery } from '../utils/search/pattern';
 import { searchVolumes } from '../utils/search/searchVolumes';
+import { useShelf } from './shelf';
 import { loadVolumeIndex } from './volumeIndex';
 
 const NO_RESULTS = { status: 'idle', results: [], skipped: [], fraction: 0, current: null };
@@ -12,6 +13,14 @@ const NO_RESULTS = { status: 'idle', results: [], skipped: [], fraction: 0, curr
 export const useSearch = create(() => ({ bookId: null, query: '', volumeIds: [], ...NO_RESULTS }));
 
 let cancel = () => {};
+
+// Results name pages of a file, so they go when it is deleted or updated.
+useShelf.subscribe((shelf, previous) => {
+  const isReplaced = (id) => shelf[id]?.localPath !== previous[id]?.localPath;
+  if (!useSearch.getState().volumeIds.some(isReplaced)) return;
+  cancel();
+  useSearch.setState(useSearch.getInitialState());
+});
 
 /** Searches `volumes` of a book after `delayMs`, in place of any earlier search. */
 export function startSearch({ bookId, query, volumes, delayMs = 0 }) {

@@ -9,8 +9,8 @@ import IconButton from '../IconButton';
 import Touchable from '../Touchable';
 import usePlaceName from './usePlaceName';
 
-/** `detail` is the position line. */
-export default function BookmarkCard({ volumeId, mark, detail, chapter, onOpen }) {
+/** `detail` is the position line, and `children` go above the note. */
+export default function BookmarkCard({ volumeId, mark, detail, onOpen, children }) {
   const t = useT();
   const place = usePlaceName()(mark);
   return (
@@ -24,11 +24,7 @@ export default function BookmarkCard({ volumeId, mark, detail, chapter, onOpen }
             </AppText>
           ) : null}
         </View>
-        {chapter ? (
-          <AppText variant="detail" tone="muted" align="natural" numberOfLines={1}>
-            {chapter}
-          </AppText>
-        ) : null}
+        {children}
         {mark.note ? (
           <AppText tone="accent" align="natural" numberOfLines={8}>
             {mark.note}
@@ -41,7 +37,7 @@ export default function BookmarkCard({ volumeId, mark, detail, chapter, onOpen }
           size={19}
           tone="accent"
           label={t(mark.note ? 'bookmarks.editNote' : 'bookmarks.addNoteTo', { place })}
-          onPress={() => editNote(volumeId, mark)}
+          onPress={() => editNote(volumeId, mark.id)}
         />
         <IconButton
           icon="trash-outline"

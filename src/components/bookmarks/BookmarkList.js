@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { space } from '../../theme';
 import { listRows } from '../../utils/bookmarks/listing';
@@ -8,11 +7,10 @@ import { titleOf } from '../downloads/wording';
 import EmptyState from '../EmptyState';
 import BookHeading from './BookHeading';
 import ListedBookmark from './ListedBookmark';
+import { QUICK_FIRST_DRAW } from './listWindow';
 import VolumeHeading from './VolumeHeading';
 
 const ROWS = { book: BookHeading, volume: VolumeHeading, mark: ListedBookmark };
-// A filtered list starts at its top; it must not chase the row that was showing.
-const FREE_POSITION = { disabled: true };
 
 function renderRow({ item: { type, key, ...props } }) {
   const Row = ROWS[type];
@@ -32,13 +30,12 @@ export default function BookmarkList({ groups, query }) {
   if (rows.length === 0)
     return <EmptyState icon="search-outline" message={t('bookmarks.noMatch')} />;
   return (
-    <FlashList
+    <FlatList
+      {...QUICK_FIRST_DRAW}
       key={query}
       data={rows}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
       renderItem={renderRow}
-      maintainVisibleContentPosition={FREE_POSITION}
       contentContainerStyle={styles.list}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -21,7 +21,7 @@ export default function BookmarkToggle({ book, volume, page, label }) {
     const mark = addPageBookmark({ book, volume, page, label });
     showToast(t('bookmarks.added'), {
       label: t('bookmarks.addNote'),
-      onPress: () => editNote(volumeId, mark),
+      onPress: () => editNote(volumeId, mark.id),
     });
   }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useT } from '../../i18n';
 import { useShelf } from '../../store/shelf';
 import { showToast } from '../../store/toast';
@@ -7,7 +8,7 @@ import { followPlace } from '../../utils/reader/place';
 import BookmarkCard from './BookmarkCard';
 
 /** A bookmark in the list of all books. Its volume may since have been deleted or updated. */
-export default function ListedBookmark({ volumeId, mark }) {
+function ListedBookmark({ volumeId, mark }) {
   const t = useT();
   const navigation = useNavigation();
   const sha256 = useShelf((shelf) => shelf[volumeId]?.volume.sha256);
@@ -30,3 +31,5 @@ export default function ListedBookmark({ volumeId, mark }) {
 
   return <BookmarkCard volumeId={volumeId} mark={mark} detail={detail()} onOpen={open} />;
 }
+
+export default memo(ListedBookmark);

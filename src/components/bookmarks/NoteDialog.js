@@ -3,8 +3,8 @@ import { useT } from '../../i18n';
 import { saveNote } from '../../store/bookmarks';
 import { MAX_NOTE_LENGTH, noteLength } from '../../utils/bookmarks/record';
 import { startsRightToLeft } from '../../utils/text/script';
-import Dialog from '../Dialog';
 import { useIsRtl } from '../Direction';
+import FormDialog from '../FormDialog';
 import TextField from '../TextField';
 import usePlaceName from './usePlaceName';
 
@@ -13,7 +13,6 @@ export default function NoteDialog({ volumeId, mark, onClose }) {
   const nameOf = usePlaceName();
   const layoutIsRtl = useIsRtl();
   const [note, setNote] = useState(mark.note);
-  const [isLeaving, setLeaving] = useState(false);
   const length = noteLength(note.trim());
   const excess = length - MAX_NOTE_LENGTH;
   const textIsRtl = note ? startsRightToLeft(note) : layoutIsRtl;
@@ -22,24 +21,14 @@ export default function NoteDialog({ volumeId, mark, onClose }) {
     saveNote(volumeId, mark, note);
     onClose();
   }
-  const leave = () => (note.trim() === mark.note ? onClose() : setLeaving(true));
-  const stay = () => setLeaving(false);
 
-  // The question takes this dialog's place, as iOS shows only one at a time.
-  if (isLeaving) {
-    const answers = [
-      { label: t('common.keepEditing'), kind: 'plain', onPress: stay },
-      { label: t('common.discard'), kind: 'danger', onPress: onClose },
-    ];
-    return <Dialog title={t('common.discardTitle')} actions={answers} onClose={stay} />;
-  }
-
-  const actions = [
-    { label: t('common.cancel'), kind: 'plain', onPress: leave },
-    { testID: 'note-save', label: t('common.save'), disabled: excess > 0, onPress: save },
-  ];
   return (
-    <Dialog title={nameOf(mark)} actions={actions} onClose={leave}>
+    <FormDialog
+      title={nameOf(mark)}
+      edited={note.trim() !== mark.note}
+      save={{ testID: 'note-save', disabled: excess > 0, onPress: save }}
+      onClose={onClose}
+    >
       <TextField
         testID="note-field"
         autoFocus
@@ -51,6 +40,6 @@ export default function NoteDialog({ volumeId, mark, onClose }) {
         value={note}
         onChangeText={setNote}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

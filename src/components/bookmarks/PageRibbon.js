@@ -25,5 +25,5 @@ export default function PageRibbon({ volume, page }) {
 }
 
 const styles = StyleSheet.create({
-  ribbon: { position: 'absolute', top: 0, end: 6, pointerEvents: 'none' },
+  ribbon: { position: 'absolute', top: 0, end: 2, pointerEvents: 'none' },
 });

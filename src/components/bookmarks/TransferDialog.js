@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useT } from '../../i18n';
 import { exportBookmarks, importBookmarks } from '../../store/bookmarkFile';
-import { useBookmarks } from '../../store/bookmarks';
+import { useHasBookmarks } from '../../store/bookmarks';
 import { showToast } from '../../store/toast';
 import Banner from '../Banner';
 import Button from '../Button';
@@ -11,9 +11,7 @@ import Dialog from '../Dialog';
 export default function TransferDialog({ onClose }) {
   const t = useT();
   const [failure, setFailure] = useState(null);
-  const hasAny = useBookmarks((records) =>
-    Object.values(records).some(({ marks }) => marks.length > 0),
-  );
+  const hasAny = useHasBookmarks();
 
   const exportFile = () =>
     exportBookmarks().then(onClose, () => setFailure(t('bookmarks.exportFailed')));

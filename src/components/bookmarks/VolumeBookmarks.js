@@ -1,29 +1,42 @@
-import { FlashList } from '@shopify/flash-list';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
 import { chapterAt } from '../../utils/reader/place';
+import AppText, { scriptOf } from '../AppText';
 import EmptyState from '../EmptyState';
 import BookmarkCard from './BookmarkCard';
+import { QUICK_FIRST_DRAW } from './listWindow';
 import useVolumeMarks from './useVolumeMarks';
 
 const keyOf = ({ mark }) => String(mark.id);
 
 /** The drawer's panel of the open volume's bookmarks. */
-export default function VolumeBookmarks({ volume, index, onJump }) {
+export default function VolumeBookmarks({ book, volume, index, onJump }) {
   const t = useT();
   const placedMarks = useVolumeMarks(volume);
 
   function renderMark({ item: { mark, page, fromEarlierFile } }) {
     const filePage = mark.label && t('bookmarks.filePage', { page });
+    const chapter = !fromEarlierFile && chapterAt(index.contents, page)?.title;
     return (
       <BookmarkCard
         volumeId={volume.id}
         mark={mark}
         detail={fromEarlierFile ? t('bookmarks.earlierFile') : filePage}
-        chapter={!fromEarlierFile && chapterAt(index?.contents ?? [], page)?.title}
         onOpen={() => onJump(page)}
-      />
+      >
+        {chapter ? (
+          <AppText
+            variant="detail"
+            tone="muted"
+            align="natural"
+            script={scriptOf(chapter, book.language)}
+            numberOfLines={1}
+          >
+            {chapter}
+          </AppText>
+        ) : null}
+      </BookmarkCard>
     );
   }
 
@@ -31,7 +44,8 @@ export default function VolumeBookmarks({ volume, index, onJump }) {
     return <EmptyState icon="bookmark-outline" message={t('bookmarks.empty')} />;
   }
   return (
-    <FlashList
+    <FlatList
+      {...QUICK_FIRST_DRAW}
       data={placedMarks}
       keyExtractor={keyOf}
       renderItem={renderMark}

@@ -10,7 +10,7 @@ import EmptyState from '../EmptyState';
 import SearchField from '../SearchField';
 import SearchResults from './SearchResults';
 
-const TYPING_PAUSE_MS = 250;
+const TYPING_PAUSE_MS = 150;
 
 function useDownloadedVolumes(bookId) {
   const shelf = useShelf();

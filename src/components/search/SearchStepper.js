@@ -3,8 +3,8 @@ import { useT } from '../../i18n';
 import { closeResult, openResult, useSearch } from '../../store/search';
 import { space } from '../../theme';
 import AppText from '../AppText';
-import Card from '../Card';
 import IconButton from '../IconButton';
+import Floating from '../reader/Floating';
 import Snippet from './Snippet';
 
 /**
@@ -18,7 +18,7 @@ export default function SearchStepper({ book, onJump }) {
   if (!results) return null;
   const step = (by) => onJump(openResult(current + by));
   return (
-    <Card testID="search-stepper" flush>
+    <Floating testID="search-stepper">
       <Snippet
         result={results[current]}
         language={book.language}
@@ -45,7 +45,7 @@ export default function SearchStepper({ book, onJump }) {
           onPress={() => step(1)}
         />
       </View>
-    </Card>
+    </Floating>
   );
 }
 

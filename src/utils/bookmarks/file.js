@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { bookSchema, volumeSchema } from '../library/catalog.js';
-import { ayahFields, noteSchema, pageFields, QURAN_ID } from './record.js';
+import { MAX_NOTE_LENGTH, noteLength, QURAN_ID } from './record.js';
 
 const FORMAT = 'islamic-prayer-library/bookmarks';
 const VERSION = 1;
@@ -16,11 +16,22 @@ export class ImportRefusal extends Error {
   }
 }
 
+const upTo = (max) => v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(max));
+const name = v.pipe(v.string(), v.maxLength(200));
+const fitsNote = v.check((note) => noteLength(note) <= MAX_NOTE_LENGTH);
+
+const pageFields = {
+  page: upTo(1e9),
+  label: v.nullish(name, null),
+  sha256: volumeSchema.entries.sha256,
+};
+const ayahFields = { surah: upTo(114), ayah: upTo(286), surahName: name };
+
 const bookmarksOf = (placeFields) =>
   v.array(
     v.object({
       ...placeFields,
-      note: v.pipe(v.nullish(v.string(), ''), v.trim(), noteSchema),
+      note: v.pipe(v.nullish(v.string(), ''), v.trim(), fitsNote),
       createdAt: v.pipe(v.string(), v.isoTimestamp(), v.transform(Date.parse), v.number()),
     }),
   );

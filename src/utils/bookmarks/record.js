@@ -6,31 +6,13 @@ const REMOVALS_KEPT = 100;
 
 export const noteLength = (note) => [...note].length;
 
-const wholeNumber = (min) => v.pipe(v.number(), v.safeInteger(), v.minValue(min));
-
-export const noteSchema = v.pipe(
-  v.string(),
-  v.check((note) => note.length <= MAX_NOTE_LENGTH || noteLength(note) <= MAX_NOTE_LENGTH),
-);
-
-export const pageFields = {
-  page: wholeNumber(1),
-  label: v.nullable(v.string()),
-  sha256: v.string(),
-};
-
-export const ayahFields = {
-  surah: v.pipe(wholeNumber(1), v.maxValue(114)),
-  ayah: v.pipe(wholeNumber(1), v.maxValue(286)),
-  surahName: v.string(),
-};
-
+// Only types are checked here, as this runs over every bookmark at each load and save.
 const marksOf = (placeFields) => ({
   marks: v.array(
     v.object({
       ...placeFields,
       id: v.number(),
-      note: noteSchema,
+      note: v.string(),
       createdAt: v.number(),
       updatedAt: v.number(),
     }),
@@ -45,8 +27,11 @@ const sourceFields = {
 };
 
 export const recordSchema = v.union([
-  v.object({ ...sourceFields, ...marksOf(pageFields) }),
-  v.strictObject(marksOf(ayahFields)),
+  v.object({
+    ...sourceFields,
+    ...marksOf({ page: v.number(), label: v.nullable(v.string()), sha256: v.string() }),
+  }),
+  v.strictObject(marksOf({ surah: v.number(), ayah: v.number(), surahName: v.string() })),
 ]);
 
 /** The volume id of the ayat's record. No catalog may use it. */

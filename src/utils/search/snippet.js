@@ -1,6 +1,6 @@
 import { SEPARATORS } from '../text/normalize.js';
 
-const CONTEXT = { before: 45, after: 80 };
+const CONTEXT = { before: 40, after: 65 };
 const SEPARATOR = new RegExp(`[${SEPARATORS}]`);
 
 const oneLine = (text) => text.replace(/\s+/g, ' ');
@@ -19,8 +19,8 @@ export function snippetAround(text, matchStart, matchEnd) {
   const before = oneLine(text.slice(from, start));
   const after = oneLine(text.slice(end, to));
   return {
-    before: from > 0 ? `… ${before.slice(before.indexOf(' ') + 1)}` : before.trimStart(),
+    before: from > 0 ? `…${before.slice(before.indexOf(' ') + 1)}` : before.trimStart(),
     match: oneLine(text.slice(start, end)),
-    after: to < text.length ? `${after.replace(/ [^ ]*$/, '')} …` : after.trimEnd(),
+    after: to < text.length ? `${after.replace(/ [^ ]*$/, '')}…` : after.trimEnd(),
   };
 }

@@ -24,7 +24,7 @@ export default {
   'bookmarks.filePage': 'File page {page}',
   'bookmarks.import': 'Import bookmarks',
   'bookmarks.import.damaged': 'The file is damaged at {where}. Export it again.',
-  'bookmarks.import.incomplete': 'The file is cut short or damaged. Export it again.',
+  'bookmarks.import.incomplete': 'The file is cut short, or is not valid JSON. Export it again.',
   'bookmarks.import.newer': 'The file comes from a newer version. Update the app, then try again.',
   'bookmarks.import.noRoom':
     'There is no room for so many: the app keeps {all} MB of bookmarks, and {oneVolume} MB for one volume.',

@@ -24,7 +24,7 @@ export default {
   'bookmarks.filePage': 'فائل کا صفحہ {page}',
   'bookmarks.import': 'بک مارکس درآمد کریں',
   'bookmarks.import.damaged': 'فائل {where} پر خراب ہے۔ اسے دوبارہ برآمد کریں۔',
-  'bookmarks.import.incomplete': 'فائل ادھوری یا خراب ہے۔ اسے دوبارہ برآمد کریں۔',
+  'bookmarks.import.incomplete': 'فائل ادھوری ہے یا درست JSON نہیں۔ اسے دوبارہ برآمد کریں۔',
   'bookmarks.import.newer': 'یہ فائل نئے ورژن کی ہے۔ ایپ اپ ڈیٹ کر کے دوبارہ کوشش کریں۔',
   'bookmarks.import.noRoom':
     'اتنے بک مارکس کی گنجائش نہیں۔ کل حد {all} ایم بی ہے، اور ایک جلد کی {oneVolume} ایم بی۔',
