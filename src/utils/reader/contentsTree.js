@@ -1,4 +1,5 @@
-import { normalize } from '../text/normalize.js';
+import { compileQuery } from '../search/pattern.js';
+import { wordsOf } from '../text/normalize.js';
 
 // Contents are a flat list in which an entry's children are the deeper entries that follow it.
 // Entries are named here by their position in that list.
@@ -30,20 +31,14 @@ export function visibleEntries(contents, expanded) {
   return visible;
 }
 
-const foldedTitles = new WeakMap();
-
 /** The entries, at any depth, whose title has every word of `query`. */
 export function matchingEntries(contents, query) {
-  if (!foldedTitles.has(contents)) {
-    foldedTitles.set(
-      contents,
-      contents.map(({ title }) => normalize(title)),
-    );
-  }
-  const words = normalize(query).split(' ');
+  const patterns = wordsOf(query).map(compileQuery);
   const matching = [];
-  foldedTitles.get(contents).forEach((title, at) => {
-    if (words.every((word) => title.includes(word))) matching.push(at);
+  contents.forEach(({ title }, at) => {
+    // Outlines may hold letters in their joined display forms.
+    const letters = title.normalize('NFKC');
+    if (patterns.every((pattern) => letters.search(pattern) >= 0)) matching.push(at);
   });
   return matching;
 }

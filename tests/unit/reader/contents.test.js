@@ -38,5 +38,6 @@ test('the filter ignores vowel marks, letter forms, case and word order', () => 
   const contents = ['كِتَابُ المَدْرَسَةِ', 'باب البيت', 'Notes (a)'].map((title) => ({ title }));
   assert.deepEqual(matchingEntries(contents, 'المدرسہ کتاب'), [0]);
   assert.deepEqual(matchingEntries(contents, 'NOTES ('), [2]);
-  assert.deepEqual(matchingEntries(contents, '.*'), []);
+  assert.deepEqual(matchingEntries(contents, 'n.*s x'), []);
+  assert.deepEqual(matchingEntries([{ title: 'ﺍﻟﺒﻴﺖ' }], 'البيت'), [0]);
 });
