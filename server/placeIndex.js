@@ -5,6 +5,8 @@ import { normalize } from '../src/utils/text/normalize.js';
 import { hasArabicScript } from '../src/utils/text/script.js';
 
 const NEWLINE = 0x0a;
+/** Only the biggest namesakes are worth comparing with a typed region or country. */
+const MAX_MATCHES = 500;
 const [BY_PREFIX, WHOLE_ONLY] = ['p', 'w'];
 
 /** What a name is compared by: its folded letters and digits, without spaces or punctuation. */
@@ -60,8 +62,10 @@ export function ranksNamed({ names }, key) {
     seek(names, text),
   );
   const ranksBetween = (from, to, matches) => {
-    const ranks = names.toString('latin1', from, to).match(RegExp(`\t[${matches}]\\d+`, 'g')) ?? [];
-    return [...new Set(Uint32Array.from(ranks, (rank) => rank.slice(2)).sort())];
+    const fields =
+      names.toString('latin1', from, to).match(RegExp(`\t[${matches}]\\d+`, 'g')) ?? [];
+    const ranks = new Uint32Array(fields.map((field) => Number(field.slice(2)))).sort();
+    return [...new Set(ranks.subarray(0, MAX_MATCHES))];
   };
   return {
     whole: ranksBetween(first, firstLonger, BY_PREFIX + WHOLE_ONLY),

@@ -2,8 +2,6 @@ import { keyOf, placeAt, ranksNamed } from './placeIndex.js';
 
 const MAX_RESULTS = 10;
 const MIN_KEY_LENGTH = 2;
-/** How many of the biggest namesakes are compared with a typed region or country. */
-const MAX_CANDIDATES = 500;
 const MAX_WORDS = 8;
 
 const countryNames = ['en', 'ar', 'ur', 'fa'].map(
@@ -33,7 +31,7 @@ function ranksOf(index, key, areaWords) {
     areaWords.every((word) => areaKeysOf(placeAt(index, rank)).some((k) => k.startsWith(word)));
   const { whole, begun } = ranksNamed(index, key);
   // Whole names get their seats first, so that a small town is not crowded out by longer names.
-  const ranks = new Set([...whole, ...begun].slice(0, MAX_CANDIDATES).filter(isInArea));
+  const ranks = new Set([...whole, ...begun].filter(isInArea));
   return [...ranks].slice(0, MAX_RESULTS).sort((a, b) => a - b);
 }
 

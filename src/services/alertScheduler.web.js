@@ -23,7 +23,7 @@ function playTone() {
 
 function ring(alert) {
   // Of several tabs, the one that takes the lock rings.
-  navigator.locks.request(`alert-${alert.id}`, { ifAvailable: true }, async (lock) => {
+  navigator.locks?.request(`alert-${alert.id}`, { ifAvailable: true }, async (lock) => {
     if (!lock) return;
     onDue?.(alert);
     if (!alert.voiceId) playTone();

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
 import {
@@ -14,6 +14,8 @@ import ChoiceCard from './ChoiceCard';
 import Hint from './Hint';
 
 const TRADITIONS = ['shia', 'sunni'];
+/** This grows with the text size, until the second column moves below the first. */
+const COLUMN_WIDTH = 130;
 
 function rulesOf(t, method) {
   const { fajr, maghrib, isha, ishaMinutes, ramadanIshaMinutes } = METHODS[method];
@@ -25,11 +27,12 @@ function rulesOf(t, method) {
 /** Both traditions' methods side by side, with a suggestion in each for `zone`, and the Asr school. */
 export default function MethodPicker({ method, asrSchool, zone, onChange }) {
   const t = useT();
+  const flexBasis = COLUMN_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.stack}>
       <View role="radiogroup" aria-label={t('prayer.method')} style={styles.columns}>
         {TRADITIONS.map((tradition) => (
-          <View key={tradition} style={[styles.stack, styles.column]}>
+          <View key={tradition} style={[styles.stack, styles.column, { flexBasis }]}>
             <Hint>{t(`tradition.${tradition}`)}</Hint>
             {METHOD_IDS.filter((id) => METHODS[id].tradition === tradition).map((id) => (
               <ChoiceCard
@@ -66,6 +69,6 @@ export default function MethodPicker({ method, asrSchool, zone, onChange }) {
 
 const styles = StyleSheet.create({
   stack: { gap: space.sm },
-  columns: { flexDirection: 'row', gap: space.sm },
-  column: { flex: 1 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  column: { flexGrow: 1, flexShrink: 1 },
 });
