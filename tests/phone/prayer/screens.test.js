@@ -1,0 +1,159 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as Tiles from '../../../src/components/home/Tiles';
+import { earthFieldAt } from '../../../src/utils/prayer/earthField';
+import { MINUTE_MS, SECOND_MS } from '../../../src/utils/time/units';
+import { sensedVectors } from '../../support/compass';
+import { KARACHI, LONDON } from '../../support/prayer';
+import { clockDevice } from '../standins/localization';
+import { gpsDevice } from '../standins/location';
+import { notificationDevice } from '../standins/notifications';
+import { compassDevice } from '../standins/sensors';
+import { launchApp } from '../support/app';
+import { followAppState, launchWithPlace, passTime, setTime, tap } from '../support/prayer';
+
+const expectText = (testID, text) =>
+  expect(screen.getByTestId(testID)).toHaveTextContent(text, { exact: false });
+let moveApp;
+
+beforeEach(() => {
+  setTime('2027-01-06T12:36+05:00');
+  moveApp = followAppState();
+});
+
+describe('onboarding', () => {
+  async function askForLocation() {
+    await launchApp();
+    await tap('onboarding-next');
+    await tap('onboarding-next');
+    await tap('locate');
+  }
+
+  test('acceptance check 1: a position in London gives MWL times on London’s clock', async () => {
+    gpsDevice.position = LONDON;
+    await askForLocation();
+    expect(await screen.findAllByText('Suggested here')).toHaveLength(2);
+    expect(screen.getByTestId('onboarding-next')).toBeDisabled();
+    await tap('method-mwl');
+    await tap('onboarding-next');
+    await tap('allow-alerts');
+    expectText('place', 'London');
+    const times = { fajr: '06:02', sunrise: '08:05', dhuhr: '12:06', maghrib: '16:08' };
+    for (const [name, time] of Object.entries(times)) expectText(`time-${name}`, time);
+    expect(notificationDevice.pending()).toHaveLength(35);
+  });
+
+  test('acceptance check 4: a refusal opens Manual Location, where coordinates give times', async () => {
+    gpsDevice.answer = 'denied';
+    clockDevice.timeZone = 'Europe/London';
+    await askForLocation();
+    expectText('location-failure', 'not allowed');
+    fireEvent.changeText(screen.getByTestId('lat-field'), '۲۴٫۸۶');
+    await tap('save-coordinates');
+    expect(screen.getByText('Enter a number, such as 67.00')).toBeOnTheScreen();
+    fireEvent.changeText(screen.getByTestId('lon-field'), '67,00');
+    await tap('save-coordinates');
+    await tap('method-shafii');
+    await tap('onboarding-next');
+    await tap('onboarding-next');
+    expectText('time-asr', '15:38');
+    expectText('alerts-banner', 'Turn on');
+  });
+
+  test('a fix that never comes opens Manual Location after the timeout', async () => {
+    await askForLocation();
+    expectText('locate', 'Finding your position');
+    await passTime(15 * SECOND_MS);
+    expectText('location-failure', 'could not be found');
+  });
+});
+
+describe('Home', () => {
+  test('rolls over at Maghrib and at midnight', async () => {
+    setTime('2027-02-07T18:19+05:00');
+    await launchWithPlace('/');
+    expectText('hijri-date', "30 Sha'ban");
+    expectText('next-prayer', 'Maghrib');
+    await passTime(4 * MINUTE_MS);
+    expectText('hijri-date', '1 Ramadan 1448');
+    expectText('civil-date', '7 February');
+    expectText('next-prayer', 'Isha');
+
+    jest.setSystemTime(Date.parse('2027-02-07T23:59+05:00'));
+    await passTime(2 * MINUTE_MS);
+    expectText('hijri-date', '1 Ramadan 1448');
+    expectText('civil-date', 'Monday, 8 February');
+    expectText('next-prayer', 'Fajr');
+  });
+
+  test('renders only the countdown each second, and nothing in the background', async () => {
+    const tiles = jest.spyOn(Tiles, 'default');
+    await launchWithPlace('/');
+    expect(tiles).toHaveBeenCalled();
+    tiles.mockClear();
+    await passTime(61 * SECOND_MS);
+    expectText('countdown', '00:00:59');
+    expect(tiles).not.toHaveBeenCalled();
+
+    await moveApp('background');
+    await passTime(30 * SECOND_MS);
+    expect(jest.getTimerCount()).toBe(0);
+    await moveApp('active');
+    expectText('countdown', '00:00:29');
+  });
+
+  test('follows a 12-hour clock, and explains estimated times', async () => {
+    setTime('2027-06-21T12:00Z');
+    clockDevice.uses24hourClock = false;
+    await launchWithPlace('/', LONDON);
+    expectText('time-isha', '≈ 11:27 PM');
+    expectText('estimate-note', 'estimated');
+  });
+});
+
+describe('Qibla', () => {
+  const SEATTLE = {
+    name: 'Seattle',
+    lat: 47.6062,
+    lon: -122.3321,
+    timezone: 'America/Los_Angeles',
+  };
+  const earth = earthFieldAt(SEATTLE, Date.parse('2027-01-06'));
+  const hold = (pose, field = earth) => act(() => compassDevice.hold(sensedVectors(field, pose)));
+
+  test('acceptance check 6: Karachi’s bearing and distance show as text without a magnetometer', async () => {
+    await launchWithPlace('/qibla', KARACHI);
+    await passTime(2 * SECOND_MS);
+    expectText('qibla-bearing', '267.7°');
+    expectText('qibla-distance', '2,800 km');
+    expect(screen.getByText(/no compass/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('qibla-dial')).toBeNull();
+  });
+
+  test('a tilted phone finds true north without the location permission', async () => {
+    gpsDevice.permission = 'denied';
+    await launchWithPlace('/qibla', SEATTLE);
+    hold({ heading: 17.6, pitch: 30, roll: -20 });
+    expectText('qibla-guide', 'Turn left');
+    hold({ heading: 2.8, pitch: 30, roll: -20 });
+    expectText('qibla-guide', 'Facing the qibla');
+    expectText('qibla-accuracy', 'high');
+  });
+
+  test('the figure of eight shows while the accuracy is low', async () => {
+    await launchWithPlace('/qibla', SEATTLE);
+    hold({ heading: 0 }, { level: 90, down: 5 });
+    expect(screen.getByText('Calibrate the compass')).toBeOnTheScreen();
+    hold({ heading: 0 });
+    expect(screen.queryByText('Calibrate the compass')).toBeNull();
+  });
+
+  test('the sensors rest in the background and after leaving', async () => {
+    await launchWithPlace('/qibla', SEATTLE);
+    await moveApp('background');
+    expect(compassDevice.isSensing()).toBe(false);
+    await moveApp('active');
+    expect(compassDevice.isSensing()).toBe(true);
+    await tap('back');
+    expect(compassDevice.isSensing()).toBe(false);
+  });
+});
