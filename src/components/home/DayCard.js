@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useT } from '../../i18n';
 import { uses24HourClock } from '../../services/clock';
 import { useHijriDate } from '../../store/hijri';
@@ -9,18 +9,23 @@ import AppText from '../AppText';
 import Countdown from './Countdown';
 import Rosette from './Rosette';
 
-const ROSETTE = 240;
+const MAX_ROSETTE = 260;
 
 /** Both dates, and the `next` prayer with its countdown when there is one. */
 export default function DayCard({ civilDate, hijriCivilDate, next, zone }) {
   const t = useT();
   const { isDark, selected, accent } = useColors();
+  const size = Math.min(MAX_ROSETTE, useWindowDimensions().width * 0.54);
   const hijriDate = useHijriDate(hijriCivilDate);
   return (
     // The card is deep green in both themes, so its text is always the dark theme's.
     <ThemeContext value={palettes.dark}>
       <View style={[styles.card, { backgroundColor: isDark ? selected : accent }]}>
-        <Rosette size={ROSETTE} opacity={0.4} style={styles.rosette} />
+        <Rosette
+          size={size}
+          opacity={0.4}
+          style={[styles.rosette, { end: -size / 2, marginTop: -size / 2 }]}
+        />
         <View>
           <AppText testID="hijri-date" role="heading" variant="title" tone="goldText">
             {formatHijriDate(t, hijriDate)}
@@ -53,5 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.dialog,
     overflow: 'hidden',
   },
-  rosette: { position: 'absolute', top: '50%', end: -ROSETTE / 2, marginTop: -ROSETTE / 2 },
+  rosette: { position: 'absolute', top: '50%' },
 });

@@ -17,7 +17,7 @@ export default function LanguageStep() {
       <SettingChoices
         setting="translationLang"
         label={t('onboarding.language')}
-        options={LANGUAGES.map((value) => ({ value, title: t(`onboarding.language.${value}`) }))}
+        options={LANGUAGES.map((value) => ({ value, title: t(`language.${value}`) }))}
       />
       {translationLang === 'ur' || uiLang === 'ur' ? (
         <Card flush>

@@ -20,7 +20,7 @@ export default function ThemeStep() {
         options={THEMES.map((value) => ({
           value,
           icon: ICONS[value],
-          title: t(`onboarding.theme.${value}`),
+          title: t(`theme.${value}`),
         }))}
       />
     </>
