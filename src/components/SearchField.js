@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useT } from '../i18n';
 import { radius, space, TOUCH_TARGET, useColors } from '../theme';
@@ -10,11 +11,11 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
   const t = useT();
   const colors = useColors();
   const layoutIsRtl = useIsRtl();
+  const [focused, setFocused] = useState(false);
+  const borderColor = focused ? colors.accent : colors.control;
   const textIsRtl = value ? startsRightToLeft(value) : layoutIsRtl;
   return (
-    <View
-      style={[styles.field, { backgroundColor: colors.card, borderColor: colors.control }, style]}
-    >
+    <View style={[styles.field, { backgroundColor: colors.card, borderColor }, style]}>
       <Icon name="search-outline" size={18} tone="muted" />
       <TextInput
         aria-label={label}
@@ -26,6 +27,8 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
         enterKeyHint="search"
         maxLength={200}
         value={value}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         onChangeText={onChangeText}
         style={[styles.input, { color: colors.text, textAlign: textIsRtl ? 'right' : 'left' }]}
         {...inputProps}
@@ -48,7 +51,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingStart: space.md,
-    borderWidth: StyleSheet.hairlineWidth,
+    borderWidth: 1,
     borderRadius: radius.card,
   },
   input: {
@@ -57,6 +60,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.sm,
     fontSize: 16,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });

@@ -11,6 +11,9 @@ import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
+/** Runs the Reader's code while the app is idle, so that the first tap on Read does not. */
+const prepareReader = () => setTimeout(STACK_ROUTES.Reader.load, 500);
+
 export default function AppNavigator() {
   const t = useT();
   const colors = useColors();
@@ -27,6 +30,7 @@ export default function AppNavigator() {
   return (
     <NavigationContainer
       linking={linking}
+      onReady={prepareReader}
       theme={theme}
       direction={rtl ? 'rtl' : 'ltr'}
       documentTitle={{ formatter: () => t('app.name') }}

@@ -1,4 +1,5 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
@@ -11,6 +12,12 @@ const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = { en: 56, ur: 64 };
 
 const toneOf = (focused) => (focused ? 'accent' : 'muted');
+
+const tabBar = (props) => (
+  <View role="navigation">
+    <BottomTabBar {...props} />
+  </View>
+);
 
 export default function Tabs() {
   const t = useT();
@@ -40,7 +47,7 @@ export default function Tabs() {
   }
 
   return (
-    <Tab.Navigator screenOptions={optionsOf} screenLayout={screenLayout}>
+    <Tab.Navigator tabBar={tabBar} screenOptions={optionsOf} screenLayout={screenLayout}>
       {Object.entries(TAB_ROUTES).map(([name, { load }]) => (
         <Tab.Screen key={name} name={name} getComponent={() => load().default} />
       ))}
