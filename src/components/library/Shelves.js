@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { column, space } from '../../theme';
 import { searchBooks } from '../../utils/library/search';
-import { booksInSection, inOrderOfAge, SECTIONS } from '../../utils/library/sections';
+import { booksInSection, inTitleOrder, SECTIONS } from '../../utils/library/sections';
 import ChipGroup from '../ChipGroup';
 import EmptyState from '../EmptyState';
 import Pager from '../Pager';
@@ -19,7 +19,7 @@ function Shelves({ books, query }) {
   const t = useT();
   const [section, setSection] = useState('all');
   const [tradition, setTradition] = useState(ANY);
-  const ordered = useMemo(() => inOrderOfAge(books), [books]);
+  const ordered = useMemo(() => inTitleOrder(books), [books]);
   const matches = useMemo(() => searchBooks(ordered, query), [ordered, query]);
   const shown = matches.filter((book) => tradition === ANY || book.tradition === tradition);
 

@@ -1,3 +1,5 @@
+import { normalize } from '../text/normalize.js';
+
 /** The Library's tabs, with the categories that each holds. */
 const CATEGORIES = {
   all: null,
@@ -12,6 +14,11 @@ export const SECTIONS = Object.keys(CATEGORIES);
 export const booksInSection = (books, section) =>
   CATEGORIES[section] ? books.filter((book) => CATEGORIES[section].includes(book.category)) : books;
 
-/** Oldest author first: an order that favours no tradition. Undated books keep their order, last. */
-export const inOrderOfAge = (books) =>
-  [...books].sort((a, b) => (a.died ?? Number.MAX_VALUE) - (b.died ?? Number.MAX_VALUE));
+const filingName = (book) => normalize(book.title).replace(/^(al[- ]|the |ال)/, '');
+
+/** By title without its article, as a librarian files them: an order that favours no tradition. */
+export const inTitleOrder = (books) =>
+  books
+    .map((book) => [filingName(book), book])
+    .sort(([first], [second]) => (first > second) - (first < second))
+    .map(([, book]) => book);

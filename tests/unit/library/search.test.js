@@ -2,28 +2,27 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { searchBooks } from '../../../src/utils/library/search.js';
-import { booksInSection, inOrderOfAge } from '../../../src/utils/library/sections.js';
+import { booksInSection, inTitleOrder } from '../../../src/utils/library/sections.js';
 
 const BOOKS = [
-  ['kafi', 'Usul al-Kafi', 'الأصول من الكافي', 'al-Kulayni', 'hadith', 'shia', 329],
-  ['nahj', 'Nahj al-Balagha', 'نهج البلاغة', 'al-Sharif al-Radi', 'hadith', 'shia', 406],
-  ['adab', 'al-Adab al-Mufrad', 'الأدب المفرد', 'al-Bukhari', 'hadith', 'sunni', 256],
-  ['bukhari', 'Sahih al-Bukhari', 'صحيح البخاري', 'al-Bukhari', 'hadith', 'sunni', 256],
-  ['qummi', 'Tafsir al-Qummi', 'تفسير القمي', 'Ali ibn Ibrahim al-Qummi', 'tafseer', 'shia', 329],
-  ['nasai', "Sunan al-Nasa'i", 'سنن النسائي', "al-Nasa'i", 'hadith', 'sunni', 303],
-  ['tirmidhi', 'Jami al-Tirmidhi', 'سنن الترمذي', 'al-Tirmidhi', 'hadith', 'sunni', 279],
-  ['dawud', 'Sunan Abi Dawud', 'سنن أبي داود', 'al-Sijistani', 'hadith', 'sunni', 275],
-  ['hisham', 'al-Sira al-Nabawiyya', 'السيرة النبوية', 'Ibn Hisham', 'seerah', 'sunni', 213],
+  ['kafi', 'Usul al-Kafi', 'الأصول من الكافي', 'al-Kulayni', 'hadith', 'shia'],
+  ['nahj', 'Nahj al-Balagha', 'نهج البلاغة', 'al-Sharif al-Radi', 'hadith', 'shia'],
+  ['adab', 'al-Adab al-Mufrad', 'الأدب المفرد', 'al-Bukhari', 'hadith', 'sunni'],
+  ['bukhari', 'Sahih al-Bukhari', 'صحيح البخاري', 'al-Bukhari', 'hadith', 'sunni'],
+  ['qummi', 'Tafsir al-Qummi', 'تفسير القمي', 'Ali ibn Ibrahim al-Qummi', 'tafseer', 'shia'],
+  ['nasai', "Sunan al-Nasa'i", 'سنن النسائي', "al-Nasa'i", 'hadith', 'sunni'],
+  ['tirmidhi', 'Jami al-Tirmidhi', 'سنن الترمذي', 'al-Tirmidhi', 'hadith', 'sunni'],
+  ['dawud', 'Sunan Abi Dawud', 'سنن أبي داود', 'al-Sijistani', 'hadith', 'sunni'],
+  ['hisham', 'al-Sira al-Nabawiyya', 'السيرة النبوية', 'Ibn Hisham', 'seerah', 'sunni'],
   ['barqi', 'Rijal al-Barqi', undefined, 'Ahmad ibn Muhammad al-Barqi', 'rijal', 'shia'],
-  ['siffin', "Waq'at Siffin", 'وقعة صفين', 'Nasr ibn Muzahim', 'history', 'shia', 212],
-].map(([id, title, titleArabic, author, category, tradition, died]) => ({
+  ['siffin', "Waq'at Siffin", 'وقعة صفين', 'Nasr ibn Muzahim', 'history', 'shia'],
+].map(([id, title, titleArabic, author, category, tradition]) => ({
   id,
   title,
   titleArabic,
   author,
   category,
   tradition,
-  died,
 }));
 
 const idsOf = (books) => books.map((book) => book.id);
@@ -95,7 +94,13 @@ test('History & Seerah holds both categories', () => {
   assert.deepEqual(idsOf(booksInSection(BOOKS, 'history')), ['hisham', 'siffin']);
 });
 
-test('books are listed by the death of their author, undated ones last', () => {
-  const ids = idsOf(inOrderOfAge(BOOKS));
-  assert.deepEqual([ids[0], ids[1], ids.at(-1)], ['siffin', 'hisham', 'barqi']);
+test('books are listed by title, without its article', () => {
+  assert.deepEqual(idsOf(inTitleOrder(BOOKS)).slice(0, 6), [
+    'adab',
+    'tirmidhi',
+    'nahj',
+    'barqi',
+    'bukhari',
+    'hisham',
+  ]);
 });
