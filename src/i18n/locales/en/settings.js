@@ -15,7 +15,6 @@ export default {
   'settings.cleared': 'All data was cleared',
   'settings.data': 'Books and data',
   'settings.exportFirst': 'Export bookmarks first',
-  'settings.location': 'Location',
   'settings.notSet': 'Not set',
   'settings.prayer': 'Prayer times',
   'settings.privacy': 'Private by design',

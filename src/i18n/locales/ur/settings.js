@@ -15,7 +15,6 @@ export default {
   'settings.cleared': 'سارا ڈیٹا صاف ہو گیا',
   'settings.data': 'کتابیں اور ڈیٹا',
   'settings.exportFirst': 'پہلے بک مارکس برآمد کریں',
-  'settings.location': 'مقام',
   'settings.notSet': 'طے نہیں',
   'settings.prayer': 'اوقاتِ نماز',
   'settings.privacy': 'رازداری',
