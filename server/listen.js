@@ -8,6 +8,7 @@ export async function listen(handler, { host = '127.0.0.1', port = 0 } = {}) {
   return {
     url: `http://${host.includes(':') ? `[${host}]` : host}:${server.address().port}`,
     async close() {
+      if (!server.listening) return;
       server.close().closeAllConnections();
       await once(server, 'close');
     },

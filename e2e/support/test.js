@@ -8,13 +8,13 @@ import { writeLibrary } from '../../tests/support/library.js';
 export { expect };
 
 export const test = base.extend({
-  /** Serves the built app and `books` (see `writeLibrary`) from the real backend: `{ url, dir, catalog }`. */
+  /** Serves the built app and `books` (see `writeLibrary`) from the real backend: `{ url, dir, catalog, close }`. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   serve: async ({}, use) => {
     const started = [];
-    await use(async (books = []) => {
+    await use(async (books = [], { webDir = WEB_DIR } = {}) => {
       const library = await writeLibrary(books);
-      const server = await listen(createApp({ libraryDir: library.dir, webDir: WEB_DIR }));
+      const server = await listen(createApp({ libraryDir: library.dir, webDir }));
       started.push({ ...library, ...server });
       return started.at(-1);
     });
