@@ -2,7 +2,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import Colophon from '../components/downloads/Colophon';
 import DownloadAll from '../components/downloads/DownloadAll';
 import NotInLibrary from '../components/downloads/NotInLibrary';
-import QueueCard from '../components/downloads/QueueCard';
+import QueueBar from '../components/downloads/QueueBar';
 import TitlePage from '../components/downloads/TitlePage';
 import VolumeRow from '../components/downloads/VolumeRow';
 import { titleOf } from '../components/downloads/wording';
@@ -23,19 +23,19 @@ export default function BookDetailScreen({ route }) {
     );
   }
 
+  const isSet = book.volumes.length > 1;
   const header = (
     <View style={styles.header}>
       <TitlePage book={book} />
-      {book.volumes.length > 1 ? (
-        <>
-          <DownloadAll book={book} />
-          <QueueCard bookId={book.id} />
-        </>
-      ) : null}
+      {isSet ? <DownloadAll book={book} /> : null}
     </View>
   );
   return (
-    <Screen title={titleOf(book, language)} scroll={false}>
+    <Screen
+      title={titleOf(book, language)}
+      scroll={false}
+      footer={isSet ? <QueueBar bookId={book.id} /> : null}
+    >
       <FlatList
         data={book.volumes}
         renderItem={({ item }) => <VolumeRow book={book} volume={item} />}

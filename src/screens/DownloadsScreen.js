@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList } from 'react-native';
 import BookHeading from '../components/downloads/BookHeading';
-import QueueCard from '../components/downloads/QueueCard';
+import QueueBar from '../components/downloads/QueueBar';
 import StorageCard from '../components/downloads/StorageCard';
 import VolumeRow from '../components/downloads/VolumeRow';
 import EmptyState from '../components/EmptyState';
@@ -11,7 +11,7 @@ import { useT } from '../i18n';
 import { useShelfChecked } from '../store/books';
 import { useJobs } from '../store/downloads';
 import { useShelf } from '../store/shelf';
-import { listContent, space } from '../theme';
+import { listContent } from '../theme';
 import { groupByBook } from '../utils/downloads/groups';
 
 const renderHeading = ({ section: { book, data, entries } }) => (
@@ -49,7 +49,7 @@ export default function DownloadsScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t('tab.downloads')} scroll={false}>
+    <Screen title={t('tab.downloads')} scroll={false} footer={<QueueBar />}>
       <SectionList
         sections={sections}
         renderSectionHeader={renderHeading}
@@ -57,15 +57,8 @@ export default function DownloadsScreen({ navigation }) {
         initialNumToRender={20}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={listContent}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <StorageCard />
-            <QueueCard />
-          </View>
-        }
+        ListHeaderComponent={StorageCard}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: space.sm } });

@@ -16,7 +16,7 @@ export default function QueuePace({ queued }) {
   const bytesPerSecond = useProgress(total('bytesPerSecond'));
   const bytesLeft = sumOf(queued, ({ volume }) => downloadBytes(volume)) - bytesDone;
   return (
-    <AppText testID="queue-pace" variant="detail" tone="muted" style={styles.figures}>
+    <AppText variant="detail" tone="muted" style={styles.figures}>
       {joinFacts([
         t('download.toGo', { size: formatSize(t, bytesLeft) }),
         ...(hold ? [t(hold)] : paceFacts(t, bytesLeft, bytesPerSecond)),

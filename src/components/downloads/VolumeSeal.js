@@ -7,7 +7,7 @@ const SIZE = 36;
 /** A volume's number in an eight-pointed star, which turns gold once the volume is stored. */
 export default function VolumeSeal({ number, stored }) {
   const colors = useColors();
-  const square = [styles.square, { backgroundColor: stored ? colors.gold : colors.border }];
+  const square = [styles.square, { backgroundColor: stored ? colors.gold : colors.control }];
   const inner = [styles.inner, { backgroundColor: stored ? colors.goldFill : colors.card }];
   return (
     <View aria-hidden style={styles.seal}>

@@ -1,25 +1,32 @@
 const REPORT_EVERY_MS = 250;
-const SPEED_WINDOW_MS = 5000;
+/** The speed is the mean over this many reports, so it falls to nothing when a line goes silent. */
+const SPEED_SAMPLES = 20;
 
 /** Turns a transfer's events into a few reports a second: `{ phase, bytesDone, bytesPerSecond }`. */
 export function createProgress(report) {
   let bytesDone = 0;
   let samples = [];
+  let ticker;
+
+  function sample() {
+    const now = Date.now();
+    samples = [...samples.slice(1 - SPEED_SAMPLES), { at: now, bytesDone }];
+    const seconds = (now - samples[0].at) / 1000;
+    const bytesPerSecond = seconds > 0 ? (bytesDone - samples[0].bytesDone) / seconds : 0;
+    report({ phase: 'downloading', bytesDone, bytesPerSecond });
+  }
 
   function advance(bytes) {
-    const now = Date.now();
-    if (bytes < bytesDone) samples = [];
     bytesDone = bytes;
-    if (now - samples.at(-1)?.at < REPORT_EVERY_MS) return;
-    samples.push({ at: now, bytes });
-    while (samples.length > 2 && now - samples[0].at > SPEED_WINDOW_MS) samples.shift();
-    const seconds = (now - samples[0].at) / 1000;
-    const bytesPerSecond = seconds > 0 ? (bytes - samples[0].bytes) / seconds : 0;
-    report({ phase: 'downloading', bytesDone, bytesPerSecond });
+    if (ticker) return;
+    ticker = setInterval(sample, REPORT_EVERY_MS);
+    sample();
   }
 
   /** `phase` is 'verifying', 'retrying' (with its `cause`) or 'idle'. */
   function halt(phase, cause) {
+    clearInterval(ticker);
+    ticker = undefined;
     samples = [];
     report({ phase, cause, bytesDone });
   }

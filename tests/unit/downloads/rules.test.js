@@ -116,6 +116,17 @@ scenario('a partial file that is already complete is verified without a request'
   assert.deepEqual(world.requests, []);
 });
 
+scenario('the speed follows the line, and falls to nothing when it goes silent', async (world) => {
+  const progress = () => world.app.progress.get('set-1');
+  world.fault = ({ honest }) => ({ ...honest, stopAfter: 500, hold: true });
+  await download(world, [first], { until: () => progress()?.bytesDone > 0 });
+  assert.deepEqual(progress(), { phase: 'downloading', bytesDone: 500, bytesPerSecond: 2000 });
+  await world.run({ until: () => progress().bytesPerSecond === 0 });
+  await world.run({ until: () => progress().phase === 'retrying' });
+  assert.equal(progress().cause, 'stalled');
+  assert.equal(Math.floor((Date.now() - world.requests[0].at) / 1000), 22);
+});
+
 scenario('a queue runs in order, and a paused volume keeps its place', async (world) => {
   const fourth = listing(4, file('pdf 4'));
   await download(world, [first, second, third, fourth], { until: () => jobOf(world) });

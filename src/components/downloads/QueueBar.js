@@ -3,22 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { cancelDownloads, pauseDownloads, useJobs } from '../../store/downloads';
 import { useShelf } from '../../store/shelf';
-import { space } from '../../theme';
+import { column, space, useColors } from '../../theme';
 import { awaitsPdf } from '../../utils/downloads/groups';
 import AppText from '../AppText';
 import Banner from '../Banner';
-import Button from '../Button';
-import Card from '../Card';
 import ConfirmDialog from '../ConfirmDialog';
+import IconButton from '../IconButton';
 import QueuePace from './QueuePace';
 import { useDownloadRequest } from './useDownloadRequest';
 import { joinFacts } from './wording';
 
 const idsOf = (jobs) => jobs.map(({ volume }) => volume.id);
 
-/** Sums up and controls the whole queue, or one book's part of it. Empty when nothing is in it. */
-export default function QueueCard({ bookId }) {
+/**
+ * Sums up and controls the whole queue, or one book's part of it, while anything is in it. It is a
+ * footer so that its coming and going moves no button from under a finger.
+ */
+export default function QueueBar({ bookId }) {
   const t = useT();
+  const colors = useColors();
   const allJobs = useJobs();
   const shelf = useShelf();
   const { request, refusal } = useDownloadRequest();
@@ -31,47 +34,48 @@ export default function QueueCard({ bookId }) {
   const inState = (state) => jobs.filter((job) => job.state === state);
   const queued = inState('queued');
   const stopped = jobs.filter((job) => job.state !== 'queued');
+  const anyPaused = inState('paused').length > 0;
   const counts = ['queued', 'paused', 'failed'].map((state) => {
     const count = inState(state).length;
     return count > 0 && t(`queue.${state}`, { count });
   });
 
   return (
-    <Card testID="queue" style={styles.card}>
-      <View>
-        <AppText variant="row">{joinFacts(counts)}</AppText>
-        {queued.length > 0 ? <QueuePace queued={queued} /> : null}
-      </View>
-      <View style={styles.buttons}>
-        {queued.length > 0 ? (
-          <Button
-            testID="pause-all"
-            kind="secondary"
-            icon="pause-outline"
-            label={t('queue.pauseAll')}
-            style={styles.button}
-            onPress={() => pauseDownloads(idsOf(queued))}
-          />
-        ) : null}
+    <View testID="queue" style={{ backgroundColor: colors.selected }}>
+      <View style={styles.bar}>
+        <View style={styles.text}>
+          <AppText variant="label">{joinFacts(counts)}</AppText>
+          {queued.length > 0 ? <QueuePace queued={queued} /> : null}
+        </View>
         {stopped.length > 0 ? (
-          <Button
+          <IconButton
             testID="resume-all"
-            kind="secondary"
-            icon="play-outline"
-            label={t(inState('paused').length > 0 ? 'queue.resumeAll' : 'queue.retryAll')}
-            style={styles.button}
+            icon={anyPaused ? 'play-outline' : 'refresh-outline'}
+            tone="accent"
+            label={t(anyPaused ? 'queue.resumeAll' : 'queue.retryAll')}
             onPress={() => request(stopped)}
           />
         ) : null}
-        <Button
+        {queued.length > 0 ? (
+          <IconButton
+            testID="pause-all"
+            icon="pause-outline"
+            tone="accent"
+            label={t('queue.pauseAll')}
+            onPress={() => pauseDownloads(idsOf(queued))}
+          />
+        ) : null}
+        <IconButton
           testID="cancel-all"
-          kind="plain"
+          icon="close-outline"
+          tone="muted"
           label={t('queue.cancelAll')}
-          style={styles.button}
           onPress={() => setAsking(true)}
         />
       </View>
-      {refusal && stopped.length > 0 ? <Banner danger message={refusal} /> : null}
+      {refusal && stopped.length > 0 ? (
+        <Banner danger message={refusal} style={styles.refusal} />
+      ) : null}
       {asking ? (
         <ConfirmDialog
           danger
@@ -83,12 +87,19 @@ export default function QueueCard({ bookId }) {
           onClose={() => setAsking(false)}
         />
       ) : null}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { flexGrow: 1 },
+  bar: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
+  },
+  text: { flex: 1 },
+  refusal: { marginHorizontal: space.lg, marginBottom: space.sm },
 });
