@@ -100,7 +100,7 @@ export const DOWNLOAD_CASES = [
   { name: 'no length is given', fault: ({ honest }) => ({ ...honest, length: null }), starts: [0] },
   {
     name: 'the length is too small',
-    fault: ({ honest }) => ({ ...honest, length: 80_000, body: honest.body.subarray(0, 80_000) }),
+    fault: ({ honest }) => ({ ...honest, body: honest.body.subarray(0, 80_000) }),
     starts: [0, 80_000, 160_000],
   },
   {
