@@ -35,7 +35,7 @@ async function fromMobi({ table, lacksDay }, { database }) {
       urdu,
       day: lacksDay && (at + 1 < lacksDay ? at + 1 : at + 2),
     }));
-  return { lines };
+  return { lines, lacksDay };
 }
 
 async function fromCompanion({ file }, { json }) {
@@ -69,10 +69,13 @@ async function fromDhikr({ file, item }, { json }) {
     const reference = referenceOf(items[item]);
     return { lines: [{ arabic, english: translation }], source: { en: reference, ur: reference } };
   }
-  const lines = items.flatMap((it) => [
-    { instruction: true, english: it.notes },
-    { arabic: it.arabic, english: it.translation, reference: referenceOf(it) },
-  ]);
+  const lines = items.flatMap((it) => {
+    const line = { arabic: it.arabic, english: it.translation, reference: referenceOf(it) };
+    const times = it.notes.match(/^Read (\d+)x$/)?.[1];
+    return times
+      ? { ...line, times: Number(times) }
+      : [{ instruction: true, english: it.notes }, line];
+  });
   return { lines, source: CITED_BY_LINE };
 }
 

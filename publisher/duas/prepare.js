@@ -36,9 +36,16 @@ function urduCoverage(lines) {
 
 async function prepareDua({ en, ur, text, works, occasions = [], ...entry }, sources) {
   const { collection, read } = FORMATS[text.format];
-  const { lines, source = sourceOf(works, collection) } = await read(text, sources);
-  const urdu = urduCoverage(lines);
-  return { ...entry, title: { en, ur }, occasionIds: occasions, collection, source, urdu, lines };
+  const content = await read(text, sources);
+  return {
+    ...entry,
+    title: { en, ur },
+    occasionIds: occasions,
+    collection,
+    source: content.source ?? sourceOf(works, collection),
+    urdu: urduCoverage(content.lines),
+    ...content,
+  };
 }
 
 /**

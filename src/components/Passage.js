@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../theme';
 import { scriptForUrdu } from '../utils/text/nastaliq';
 import AppText from './AppText';
+import EnglishText from './EnglishText';
 
 const SCALE = { english: 0.6, urdu: 0.62 };
 const SMALLEST_TRANSLATION = 14;
@@ -27,11 +28,7 @@ export default function Passage({ arabic, english, urdu, script, size }) {
           {urdu}
         </AppText>
       ) : null}
-      {english ? (
-        <AppText lang="en" script="latin" size={sizeOf('english')} tone="muted" align="natural">
-          {english}
-        </AppText>
-      ) : null}
+      {english ? <EnglishText size={sizeOf('english')}>{english}</EnglishText> : null}
     </View>
   );
 }

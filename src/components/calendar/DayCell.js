@@ -1,11 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { radius, useColors } from '../../theme';
 import { formatHijriDate } from '../../utils/hijri/format';
 import { partsOf } from '../../utils/time/civilDate';
 import { formatCivilDate } from '../../utils/time/format';
 import AppText from '../AppText';
-import Touchable from '../Touchable';
 import { KINDS } from './kinds';
 
 const MARK = 5;
@@ -23,8 +22,8 @@ export default function DayCell({ day: { civilDate, hijriDate, occasions }, isTo
   ].join('. ');
   const fill = isToday ? colors.accent : occasions.length > 0 && colors.goldFill;
   return (
-    <Touchable testID={`day-${civilDate}`} aria-label={label} style={styles.cell} onPress={onPress}>
-      <View style={[styles.face, fill && { backgroundColor: fill }]}>
+    <View testID={`day-${civilDate}`} style={styles.cell}>
+      <View aria-hidden style={[styles.face, fill && { backgroundColor: fill }]}>
         <AppText {...TEXT} variant="row" tone={isToday ? 'onAccent' : 'text'}>
           {hijriDate.day}
         </AppText>
@@ -44,12 +43,24 @@ export default function DayCell({ day: { civilDate, hijriDate, occasions }, isTo
           ))}
         </View>
       </View>
-    </Touchable>
+      {/* It lies over the bare numbers, so that its name is the two dates in full. */}
+      <Pressable
+        role="button"
+        aria-label={label}
+        style={({ pressed }) => [
+          styles.button,
+          pressed && [styles.pressed, { backgroundColor: colors.card }],
+        ]}
+        onPress={onPress}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { flex: 1 },
+  button: { position: 'absolute', top: 0, bottom: 0, start: 0, end: 0 },
+  pressed: { opacity: 0.4 },
   face: { margin: 2, paddingVertical: 4, borderRadius: radius.field, alignItems: 'center' },
   marks: { height: MARK, marginTop: 2, flexDirection: 'row', gap: 3 },
   mark: { width: MARK, height: MARK, borderRadius: radius.pill },

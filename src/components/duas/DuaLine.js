@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { column, space, useColors } from '../../theme';
 import AppText from '../AppText';
+import EnglishText from '../EnglishText';
 import Passage from '../Passage';
 
 /** One row of a dua: a passage with what its source says about it, or an instruction. */
@@ -38,11 +39,7 @@ function DuaLine({ line, script, size, showEnglish, showUrdu }) {
         english={showEnglish && line.english}
         urdu={showUrdu && line.urdu}
       />
-      {line.reference ? (
-        <AppText variant="caption" tone="goldText" align="natural">
-          {line.reference}
-        </AppText>
-      ) : null}
+      {line.reference ? <EnglishText variant="caption">{line.reference}</EnglishText> : null}
     </View>
   );
 }

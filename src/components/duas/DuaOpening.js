@@ -17,6 +17,7 @@ export default function DuaOpening({ dua, shown }) {
       </AppText>
       <Ornament />
       {shown.ur && dua.urdu !== 'full' ? <Banner message={t(`duas.urdu.${dua.urdu}`)} /> : null}
+      {dua.lacksDay ? <Banner message={t('duas.lacksDay', { day: dua.lacksDay })} /> : null}
       {shown.en && englishFollows ? <Banner message={t('duas.englishFollows')} /> : null}
     </View>
   );

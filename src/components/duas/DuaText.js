@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { DUA_COLLECTIONS } from '../../data/textCredits';
@@ -6,9 +5,12 @@ import { useT } from '../../i18n';
 import { useDuaOptions, useShownTranslations } from '../../store/duas';
 import { column, space } from '../../theme';
 import AppText from '../AppText';
+import PassageList from '../PassageList';
 import DuaControls from './DuaControls';
 import DuaLine from './DuaLine';
 import DuaOpening from './DuaOpening';
+
+const keyOf = ({ key }) => key;
 
 export default function DuaText({ dua }) {
   const t = useT();
@@ -16,7 +18,10 @@ export default function DuaText({ dua }) {
   const fontSize = useDuaOptions((state) => state.fontSize);
   const isQuran = dua.collection === 'quran';
   const lines = useMemo(
-    () => dua.lines.filter((line) => shown.en || line.arabic || line.instruction),
+    () =>
+      dua.lines
+        .map((line, key) => ({ ...line, key: String(key) }))
+        .filter((line) => shown.en || line.arabic || line.instruction),
     [dua, shown.en],
   );
   const credit = (
@@ -28,12 +33,12 @@ export default function DuaText({ dua }) {
   );
   return (
     <>
-      <FlashList
+      <PassageList
         testID="dua-text"
         // Nothing in the text takes the focus, so a keyboard could not scroll it otherwise.
         tabIndex={0}
         data={lines}
-        drawDistance={250}
+        keyExtractor={keyOf}
         ListHeaderComponent={<DuaOpening dua={dua} shown={shown} />}
         ListFooterComponent={credit}
         renderItem={({ item }) => (

@@ -18,22 +18,15 @@ export default function CounterRing({ counter }) {
   const t = useT();
   const colors = useColors();
   const { id, count, target } = counter;
-  const name = counterName(t, counter);
   const reached = count >= target;
   const tone = reached ? 'goldText' : 'accent';
   const halo = { backgroundColor: reached ? colors.goldFill : colors.selected };
   return (
-    <Pressable
-      testID="tasbih-tap"
-      role="button"
-      aria-label={t('tasbih.tapLabel', { name, count, target })}
-      style={styles.area}
-      onPress={() => countOne(id)}
-    >
+    <Pressable testID="tasbih-tap" role="button" style={styles.area} onPress={() => countOne(id)}>
       {({ pressed }) => (
         <>
           <AppText variant="title" size={22} align="center">
-            {name}
+            {counterName(t, counter)}
           </AppText>
           <View style={[styles.halo, halo, pressed && styles.pressed]}>
             <Svg width={SIZE} height={SIZE} style={styles.ring}>
@@ -65,7 +58,7 @@ export default function CounterRing({ counter }) {
               </AppText>
             </View>
           </View>
-          <AppText role="status" variant="detail" tone={reached ? tone : 'muted'} align="center">
+          <AppText variant="detail" tone={reached ? tone : 'muted'} align="center">
             {t(reached ? 'tasbih.reached' : 'tasbih.hint')}
           </AppText>
         </>

@@ -28,6 +28,7 @@ export default {
   'duas.group.weekdayZiyarat': 'For the days of the week',
   'duas.group.wellKnown': 'Often recited',
   'duas.group.ziyarat': 'Often recited',
+  'duas.lacksDay': 'The source lacks the dua of day {day}.',
   'duas.languages.full': 'English and Urdu',
   'duas.languages.none': 'English',
   'duas.languages.partial': 'English, some Urdu',

@@ -19,7 +19,6 @@ export default {
   'tasbih.preset.tasbih': 'Subhanallah',
   'tasbih.reached': 'Target reached',
   'tasbih.reset': 'Reset',
-  'tasbih.tapLabel': 'Count {name}: {count} of {target}',
   'tasbih.target': 'Target',
   'tasbih.title': 'Tasbih',
   'tasbih.vibrate': 'Vibrate on each tap',

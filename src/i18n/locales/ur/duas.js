@@ -27,6 +27,7 @@ export default {
   'duas.group.weekdayZiyarat': 'ایامِ ہفتہ کی زیارات',
   'duas.group.wellKnown': 'مشہور دعائیں',
   'duas.group.ziyarat': 'مشہور زیارات',
+  'duas.lacksDay': 'ماخذ میں دن {day} کی دعا موجود نہیں۔',
   'duas.languages.full': 'اردو اور انگریزی',
   'duas.languages.none': 'انگریزی',
   'duas.languages.partial': 'انگریزی، کچھ اردو',

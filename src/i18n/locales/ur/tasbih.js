@@ -20,7 +20,6 @@ export default {
   'tasbih.preset.tasbih': 'سبحان اللہ',
   'tasbih.reached': 'ہدف پورا ہوا',
   'tasbih.reset': 'صفر کریں',
-  'tasbih.tapLabel': '{name} گنیں: {target} میں سے {count}',
   'tasbih.target': 'ہدف',
   'tasbih.title': 'تسبیح',
   'tasbih.vibrate': 'ہر گنتی پر ارتعاش',
