@@ -4,13 +4,25 @@ import { useWindowDimensions } from 'react-native';
 
 /** A passage can be taller than the screen, so what counts is how much of the screen it fills. */
 const VIEWABILITY = { viewAreaCoveragePercentThreshold: 15, minimumViewTime: 200 };
-/** The phones' default. A browser's is twice this, which delays the first frame. */
 const DRAW_DISTANCE = 250;
 
-function ListFrom({ getIndex, ...listProps }) {
+function ListFrom({ getIndex, onPlace, ...listProps }) {
   const [index] = useState(getIndex);
-  // No index, for the first row, leaves the list's header in view.
-  return <FlashList initialScrollIndex={index || undefined} {...listProps} />;
+  const [settled, setSettled] = useState(false);
+  return (
+    <FlashList
+      // No index, for the first row, leaves the list's header in view.
+      initialScrollIndex={index || undefined}
+      // Rows beyond the screen wait, so that they do not delay the first frame.
+      drawDistance={settled ? DRAW_DISTANCE : 0}
+      viewabilityConfig={VIEWABILITY}
+      onViewableItemsChanged={({ viewableItems: [first] }) => {
+        setSettled(true);
+        if (first) onPlace(first.index);
+      }}
+      {...listProps}
+    />
+  );
 }
 
 /**
@@ -21,10 +33,9 @@ export default function PassageList({ firstIndex = 0, onPlace, ...listProps }) {
   const { width } = useWindowDimensions();
   const place = useRef(firstIndex);
 
-  function keepPlace({ viewableItems: [first] }) {
-    if (!first) return;
-    place.current = first.index;
-    onPlace?.(first.index);
+  function keepPlace(index) {
+    place.current = index;
+    onPlace?.(index);
   }
 
   return (
@@ -32,9 +43,7 @@ export default function PassageList({ firstIndex = 0, onPlace, ...listProps }) {
       // A new width changes every row's height, so the list starts again from the place.
       key={width}
       getIndex={() => place.current}
-      drawDistance={DRAW_DISTANCE}
-      viewabilityConfig={VIEWABILITY}
-      onViewableItemsChanged={keepPlace}
+      onPlace={keepPlace}
       {...listProps}
     />
   );

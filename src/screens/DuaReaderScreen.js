@@ -14,7 +14,7 @@ export default function DuaReaderScreen({ navigation, route }) {
 
   if (!dua) {
     return (
-      <Screen title={t('duas.title')}>
+      <Screen scroll={false} title={t('duas.title')}>
         {dua === null ? (
           <EmptyState
             icon="document-text-outline"

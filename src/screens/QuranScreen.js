@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import Card from '../components/Card';
 import ListRow from '../components/ListRow';
@@ -36,6 +37,11 @@ export default function QuranScreen({ navigation }) {
   const t = useT();
   const { data: surahs, retry } = useContent(loadSurahList);
   const open = (place) => navigation.navigate('Surah', place);
+
+  // The next screen's code is run while the user chooses, and not after the tap.
+  useEffect(() => {
+    if (surahs) require('./SurahScreen');
+  }, [surahs]);
 
   // With no ayah in its address, a surah reopens where it was left, also after a browser's reload.
   function openFromStart(surah) {

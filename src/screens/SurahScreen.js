@@ -20,7 +20,7 @@ export default function SurahScreen({ navigation, route: { params } }) {
 
   if (!surah) {
     return (
-      <Screen title={t('quran.title')}>
+      <Screen scroll={false} title={t('quran.title')}>
         {surah === null ? (
           <EmptyState
             icon="book-outline"
