@@ -5,6 +5,7 @@ import { volumeFile } from '../libraryFolder.js';
 import { sha256Of } from '../pinned.js';
 import { readPdf } from '../readPdf.js';
 import { readSources } from '../readWork.js';
+import { PAGE } from '../typeset/styles.js';
 import { checkWords, wordsToPublish } from './words.js';
 
 async function readVerified(libraryDir, { remoteKey, sizeBytes, sha256 }) {
@@ -13,11 +14,16 @@ async function readVerified(libraryDir, { remoteKey, sizeBytes, sha256 }) {
   throw new Error(`${remoteKey} differs from its size or checksum in the catalog`);
 }
 
-/** Text taken out of a PDF has its letters, but not reliably their order. */
-const lettersOf = (text) => (text.normalize('NFKD').match(/[^\P{L}ـ]/gu) ?? []).sort().join('');
-/** A typeset page's running head is its first line. */
-const isSamePage = (drawn, text) =>
-  [drawn.slice(drawn.indexOf('\n')), drawn].some((body) => lettersOf(body) === lettersOf(text));
+const lettersOf = (text) => text.normalize('NFKD').match(/[^\P{L}ـ]/gu) ?? [];
+
+/** PDFium reads a page's letters out of order, and repeats some of those that carry vowel marks. */
+function isSamePage(drawn, text) {
+  const spare = {};
+  for (const letter of lettersOf(drawn)) spare[letter] = (spare[letter] ?? 0) + 1;
+  for (const letter of lettersOf(text)) spare[letter] = (spare[letter] ?? 0) - 1;
+  const isVowelled = /\p{M}/u.test(text);
+  return Object.values(spare).every((count) => count === 0 || (isVowelled && count > 0));
+}
 
 function checkTypesetPdf(drawn, index, name) {
   for (const part of ['labels', 'contents']) {
@@ -38,7 +44,7 @@ const bodyOf = ({ pages }) => pages.slice(pages.findIndex((text) => text.include
 export default async function checkBook({ book, work, libraryDir }) {
   const indexes = new Map();
   for (const volume of book.volumes) {
-    const drawn = readPdf(await readVerified(libraryDir, volume));
+    const drawn = readPdf(await readVerified(libraryDir, volume), { topMargin: PAGE.top });
     const index = volume.index
       ? parseVolumeIndex(await readVerified(libraryDir, volume.index))
       : drawn;
