@@ -45,6 +45,7 @@ export default function App() {
       <ThemeContext value={colors}>
         <LanguageContext value={language}>
           <Direction
+            lang={language}
             rtl={isRtlLanguage(language)}
             style={[styles.root, { backgroundColor: colors.background }]}
           >

@@ -5,9 +5,7 @@ import { expect, test } from './support/test.js';
 import { drag } from './support/touch.js';
 
 const expectBooks = (page, titles) =>
-  expect(page.getByTestId(/^book-/))
-    .toContainText(titles)
-    .then(() => expect(page.getByTestId(/^book-/)).toHaveCount(titles.length));
+  expect(page.getByTestId(/^book-/)).toHaveText(titles.map((title) => new RegExp(title)));
 
 test('tabs, a swipe, the tradition filter and search narrow the books', async ({ page, serve }) => {
   const { url } = await serve(MIXED_BOOKS);

@@ -11,10 +11,11 @@
       #root {
         height: 100%;
         margin: 0;
+        /* A swipe turns a page or a tab, and must not go back in the browser's history. */
+        overscroll-behavior: none;
       }
       body {
         overflow: hidden;
-        overscroll-behavior: none;
         background: #f5f5f5;
       }
       #root {

@@ -10,7 +10,7 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 /** A centred dialog, shown while it is mounted. `actions` is a list of `Button` props. */
 export default function Dialog({ title, message, actions = [], onClose, children }) {
   const colors = useColors();
-  const rtl = isRtlLanguage(useLanguage());
+  const language = useLanguage();
   return (
     <Modal
       transparent
@@ -25,7 +25,11 @@ export default function Dialog({ title, message, actions = [], onClose, children
         style={[styles.scrim, { backgroundColor: colors.scrim }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <Direction rtl={rtl} style={[styles.dialog, { backgroundColor: colors.card }]}>
+        <Direction
+          lang={language}
+          rtl={isRtlLanguage(language)}
+          style={[styles.dialog, { backgroundColor: colors.card }]}
+        >
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             <AppText role="heading" variant="title" align="center">
               {title}

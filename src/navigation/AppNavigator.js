@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useIsRtl } from '../components/Direction';
 import { useT } from '../i18n';
 import { useColors } from '../theme';
@@ -11,8 +11,7 @@ import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
-/** Runs the Reader's code while the app is idle, so that the first tap on Read does not. */
-const prepareReader = () => setTimeout(STACK_ROUTES.Reader.load, 500);
+const IDLE_AFTER_MS = 500;
 
 export default function AppNavigator() {
   const t = useT();
@@ -27,10 +26,15 @@ export default function AppNavigator() {
     };
   }, [colors]);
 
+  // Runs the Reader's code once launch is over, so that the first tap on Read does not.
+  useEffect(() => {
+    const timer = setTimeout(STACK_ROUTES.Reader.load, IDLE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <NavigationContainer
       linking={linking}
-      onReady={prepareReader}
       theme={theme}
       direction={rtl ? 'rtl' : 'ltr'}
       documentTitle={{ formatter: () => t('app.name') }}

@@ -21,7 +21,7 @@ export default function ClearDataDialog({ onClose }) {
     try {
       // Files go first: a launch would rebuild the records of any that were left.
       await eraseDownloads();
-      await discardSharedFiles();
+      discardSharedFiles();
       // Pending alerts follow the stores, and end when these return to their defaults.
       await eraseRecords();
       showToast(t('settings.cleared'));

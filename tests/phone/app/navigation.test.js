@@ -4,9 +4,11 @@ import { storageDevice } from '../standins/asyncStorage';
 import { launchApp, restartApp } from '../support/app';
 import { shelveLibrary } from '../support/shelf';
 
-jest.mock('../../../src/screens/CreditsScreen', () => () => {
-  throw new Error('a fault in a screen');
-});
+jest.mock('../../../src/screens/CreditsScreen', () => ({
+  default() {
+    throw new Error('a fault in a screen');
+  },
+}));
 
 const shownBooks = () => screen.getAllByTestId(/^book-/).map((card) => card.props.testID);
 
