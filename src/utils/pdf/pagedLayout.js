@@ -33,7 +33,11 @@ export const pagedLayout = {
   constrain,
   open,
   currentPage: (camera) => camera.page,
-  resize: (camera, before, scene) => constrain(camera, scene),
+  // A page that is being dragged past its edge stays under the finger.
+  resize(camera, page, before, scene) {
+    const fitted = constrain(camera, scene);
+    return before.width === scene.width ? { ...fitted, x: camera.x } : fitted;
+  },
 
   frames(camera, scene) {
     const sides = [1, -1].filter((side) => exists(pageBrought(camera, side, scene), scene));

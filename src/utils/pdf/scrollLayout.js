@@ -1,5 +1,5 @@
 import { clampPan, frameOf, pageSize, pan } from './camera.js';
-import { PAGE_GAP } from './limits.js';
+import { clamp, PAGE_GAP } from './limits.js';
 
 /** Keeps lines readable in a wide window. */
 const MAX_PAGE_WIDTH = 900;
@@ -32,6 +32,18 @@ function constrain(camera, scene) {
   return { ...filled, x: clampPan(filled, scene), y };
 }
 
+/** The pages in view, and one more at each end. */
+function framesOf(camera, scene) {
+  let { page, y } = camera;
+  if (page > 1) y -= stride(scene, --page, camera.zoom);
+  const frames = [];
+  while (page <= scene.pageCount && !(frames.at(-1)?.top >= scene.height)) {
+    frames.push(frameOf({ ...camera, page, y }, scene));
+    y += stride(scene, page++, camera.zoom);
+  }
+  return frames;
+}
+
 /** Continuous scroll: every page as wide as the view, one below another. */
 export const scrollLayout = {
   box: ({ width }) => ({ width: Math.min(width, MAX_PAGE_WIDTH), height: Infinity }),
@@ -39,18 +51,7 @@ export const scrollLayout = {
   open: (page, camera, scene) => constrain({ ...camera, page, y: 0 }, scene),
   drag: (camera, dx, dy, scene) => constrain(pan(camera, dx, dy), scene),
   release: () => null,
-
-  /** The pages in view, and one more at each end. */
-  frames(camera, scene) {
-    let { page, y } = camera;
-    if (page > 1) y -= stride(scene, --page, camera.zoom);
-    const frames = [];
-    while (page <= scene.pageCount && !(frames.at(-1)?.top >= scene.height)) {
-      frames.push(frameOf({ ...camera, page, y }, scene));
-      y += stride(scene, page++, camera.zoom);
-    }
-    return frames;
-  },
+  frames: framesOf,
 
   currentPage(camera, scene) {
     if (camera.page === 1 && camera.y >= 0) return 1;
@@ -58,13 +59,13 @@ export const scrollLayout = {
     return anchorAt(scene.height * READING_LINE, camera, scene).page;
   },
 
-  /** Keeps the line being read on the reading line. */
-  resize(camera, before, scene) {
-    if (before.width === scene.width) return constrain(camera, scene);
-    const line = before.height * READING_LINE;
-    const read = anchorAt(line, camera, before);
-    const ratio = frameOf(read, scene).height / frameOf(read, before).height;
-    const y = scene.height * READING_LINE + (read.y - line) * ratio;
-    return constrain({ ...read, x: read.x * ratio, y }, scene);
+  /** The part of the current `page` nearest to the reading line stays as far down the view. */
+  resize(camera, page, before, scene) {
+    const read = framesOf(camera, before).find((frame) => frame.page === page);
+    const share = clamp((before.height * READING_LINE - read.top) / read.height, 0, 1);
+    const { height } = pageSize(scene, page, camera.zoom);
+    const anchor = (read.top + share * read.height) * (scene.height / before.height);
+    const y = anchor - share * height;
+    return constrain({ ...camera, page, x: (camera.x * height) / read.height, y }, scene);
   },
 };

@@ -53,7 +53,7 @@ export function createStage({ layout, viewport, initialPage, initialZoom, rtl },
     resize(size) {
       const before = scene;
       scene = { ...scene, ...size, box: layout.box(size) };
-      refit(layout.resize(camera, before, scene));
+      refit(layout.resize(camera, page, before, scene));
     },
 
     setPageCount(pageCount) {
@@ -64,9 +64,10 @@ export function createStage({ layout, viewport, initialPage, initialZoom, rtl },
     },
 
     learnAspect(number, aspect) {
-      const changed = aspect !== aspectOf(number);
+      const guess = aspectOf(number);
+      const before = { ...scene, aspectOf: (each) => (each === number ? guess : aspectOf(each)) };
       aspects.set(number, aspect);
-      refit(changed ? layout.drag(camera, 0, 0, scene) : camera);
+      refit(aspect === guess ? camera : layout.resize(camera, page, before, scene));
     },
   };
 }

@@ -7,8 +7,18 @@ const TILE_SIZE = 256;
 const TILE_MARGIN = 64;
 
 /** Pixels to the point for the bitmap of a whole page of this size. */
-export const wholePageDensity = ({ width, height }, density) =>
+const wholePageDensity = ({ width, height }, density) =>
   Math.min(density, Math.sqrt(MAX_PAGE_PIXELS / (width * height)));
+
+export const toPixels = (lengths, density) =>
+  Object.fromEntries(
+    Object.entries(lengths).map(([name, points]) => [name, Math.ceil(points * density)]),
+  );
+
+export function wholePagePixels(aspect, box, density) {
+  const size = fitPage(aspect, box);
+  return toPixels(size, wholePageDensity(size, density));
+}
 
 /** The starts of the tiles that cover a view of `extent`, along a page that begins at `offset`. */
 function tileStarts(offset, length, extent) {

@@ -64,7 +64,7 @@ export function createMotion(stage, onZoomEnd) {
   /** Scrolls, and tells whether there was room to. */
   function scrollBy(dx, dy) {
     stop();
-    const before = stage.camera;
+    const before = layout.constrain(stage.camera, stage.scene);
     settle(pan(before, -dx, -dy));
     return ['page', 'x', 'y'].some((key) => stage.camera[key] !== before[key]);
   }

@@ -1,5 +1,6 @@
 import { planTiles } from '../../../utils/pdf/tiles';
 import { createCanvasPool } from './canvasPool';
+import { STRIP_HEIGHT, stripRows } from './layers';
 import { createSheet } from './sheet';
 
 /**
@@ -10,15 +11,18 @@ export function createPainter(surface, pdf, { onDrawn, onError }) {
   const sheets = new Map();
   const canvases = createCanvasPool();
   let plan = [];
-  let drawing = false;
+  let busy = false;
 
   async function draw(tile, density) {
-    drawing = true;
-    const drawn = await pdf.draw(tile, density);
-    drawing = false;
-    if (plan.some(({ key }) => key === tile.key)) sheets.get(tile.page).add(tile, drawn);
-    pdf.release(drawn);
-    onDrawn(tile.page, drawn.aspect);
+    busy = true;
+    const drawing = await pdf.draw(tile, density);
+    busy = false;
+    if (plan.some(({ key }) => key === tile.key)) {
+      sheets.get(tile.page).add(tile, drawing, { canvases, release: pdf.release, density });
+    } else {
+      pdf.release(drawing);
+    }
+    onDrawn(tile.page, drawing.aspect);
   }
 
   function keepSheets(frames) {
@@ -27,25 +31,30 @@ export function createPainter(surface, pdf, { onDrawn, onError }) {
       sheet.remove();
       sheets.delete(page);
     }
+    for (const { page } of frames) {
+      if (!sheets.has(page)) sheets.set(page, createSheet(surface, page));
+    }
   }
 
   return {
     /** While `zooming`, tiles would be out of date before they arrived, so none are drawn. */
     paint(frames, { currentPage, scene, zooming }) {
       plan = planTiles(frames, currentPage, scene);
-      const next = plan.find(
-        (tile) => !sheets.get(tile.page)?.has(tile) && !(zooming && tile.area),
-      );
-      if (next && !drawing) draw(next, scene.density).catch(onError);
-
       keepSheets(frames);
+      const next = plan.find((tile) => !sheets.get(tile.page).has(tile) && !(zooming && tile.area));
+      if (next && !busy) draw(next, scene.density).catch(onError);
+
       for (const frame of frames) {
-        if (!sheets.has(frame.page))
-          sheets.set(frame.page, createSheet(surface, frame.page, canvases));
         const sheet = sheets.get(frame.page);
-        sheet.place(frame, scene.density);
         sheet.keep(plan.filter((tile) => tile.page === frame.page));
+        sheet.place(frame, scene);
       }
+    },
+
+    /** Has a view's worth of strips ready by the time that the first page is drawn. */
+    prepare({ box, height, density }) {
+      const size = { width: Math.ceil(box.width * density), height: stripRows(density) };
+      canvases.prepare(size, Math.ceil(height / STRIP_HEIGHT));
     },
 
     clear() {

@@ -1,23 +1,9 @@
 import { PAPERS } from '../../../theme/papers';
+import { isVisible } from '../../../utils/pdf/camera';
+import { createDetailLayer, createPageLayer } from './layers';
 
-const percent = (part, whole) => `${(part / whole) * 100}%`;
-
-/** In shares of the page, so that a tile stretches with it until a sharper one comes. */
-function placeCanvas(canvas, tile, drawing) {
-  const { size = { width: 1, height: 1 }, area = { left: 0, top: 0, ...size } } = tile;
-  Object.assign(canvas.style, {
-    position: 'absolute',
-    zIndex: tile.area ? 1 : 0,
-    left: percent(area.left, size.width),
-    top: percent(area.top, size.height),
-    // What a canvas has to spare hangs over the edge of the page, which cuts it off.
-    width: percent(area.width * canvas.width, size.width * drawing.width),
-    height: percent(area.height * canvas.height, size.height * drawing.height),
-  });
-}
-
-/** The element of one page, with its bitmaps. It is `aria-busy` until it is sharp. */
-export function createSheet(parent, page, canvases) {
+/** The element of one page, with its drawings. It is `aria-busy` until it is sharp. */
+export function createSheet(parent, page) {
   const element = document.createElement('div');
   element.dataset.page = page;
   Object.assign(element.style, {
@@ -31,36 +17,38 @@ export function createSheet(parent, page, canvases) {
   return {
     has: (tile) => drawn.has(tile.key),
 
-    place({ left, top, width, height }, density) {
-      const snap = (points) => Math.round(points * density) / density;
-      element.style.width = `${width}px`;
-      element.style.height = `${height}px`;
-      element.style.transform = `translate(${snap(left)}px, ${snap(top)}px)`;
+    add(tile, drawing, supplies) {
+      const createLayer = tile.area ? createDetailLayer : createPageLayer;
+      drawn.set(tile.key, { tile, layer: createLayer(element, drawing, supplies, tile) });
     },
 
-    add(tile, drawing) {
-      const canvas = canvases.take(drawing, { exact: Boolean(tile.area) });
-      placeCanvas(canvas, tile, drawing);
-      element.append(canvas);
-      drawn.set(tile.key, { tile, canvas });
-    },
-
-    /** Drops what is not `wanted`. A bitmap of another scale stays until the page is sharp. */
+    /** Drops what is not `wanted`. A drawing of another scale stays until the page is sharp. */
     keep(wanted) {
       const sharp = wanted.every(({ key }) => drawn.has(key));
       const scale = wanted.at(-1).size?.width;
-      for (const [key, { tile, canvas }] of drawn) {
+      for (const [key, { tile, layer }] of drawn) {
         const outOfView = tile.area && tile.size.width === scale;
         if ((sharp || outOfView) && !wanted.some((each) => each.key === key)) {
-          canvases.giveBack(canvas);
+          layer.remove();
           drawn.delete(key);
         }
       }
       element.ariaBusy = String(!sharp);
     },
 
+    place(frame, scene) {
+      const { left, top, width, height } = frame;
+      const snap = (points) => Math.round(points * scene.density) / scene.density;
+      element.style.width = `${width}px`;
+      element.style.height = `${height}px`;
+      element.style.transform = `translate(${snap(left)}px, ${snap(top)}px)`;
+      const from = Math.max(0, -top / height);
+      const to = isVisible(frame, scene) ? Math.min(1, (scene.height - top) / height) : 0;
+      drawn.forEach(({ layer }) => layer.show?.(from, to));
+    },
+
     remove() {
-      drawn.forEach(({ canvas }) => canvases.giveBack(canvas));
+      drawn.forEach(({ layer }) => layer.remove());
       element.remove();
     },
   };

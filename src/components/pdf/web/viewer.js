@@ -76,6 +76,7 @@ export function createViewer(surface, { localPath, mode, ...opening }, emit) {
   }
 
   function listen(pageCount) {
+    if (signal.aborted) return;
     stage.setPageCount(pageCount);
     const book = { paged, rtl: opening.rtl, jumpTo };
     watchPointers(surface, motion, tap, signal);
@@ -100,5 +101,6 @@ export function createViewer(surface, { localPath, mode, ...opening }, emit) {
   pdf.pageCount.then(listen, fail);
   resizes.observe(surface);
   show();
+  setTimeout(() => signal.aborted || painter.prepare(stage.scene));
   return { goToPage: motion.goTo, close };
 }

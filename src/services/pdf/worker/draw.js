@@ -1,5 +1,5 @@
-import { fitPage } from '../../../utils/pdf/camera.js';
-import { wholePageDensity } from '../../../utils/pdf/tiles.js';
+import { toPixels, wholePagePixels } from '../../../utils/pdf/tiles.js';
+import { copyOut } from './buffers.js';
 import { pdfium, view, withMemory } from './pdfium.js';
 import { drawBitonal, drawJpeg, plainPicture } from './scan.js';
 
@@ -8,25 +8,6 @@ const WITH_ANNOTATIONS = 0x01;
 const RGB_ORDER = 0x10;
 /** The shape of the blank that stands for a page that cannot be read. */
 const BLANK_ASPECT = Math.SQRT2;
-
-const toPixels = (lengths, density) =>
-  Object.fromEntries(
-    Object.entries(lengths).map(([name, points]) => [name, Math.ceil(points * density)]),
-  );
-
-let spareBuffer = new ArrayBuffer(0);
-
-/** Takes back a drawing's buffer. Writing to fresh memory takes longer than drawing a typeset page. */
-export function recycle(buffer) {
-  spareBuffer = buffer;
-}
-
-function copyOut({ data, width, height }) {
-  // A little more than is needed, as the pages of a scan differ in size.
-  if (spareBuffer.byteLength < data.length) spareBuffer = new ArrayBuffer(data.length * 1.25);
-  new Uint8Array(spareBuffer).set(data);
-  return { buffer: spareBuffer, width, height };
-}
 
 /**
  * Draws an `area` of a page of `size`. `drawBackdrop` may first draw some of the page's objects
@@ -76,18 +57,19 @@ async function drawWholePage(document, page, size) {
   });
 }
 
-/**
- * Draws a tile of `planTiles`, as `{ width, height }` and an RGBA `buffer` or a `bitmap`. `aspect`
- * is the page's height over its width, as it is shown.
- */
+/** A page's height over its width, as it is shown: cropped and rotated. */
+function aspectOf(page) {
+  return pdfium.FPDF_GetPageHeightF(page) / pdfium.FPDF_GetPageWidthF(page) || BLANK_ASPECT;
+}
+
+/** Draws a tile of `planTiles`: `{ aspect, width, height }` and an RGBA `buffer` or a `bitmap`. */
 export async function drawTile(document, tile, density) {
   const page = document.page(tile.page);
-  const aspect = pdfium.FPDF_GetPageHeightF(page) / pdfium.FPDF_GetPageWidthF(page) || BLANK_ASPECT;
+  const aspect = aspectOf(page);
   if (tile.area) {
     const [size, area] = [tile.size, tile.area].map((lengths) => toPixels(lengths, density));
     return { aspect, ...rasterize(page, size, area) };
   }
-  const fitted = fitPage(aspect, tile.box);
-  const size = toPixels(fitted, wholePageDensity(fitted, density));
+  const size = wholePagePixels(aspect, tile.box, density);
   return { aspect, ...(await drawWholePage(document, page, size)) };
 }

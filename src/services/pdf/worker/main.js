@@ -1,18 +1,22 @@
 import './importMeta.js';
 import { expose, transfer } from 'comlink';
+import { dropSpares, recycle } from './buffers.js';
 import { loadDocument } from './document.js';
-import { drawTile, recycle } from './draw.js';
+import { drawTile } from './draw.js';
 import { findLink, readOutline } from './navigation.js';
 import { loadPdfium } from './pdfium.js';
 import { openStoredFile } from './storedFile.js';
+import { warmUp } from './warmUp.js';
 
 const books = new Map();
+let callCount = 0;
 let queue = Promise.resolve();
 
 /** Calls run one at a time, in order, so a caller need not wait for one before making the next. */
 const inTurn =
   (job) =>
   (...args) => {
+    callCount += 1;
     const result = queue.then(() => job(...args)).catch(explain);
     queue = result.then(
       () => {},
@@ -32,7 +36,10 @@ const withDocument = (job) =>
   });
 
 expose({
-  start: inTurn(loadPdfium),
+  start: inTurn(async (wasmUrl) => {
+    await loadPdfium(wasmUrl);
+    await warmUp(() => callCount > 1);
+  }),
   open: inTurn(async (id, path) => {
     const file = await openStoredFile(path);
     const document = await file.lend(() => loadDocument(file));
@@ -50,5 +57,6 @@ expose({
     books.get(id)?.document.close();
     books.get(id)?.file.release();
     books.delete(id);
+    dropSpares();
   }),
 });
