@@ -25,6 +25,6 @@ export default function VolumeSeal({ number, stored }) {
 const styles = StyleSheet.create({
   seal: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   square: { position: 'absolute', width: 28, height: 28, borderRadius: 2 },
-  inner: { position: 'absolute', width: 25, height: 25, borderRadius: 1 },
+  inner: { position: 'absolute', width: 26, height: 26, borderRadius: 1 },
   turned: { transform: [{ rotate: '45deg' }] },
 });

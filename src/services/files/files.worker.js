@@ -5,19 +5,23 @@ import { fileHandle } from './handles';
 const HASH_BLOCK_BYTES = 1024 * 1024;
 const openFiles = new Map();
 
-const access = async (name, options) => (await fileHandle(name, options)).createSyncAccessHandle();
-
 const actions = {
   async open(name) {
-    openFiles.set(name, await access(name, { create: true }));
+    const handle = await fileHandle(name, { create: true });
+    openFiles.set(name, await handle.createSyncAccessHandle());
   },
 
   append(name, bytes) {
     const file = openFiles.get(name);
-    const isShort = file.write(bytes, { at: file.getSize() }) !== bytes.length;
-    if (isShort) throw new DOMException('The write was cut short', 'QuotaExceededError');
-    // Frees the chunk now; the garbage collector would let tens of megabytes pile up first.
-    bytes.buffer.transfer(0);
+    try {
+      const isShort = file.write(bytes, { at: file.getSize() }) !== bytes.length;
+      if (isShort) throw new DOMException('The write was cut short', 'QuotaExceededError');
+    } catch (error) {
+      // Chunks already on their way must not land after the gap.
+      file.close();
+      throw error;
+    }
+    return bytes.buffer;
   },
 
   close(name) {
@@ -40,7 +44,8 @@ const actions = {
 
 self.onmessage = async ({ data: { id, action, name, bytes } }) => {
   try {
-    self.postMessage({ id, result: await actions[action](name, bytes) });
+    const result = await actions[action](name, bytes);
+    self.postMessage({ id, result }, bytes ? [bytes.buffer] : []);
   } catch (error) {
     self.postMessage({ id, error: { name: error.name, message: error.message } });
   }

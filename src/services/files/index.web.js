@@ -1,6 +1,9 @@
 import { fileHandle, locate } from './handles';
 import { askWorker } from './workerClient';
 
+/** Buffers go to the worker and come back to be used again: it would be slow to collect them. */
+const spareBuffers = [];
+
 function ignoreAbsence(error) {
   if (error.name !== 'NotFoundError') throw error;
 }
@@ -38,7 +41,13 @@ export async function move(from, to) {
 export async function openForAppend(name) {
   await askWorker('open', name);
   return {
-    write: (bytes) => askWorker('append', name, bytes),
+    async write(bytes) {
+      const used = spareBuffers.pop();
+      const buffer = used?.byteLength >= bytes.length ? used : new ArrayBuffer(bytes.length);
+      const copy = new Uint8Array(buffer, 0, bytes.length);
+      copy.set(bytes);
+      spareBuffers.push(await askWorker('append', name, copy));
+    },
     close: () => askWorker('close', name),
   };
 }

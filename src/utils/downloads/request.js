@@ -7,7 +7,7 @@ const TICK_MS = 2500;
  * Makes one request, and hands `read` the response and a `nextChunk` function that gives undefined
  * at the body's end. It ends as stalled after `stallMs` without a byte.
  */
-export async function withResponse({ fetch, url, headers, signal, stallMs }, read) {
+export async function withResponse({ fetch, chunksOf, url, headers, signal, stallMs }, read) {
   const request = new AbortController();
   const abort = () => request.abort();
   let silentTicks = 0;
@@ -32,9 +32,8 @@ export async function withResponse({ fetch, url, headers, signal, stallMs }, rea
   try {
     const options = { headers, signal: request.signal, cache: 'no-store' };
     const response = await receive(() => fetch(url, options));
-    let reader;
-    const nextChunk = () =>
-      receive(async () => (await (reader ??= response.body.getReader()).read()).value);
+    let readChunk;
+    const nextChunk = () => receive(() => (readChunk ??= chunksOf(response.body))());
     return await read(response, nextChunk);
   } finally {
     clearInterval(watchdog);

@@ -1,26 +1,37 @@
 import { bodyStart, versionOf } from './answer.js';
 import { openAppender } from './appender.js';
+import { createChunkSource } from './chunks.js';
 import { DownloadError } from './errors.js';
 import { partialPath } from './paths.js';
 import { withResponse } from './request.js';
 
 /** A phone's fetch has no back-pressure, so the size of a range is what bounds memory. */
 const RANGE_BYTES = 4 * 1024 * 1024;
+/**
+ * A fast line outruns a browser's page, which at a cut loses all that it has not read. After one
+ * cut such a line gets short ranges. A slow line loses nothing, and the round trips would cost it.
+ */
+const SHORT_RANGE_BYTES = 256 * 1024;
+const FAST_BYTES_PER_MS = 2500;
+const TRIAL_MS = 1000;
 const STALL_MS = 20_000;
 
-function rangeHeaders(offset, { sizeBytes }) {
+function rangeHeaders(offset, rangeBytes, { sizeBytes }) {
   // A small file asked for whole can come compressed, which matters for an index.
   if (offset === 0 && sizeBytes <= RANGE_BYTES) return {};
-  const last = Math.min(offset + RANGE_BYTES, sizeBytes) - 1;
+  const last = Math.min(offset + rangeBytes, sizeBytes) - 1;
   return { Range: `bytes=${offset}-${last}`, 'Accept-Encoding': 'identity' };
 }
 
 /** Appends the rest of `file`. Resolves to whether the bytes may come from two versions of it. */
 async function receiveRest(file, stored, appender, { onBytes, ...request }) {
+  const chunksOf = createChunkSource();
   let offset = stored;
   let version = null;
   let mixed = false;
   let rangesWork = true;
+  const startedAt = Date.now();
+  const isFast = () => offset - stored >= FAST_BYTES_PER_MS * (Date.now() - startedAt - TRIAL_MS);
 
   async function readBody(response, nextChunk) {
     let position = bodyStart(response, file);
@@ -42,8 +53,9 @@ async function receiveRest(file, stored, appender, { onBytes, ...request }) {
 
   while (offset < file.sizeBytes) {
     const before = offset;
-    const headers = rangesWork ? rangeHeaders(offset, file) : {};
-    await withResponse({ ...request, headers }, readBody);
+    const rangeBytes = stored > 0 && isFast() ? SHORT_RANGE_BYTES : RANGE_BYTES;
+    const headers = rangesWork ? rangeHeaders(offset, rangeBytes, file) : {};
+    await withResponse({ ...request, headers, chunksOf }, readBody);
     if (offset > before) continue;
     if (!headers.Range) throw new DownloadError('incomplete');
     rangesWork = false;

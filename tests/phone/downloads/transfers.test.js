@@ -1,12 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { mkdirSync, readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { DOWNLOAD_CASES, hang, hurryTimers, LOGIN_PAGE, noise } from '../../support/downloadCases';
 import { excludedFromBackup } from '../standins/blobUtil';
-import { disk } from '../standins/fileSystem';
+import { disk, File } from '../standins/fileSystem';
 import { network } from '../standins/netInfo';
 import { awakeTags } from '../standins/keepAwake';
 import { launchApp, restartApp, seedRecords } from '../support/app';
+import { followAppState } from '../support/prayer';
 import { serveLibrary } from '../support/shelf';
 import { expectStatus, press } from '../support/volumeRow';
 
@@ -83,6 +85,35 @@ test('a partial file that is already complete needs no request', async () => {
   await expectDone();
   expect(server.requestsFor(KEY)).toEqual([]);
   expect(excludedFromBackup.includes(target)).toBe(Platform.OS === 'ios');
+});
+
+test('a 300 MB volume is verified natively, while the screen stays live', async () => {
+  const { server, listing } = await serveVolume();
+  const megabyte = Buffer.alloc(1e6);
+  const hash = createHash('sha256');
+  for (let count = 0; count < 300; count++) hash.update(megabyte);
+  const sha256 = hash.digest('hex');
+  const volume = Object.assign(server.catalog[0].volumes[0], { sha256, sizeBytes: 300e6 });
+  const partial = disk.pathOf(`partial/${sha256}.part`);
+  mkdirSync(disk.pathOf('partial'));
+  writeFileSync(partial, '');
+  truncateSync(partial, volume.sizeBytes);
+  seedRecords({ 'download/set-1': { ...listing, volume, state: 'paused', order: 1 } });
+  const readWhole = jest.spyOn(File.prototype, 'bytes');
+  await launchApp('/book/set');
+  await press('resume-set-1');
+  await expectStatus('set-1', /^Checking the file/);
+  await screen.findByTestId('read-set-1', {}, { timeout: 90_000 });
+  expect(readWhole).not.toHaveBeenCalled();
+});
+
+test('waking from a suspension replaces the dead connection', async () => {
+  const moveApp = followAppState();
+  const { server, expectDone } = await startHanging();
+  await moveApp('background');
+  await moveApp('active');
+  await expectDone();
+  expect(server.startsOf(KEY)).toEqual([0, 120_000]);
 });
 
 test('a pause outlasts a restart, and resumes from the stored bytes', async () => {

@@ -93,7 +93,8 @@ function fetchOf(world, app) {
       sent += chunk.length;
       return { value: chunk.length > 0 ? chunk : undefined };
     }
-    return { status, headers: new Headers(plan.headers), body: { getReader: () => ({ read }) } };
+    const getReader = (byob) => (byob ? assert.fail('Not a byte stream') : { read });
+    return { status, headers: new Headers(plan.headers), body: { getReader } };
   };
 }
 
