@@ -46,25 +46,27 @@ export default function VolumeHeading() {
       ) : null}
     </>
   );
-  return isSet ? (
-    <Touchable
-      testID="open-volumes"
-      accessibilityHint={t('reader.volumes')}
-      style={styles.heading}
-      onPress={() => openOverlay(session, 'volumes')}
-    >
-      {lines}
-    </Touchable>
-  ) : (
+  return (
     <View role="heading" style={styles.heading}>
-      {lines}
+      {isSet ? (
+        <Touchable
+          testID="open-volumes"
+          accessibilityHint={t('reader.volumes')}
+          style={styles.lines}
+          onPress={() => openOverlay(session, 'volumes')}
+        >
+          {lines}
+        </Touchable>
+      ) : (
+        <View style={styles.lines}>{lines}</View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flex: 1,
+  heading: { flex: 1 },
+  lines: {
     minHeight: TOUCH_TARGET + space.xs,
     justifyContent: 'center',
     paddingHorizontal: space.xs,
