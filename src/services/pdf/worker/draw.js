@@ -1,7 +1,8 @@
 import { toPixels, wholePagePixels } from '../../../utils/pdf/tiles.js';
 import { copyOut } from './buffers.js';
+import { drawJpeg } from './jpeg.js';
 import { pdfium, view, withMemory } from './pdfium.js';
-import { drawBitonal, drawJpeg, plainPicture } from './scan.js';
+import { drawBitonal, plainPicture } from './scan.js';
 
 const BITMAP_BGRX = 3;
 const WITH_ANNOTATIONS = 0x01;

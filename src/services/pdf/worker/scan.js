@@ -1,8 +1,8 @@
 // A scanned page is one picture, at times with text or a stamp over it. The picture is drawn here,
 // several times faster than PDFium draws it, and only when nothing about it is unusual.
 import { drawInk } from '../../../utils/pdf/ink.js';
-import { muteExif, pictureKind } from '../../../utils/pdf/pictures.js';
-import { pdfium, readBytes, readText, view, withMemory } from './pdfium.js';
+import { pictureKind } from '../../../utils/pdf/pictures.js';
+import { pdfium, readText, view, withMemory } from './pdfium.js';
 import { placePicture } from './placement.js';
 
 const OBJECT_IMAGE = 3;
@@ -42,7 +42,7 @@ export function plainPicture(document, page, size, index) {
   if (!kind || (kind === 'stencil' && !isFilledBlack(object))) return null;
   if (kind === 'jpeg' && !isGreyOrRgb(page, object)) return null;
   const placement = placePicture(page, size, object);
-  return placement && { object, kind, width, ...placement };
+  return placement && { object, kind, width, height, ...placement };
 }
 
 function isGreyOrRgb(page, object) {
@@ -67,29 +67,4 @@ export function drawBitonal({ object, kind, box, clip }, target) {
   if (bitonal) drawInk({ bytes, width, height, stride, paper }, target(), box, clip);
   pdfium.FPDFBitmap_Destroy(bitmap);
   return bitonal;
-}
-
-/** A canvas of `size` with a JPEG on white, by the browser's decoder; null if that refuses it. */
-export async function drawJpeg({ object, width: sourceWidth, box, clip }, size) {
-  const jpeg = readBytes((buffer, length) =>
-    pdfium.FPDFImageObj_GetImageDataRaw(object, buffer, length),
-  );
-  const options = { colorSpaceConversion: 'none' };
-  const bitmap = await createImageBitmap(new Blob([muteExif(jpeg)]), options).catch(() => null);
-  if (!bitmap) return null;
-
-  const context = new OffscreenCanvas(size.width, size.height).getContext('2d', {
-    alpha: false,
-    willReadFrequently: true,
-  });
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, size.width, size.height);
-  context.rect(clip.left, clip.top, clip.right - clip.left, clip.bottom - clip.top);
-  context.clip();
-  const width = box.right - box.left;
-  // Below half size, the plain filter would skip pixels.
-  context.imageSmoothingQuality = width < sourceWidth / 2 ? 'medium' : 'low';
-  context.drawImage(bitmap, box.left, box.top, width, box.bottom - box.top);
-  bitmap.close();
-  return context;
 }
