@@ -5,18 +5,32 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** One choice. Its `role` is radio among alternatives, or checkbox when it stands alone. */
-export default function Chip({ label, selected, role = 'radio', script, ...touchableProps }) {
+export default function Chip({
+  label,
+  selected,
+  role = 'radio',
+  script,
+  size,
+  style,
+  ...touchableProps
+}) {
   const colors = useColors();
   const look = {
     backgroundColor: selected ? colors.selected : colors.card,
     borderColor: selected ? colors.accent : colors.border,
   };
   return (
-    <Touchable role={role} aria-checked={selected} style={[styles.chip, look]} {...touchableProps}>
+    <Touchable
+      role={role}
+      aria-checked={selected}
+      style={[styles.chip, look, style]}
+      {...touchableProps}
+    >
       {selected ? <Icon name="checkmark" size={16} tone="accent" /> : null}
       <AppText
         variant="label"
         script={script}
+        size={size}
         tone={selected ? 'accent' : 'text'}
         style={styles.label}
       >

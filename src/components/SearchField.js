@@ -2,26 +2,23 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useT } from '../i18n';
 import { radius, space, TOUCH_TARGET, useColors } from '../theme';
-import { startsRightToLeft } from '../utils/text/script';
-import { useIsRtl } from './Direction';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import useInputLook from './useInputLook';
 
 export default function SearchField({ label, value, onChangeText, style, ...inputProps }) {
   const t = useT();
   const colors = useColors();
-  const layoutIsRtl = useIsRtl();
+  const look = useInputLook(value);
   const [focused, setFocused] = useState(false);
   const borderColor = focused ? colors.accent : colors.control;
-  const textIsRtl = value ? startsRightToLeft(value) : layoutIsRtl;
   return (
     <View style={[styles.field, { backgroundColor: colors.card, borderColor }, style]}>
       <Icon name="search-outline" size={18} tone="muted" />
       <TextInput
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.muted}
-        keyboardAppearance={colors.isDark ? 'dark' : 'light'}
+        {...look}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -30,7 +27,7 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         onChangeText={onChangeText}
-        style={[styles.input, { color: colors.text, textAlign: textIsRtl ? 'right' : 'left' }]}
+        style={[styles.input, look.style]}
         {...inputProps}
       />
       {value ? (
@@ -59,7 +56,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.sm,
-    fontSize: 16,
     // The frame shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,12 +1,13 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { radius, space, TOUCH_TARGET, useColors } from '../theme';
 import AppText from './AppText';
+import useInputLook from './useInputLook';
 
 /** A labelled input with its `error`, or else its `hint`, below it. */
 export default function TextField({ label, error, hint, style, ...inputProps }) {
   const colors = useColors();
-  const look = {
-    color: colors.text,
+  const look = useInputLook(inputProps.value);
+  const frame = {
     backgroundColor: colors.card,
     borderColor: error ? colors.danger : colors.control,
   };
@@ -15,9 +16,8 @@ export default function TextField({ label, error, hint, style, ...inputProps }) 
       <AppText variant="label">{label}</AppText>
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors.muted}
-        keyboardAppearance={colors.isDark ? 'dark' : 'light'}
-        style={[styles.input, inputProps.multiline && styles.multiline, look]}
+        {...look}
+        style={[styles.input, inputProps.multiline && styles.multiline, frame, look.style]}
         {...inputProps}
       />
       {error || hint ? (
@@ -41,7 +41,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    fontSize: 16,
   },
   multiline: { minHeight: 100, textAlignVertical: 'top' },
 });

@@ -26,3 +26,9 @@ export function typeStyle(variant, script, size) {
     ? { fontSize, lineHeight, fontFamily: family }
     : { fontSize, lineHeight, fontWeight: VARIANTS[variant].weight };
 }
+
+/** A field's font. Nastaliq is too tall for one, so Urdu is typed in Amiri as Arabic is. */
+export const inputStyle = (rtl) =>
+  rtl
+    ? { fontSize: 18, fontFamily: SCRIPTS.arabic.family, textAlign: 'right' }
+    : { fontSize: 16, textAlign: 'left' };

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useT } from '../../i18n';
+import { useLanguage, useT } from '../../i18n';
 import { useShelf } from '../../store/shelf';
 import { radius, space, useColors } from '../../theme';
 import AppText from '../AppText';
@@ -11,6 +11,7 @@ import Icon from '../Icon';
 function BookCard({ book, onOpen }) {
   const t = useT();
   const colors = useColors();
+  const author = (useLanguage() === 'ur' && book.authorArabic) || book.author;
   const total = book.volumes.length;
   const stored = useShelf((shelf) => book.volumes.filter(({ id }) => shelf[id]).length);
   const facts = [
@@ -31,7 +32,7 @@ function BookCard({ book, onOpen }) {
         ) : null}
       </View>
       <AppText variant="detail">
-        {joinFacts([book.author, book.died && t('book.died', { year: book.died })])}
+        {joinFacts([author, book.died && t('book.died', { year: book.died })])}
       </AppText>
       <View style={styles.line}>
         <AppText variant="detail" tone="muted" style={styles.shrink}>

@@ -5,7 +5,7 @@ import SectionTitle from '../SectionTitle';
 
 const languageOption = (t, value) => ({
   label: t(`language.${value}`),
-  script: value === 'ur' ? 'urdu' : 'latin',
+  ...(value === 'ur' && { script: 'urdu', size: 16 }),
 });
 
 const CHOICES = {
