@@ -5,13 +5,12 @@ import { useEffect, useMemo } from 'react';
 import { useIsRtl } from '../components/Direction';
 import { useT } from '../i18n';
 import { useColors } from '../theme';
+import loadScreensAhead from './loadScreensAhead';
 import { linking, STACK_ROUTES } from './routes';
 import screenLayout from './screenLayout';
 import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
-
-const IDLE_AFTER_MS = 500;
 
 export default function AppNavigator() {
   const t = useT();
@@ -26,11 +25,7 @@ export default function AppNavigator() {
     };
   }, [colors]);
 
-  // Runs the Reader's code once launch is over, so that the first tap on Read does not.
-  useEffect(() => {
-    const timer = setTimeout(STACK_ROUTES.Reader.load, IDLE_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useEffect(() => loadScreensAhead(), []);
 
   return (
     <NavigationContainer
