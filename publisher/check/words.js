@@ -4,7 +4,7 @@ const ARABIC_WORD = /[\u0621-\u065f\u066e-\u06d3]+/g;
 const MARKUP =
   /[#$%&*<=>@\\^_|~¬¶\p{Co}]|PageV|NoteV|\bms[\d٠-٩]|AUTO|CHECK|EDITOR|PARATEXT|http|span|HAD|QUR/u;
 
-export const arabicWords = (text) => text.match(ARABIC_WORD) ?? [];
+const arabicWords = (text) => text.match(ARABIC_WORD) ?? [];
 
 function openitiText([source], { startsAfter = '#META#Header#End#', editorEndsAt }) {
   let inEditor = false;

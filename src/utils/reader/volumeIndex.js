@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 const fromOne = v.pipe(v.number(), v.integer(), v.minValue(1));
 
-export const volumeIndexSchema = v.object({
+const volumeIndexSchema = v.object({
   version: v.literal(1),
   labels: v.array(v.nullable(v.string())),
   contents: v.array(v.object({ title: v.string(), page: fromOne, level: fromOne })),

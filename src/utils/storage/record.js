@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const envelopeOf = (schema) => v.object({ version: v.literal(FORMAT_VERSION), data: schema });
 
