@@ -82,6 +82,8 @@ export default {
         motionUsagePermission: MOTION_REASON,
       },
     ],
+    // The app mirrors by its own language. A phone set to Urdu or Arabic would swap the sides again.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-sensors', { motionPermission: MOTION_REASON }],
     [
       'expo-audio',

@@ -81,6 +81,14 @@ describe('the native projects', () => {
     assert.doesNotMatch(read('ios/IslamicPrayerLibrary/IslamicPrayerLibrary.entitlements'), /aps-/);
   });
 
+  test('the phone’s language does not mirror the app', () => {
+    assert.match(infoPlist(), /ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
+    assert.match(
+      read('android/app/src/main/res/values/strings.xml'),
+      /ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
+  });
+
   test('stored coordinates are in no backup', () => {
     assert.match(manifest(), /android:allowBackup="false"/);
     assert.match(manifest(), /android:dataExtractionRules="@xml\/extraction_rules"/);
