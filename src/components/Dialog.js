@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isRtlLanguage, useLanguage } from '../i18n';
 import { radius, space, useColors } from '../theme';
 import AppText from './AppText';
@@ -11,6 +12,8 @@ const ORIENTATIONS = ['portrait', 'landscape'];
 export default function Dialog({ title, message, actions = [], onClose, children }) {
   const colors = useColors();
   const language = useLanguage();
+  // The keyboard pushes a tall dialog up, which must stop short of the status bar.
+  const paddingTop = useSafeAreaInsets().top;
   return (
     <Modal
       transparent
@@ -22,7 +25,7 @@ export default function Dialog({ title, message, actions = [], onClose, children
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+        style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Direction

@@ -1,8 +1,10 @@
 import NativeSlider from '@react-native-community/slider';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { TOUCH_TARGET, useColors } from '../theme';
 import Direction, { useIsRtl } from './Direction';
 import useSliderHold from './useSliderHold';
+
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
  * `onChange` follows the thumb, and must update `value`. `onCommit` comes when it is let go.
@@ -24,8 +26,21 @@ export default function Slider({
   const colors = useColors();
   const layoutIsRtl = useIsRtl();
   const { hold, move, release } = useSliderHold({ onChange, onCommit });
+
+  // On iOS the library's name and value never reach its control, so the frame speaks in its place.
+  const voiceOver = Platform.OS === 'ios' && {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityLabel: label,
+    accessibilityValue: { text: valueText },
+    accessibilityActions: ACTIONS,
+    onAccessibilityAction({ nativeEvent: { actionName } }) {
+      const next = value + (actionName === 'increment' ? step : -step);
+      move(Math.max(min, Math.min(max, next)));
+    },
+  };
   return (
-    <Direction rtl={false} style={style}>
+    <Direction rtl={false} style={style} {...voiceOver}>
       <NativeSlider
         testID={testID}
         accessibilityLabel={label}

@@ -8,6 +8,8 @@ export async function playAudio(asset, onEnd) {
   player.play();
   return () => {
     player.pause();
+    // `remove` only takes the player off the module's list; `release` frees it.
     player.remove();
+    player.release();
   };
 }

@@ -1,5 +1,5 @@
-import { fetch } from 'expo/fetch';
 import { backendAddress } from './backendAddress';
+import { fetch } from './fetch';
 
 const TIMEOUT_MS = 15_000;
 

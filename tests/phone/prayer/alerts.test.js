@@ -54,6 +54,7 @@ test('a changed voice is previewed, and the next alert plays it', async () => {
   await tap('save-prayer-settings');
   await waitFor(() => expect(nextAlert().sound).toBe(soundOf('sharif')));
   expect(audioDevice.playing()).toEqual([]);
+  expect(audioDevice.players.map(({ released }) => released)).toEqual([true, true]);
 });
 
 test('with reminders the list stops at 64, and Prayer Settings says how far it reaches', async () => {

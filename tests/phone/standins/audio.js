@@ -19,7 +19,9 @@ export function createAudioPlayer(source) {
     playing: false,
     play: () => (player.playing = true),
     pause: () => (player.playing = false),
+    released: false,
     remove() {},
+    release: () => (player.released = true),
     addListener: (event, listener) => (player.report = listener),
   };
   audioDevice.players.push(player);

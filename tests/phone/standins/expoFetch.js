@@ -1,22 +1,29 @@
 // Follows expo/fetch over real HTTP, on loopback only: redirects are followed, the body has no
-// back-pressure, and a broken or aborted body discards what has not been read.
+// back-pressure, and a broken or aborted body discards what has not been read. On iOS a body
+// that breaks before its first read never ends, unless the response itself is aborted.
 import { get } from 'node:http';
 import { ReadableStream } from 'node:stream/web';
+import { Platform } from 'react-native';
 import { network } from './netInfo';
 
 const MAX_REDIRECTS = 20;
 
-function streamOf(message) {
-  return new ReadableStream(
+function bodyOf(message) {
+  let stream;
+  let isStreaming = false;
+  const body = new ReadableStream(
     {
-      start(controller) {
-        message.on('data', (chunk) => controller.enqueue(new Uint8Array(chunk)));
-        message.on('end', () => controller.close());
-        message.on('error', (error) => controller.error(error));
-      },
+      start: (controller) => (stream = controller),
+      pull: () => (isStreaming = true),
     },
     { highWaterMark: 0 },
   );
+  const hasFailed = () => stream.desiredSize === null;
+  const fail = (error) => stream.error(error);
+  message.on('data', (chunk) => hasFailed() || stream.enqueue(new Uint8Array(chunk)));
+  message.on('end', () => hasFailed() || stream.close());
+  message.on('error', (error) => (isStreaming || Platform.OS !== 'ios') && fail(error));
+  return { body, abort: () => fail(new Error('The operation was aborted.')) };
 }
 
 export function fetch(url, { headers, signal } = {}, redirects = 0) {
@@ -38,7 +45,7 @@ export function fetch(url, { headers, signal } = {}, redirects = 0) {
         status,
         ok: status >= 200 && status < 300,
         headers: { get: (name) => answered[name.toLowerCase()] ?? null },
-        body: streamOf(message),
+        ...bodyOf(message),
       });
     });
     signal?.addEventListener('abort', () => request.destroy(new Error('aborted')));

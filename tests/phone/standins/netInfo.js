@@ -1,3 +1,4 @@
+// Follows netinfo. Setting `network.type` sends no event, like a change while iOS suspends the app.
 const listeners = new Set();
 let configuration = {};
 
@@ -18,6 +19,7 @@ const currentState = () => ({
 
 export default {
   configure: (given) => (configuration = given),
+  refresh: async () => network.switchTo(network.type),
   addEventListener(listener) {
     if (configuration.reachabilityShouldRun?.() !== false) {
       throw new Error('netinfo would now probe a third party’s host');
