@@ -35,8 +35,8 @@ export const pagedLayout = {
   currentPage: (camera) => camera.page,
   // A page that is being dragged past its edge stays under the finger.
   resize(camera, page, before, scene) {
-    const fitted = constrain(camera, scene);
-    return before.width === scene.width ? { ...fitted, x: camera.x } : fitted;
+    const overshoot = camera.x - clampPan(camera, before);
+    return pan(constrain(camera, scene), overshoot, 0);
   },
 
   frames(camera, scene) {

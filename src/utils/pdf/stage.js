@@ -1,23 +1,40 @@
 import { locate, startPan } from './camera.js';
 import { clampPage, clampZoom } from './limits.js';
 
+const lookUpIn = (aspects) => (page) =>
+  aspects.get(page) ?? aspects.values().next().value ?? Math.SQRT2;
+
 /**
  * Where the reader is in a book: the camera, the scene and the current page. Page shapes are
  * learnt as pages are drawn, so opening takes no longer for a long book; until then a page is
  * taken to be shaped like the first one drawn. `onChange` follows every change.
  */
 export function createStage({ layout, viewport, initialPage, initialZoom, rtl }, onChange) {
-  const aspects = new Map();
-  const aspectOf = (page) => aspects.get(page) ?? aspects.values().next().value ?? Math.SQRT2;
+  let aspects = new Map();
   let page = clampPage(initialPage);
-  let scene = { ...viewport, box: layout.box(viewport), pageCount: Infinity, rtl, aspectOf };
+  let scene = {
+    ...viewport,
+    box: layout.box(viewport),
+    pageCount: Infinity,
+    rtl,
+    aspectOf: lookUpIn(aspects),
+  };
   const opening = { page, zoom: clampZoom(initialZoom) };
   let camera = layout.open(page, { ...opening, x: startPan(opening, scene) }, scene);
   /** After a jump, its page stays the current one, in place, until the reader moves. */
   let pinned = true;
 
-  function refit(unpinnedCamera) {
-    camera = pinned ? layout.open(page, camera, scene) : unpinnedCamera;
+  function goTo(target) {
+    page = clampPage(target, scene.pageCount);
+    pinned = true;
+    camera = layout.open(page, camera, scene);
+    onChange();
+  }
+
+  function changeScene(changes) {
+    const before = scene;
+    scene = { ...scene, ...changes };
+    camera = pinned ? layout.open(page, camera, scene) : layout.resize(camera, page, before, scene);
     onChange();
   }
 
@@ -34,12 +51,8 @@ export function createStage({ layout, viewport, initialPage, initialZoom, rtl },
     },
     frames: () => layout.frames(camera, scene),
     spotAt: (point) => locate(layout.frames(camera, scene), point),
-
-    goTo(target) {
-      page = clampPage(target, scene.pageCount);
-      pinned = true;
-      refit();
-    },
+    goTo,
+    resize: (size) => changeScene({ ...size, box: layout.box(size) }),
 
     moveTo(next) {
       if (next.page !== camera.page || next.y !== camera.y || next.x !== camera.x) {
@@ -50,24 +63,18 @@ export function createStage({ layout, viewport, initialPage, initialZoom, rtl },
       onChange();
     },
 
-    resize(size) {
-      const before = scene;
-      scene = { ...scene, ...size, box: layout.box(size) };
-      refit(layout.resize(camera, page, before, scene));
-    },
-
     setPageCount(pageCount) {
       scene = { ...scene, pageCount };
-      page = clampPage(page, pageCount);
-      pinned = true;
-      refit();
+      goTo(page);
     },
 
     learnAspect(number, aspect) {
-      const guess = aspectOf(number);
-      const before = { ...scene, aspectOf: (each) => (each === number ? guess : aspectOf(each)) };
-      aspects.set(number, aspect);
-      refit(aspect === guess ? camera : layout.resize(camera, page, before, scene));
+      if (aspects.get(number) === aspect) {
+        onChange();
+        return;
+      }
+      aspects = new Map(aspects).set(number, aspect);
+      changeScene({ aspectOf: lookUpIn(aspects) });
     },
   };
 }

@@ -2,6 +2,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import PdfView from '../../../src/components/pdf/PdfView';
+import { lockedPdf } from '../../support/pdfs';
 import {
   pdfDevice,
   pdfLoaded,
@@ -15,6 +16,7 @@ import {
   tapPageLink,
   tapWebLink,
 } from '../support/pdf';
+import { shelveLibrary } from '../support/shelf';
 
 const CALLBACKS = 'onLoad onPageChange onZoomChange onTap onWebLink onLinkJump onError'.split(' ');
 
@@ -159,6 +161,17 @@ test('night paper inverts from the first frame, by the means that the platform h
   const inverting =
     Platform.OS === 'ios' ? { mixBlendMode: 'difference' } : { filter: [{ invert: 1 }] };
   expect(styles).toContainEqual(expect.objectContaining(inverting));
+});
+
+test.each([
+  ['damaged', () => Buffer.from('<html>Sign in to the Wi-Fi</html>')],
+  ['password', lockedPdf],
+])('a file that cannot be opened is reported: %s', async (reason, makePdf) => {
+  const { catalog } = await shelveLibrary([
+    { id: 'book', volumes: [{ pageCount: 2, pdf: await makePdf() }] },
+  ]);
+  const view = mount({ localPath: `books/${catalog[0].volumes[0].sha256}.pdf` });
+  await waitFor(() => expect(view.onError).toHaveBeenCalledWith(reason));
 });
 
 test('a file that is gone is reported as missing', async () => {

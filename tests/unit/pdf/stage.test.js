@@ -59,6 +59,17 @@ for (const [name, layout] of Object.entries({ scrollLayout, pagedLayout })) {
         assert.ok(showsItsPage(stage));
       }));
 
+    test('learning the true shapes of pages, even in the middle of a drag, keeps the page', () =>
+      check(books, between(-3000, 3000), ({ aspects, ...opening }, dy) => {
+        const stage = createStage({ layout, viewport: PHONE, ...opening }, () => {});
+        stage.setPageCount(aspects.length);
+        dragBy(stage, 0, dy);
+        const { page } = stage;
+        aspects.forEach((aspect, index) => stage.learnAspect(index + 1, aspect));
+        assert.equal(stage.page, page);
+        assert.ok(showsItsPage(stage));
+      }));
+
     test('the current page is drawn first, and tiles cover little more than the view', () =>
       check(books, viewports, (book, size) => {
         const stage = open(layout, book);
