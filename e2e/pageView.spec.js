@@ -81,7 +81,9 @@ test('a pinch zooms, the page turns sharp in flat memory, and the zoom is rememb
   await expectSharp(page, 50);
   const sharpest = await sheetOf(page, 50).evaluate((sheet) =>
     Math.max(
-      ...[...sheet.children].map((canvas) => canvas.width / canvas.getBoundingClientRect().width),
+      ...[...sheet.querySelectorAll('canvas')].map(
+        (canvas) => canvas.width / canvas.getBoundingClientRect().width,
+      ),
     ),
   );
   expect(sharpest).toBeCloseTo(2, 1);

@@ -9,7 +9,7 @@ const CELLS = 32;
 /** Renderers round a page's edge differently, and poppler draws a scan's white as this. */
 const RIM = 3;
 const WHITE = 254;
-const ONLY_PAGES = '* { visibility: hidden } [data-page], canvas { visibility: visible }';
+const ONLY_PAGES = '* { visibility: hidden } [data-page], [data-page] * { visibility: visible }';
 
 function darknessOfCells({ data, width, height }) {
   const sums = new Float64Array(CELLS * CELLS);

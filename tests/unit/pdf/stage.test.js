@@ -5,7 +5,7 @@ import { isVisible, zoomAbout } from '../../../src/utils/pdf/camera.js';
 import { pagedLayout } from '../../../src/utils/pdf/pagedLayout.js';
 import { scrollLayout } from '../../../src/utils/pdf/scrollLayout.js';
 import { createStage } from '../../../src/utils/pdf/stage.js';
-import { planTiles } from '../../../src/utils/pdf/tiles.js';
+import { measureTile, planTiles } from '../../../src/utils/pdf/tiles.js';
 
 const PHONE = { width: 390, height: 844, density: 3 };
 const between = (min, max) => fc.integer({ min, max });
@@ -95,6 +95,20 @@ test('scrolling to either end reaches the first and the last page, however short
     dragBy(stage, 0, 1e6);
     assert.equal(stage.page, 1);
   }));
+
+test('a tall page opens with one sharp band, and its bands meet exactly', () => {
+  const stage = open(scrollLayout, { aspects: [4, 4, 4], initialPage: 2 });
+  const bands = planTiles(stage.frames(), 2, stage.scene).filter(({ page }) => page === 2);
+  const [first, second] = bands.map((band) => measureTile(band, 4, PHONE.density).area);
+  assert.deepEqual(
+    bands.map(({ inView }) => inView),
+    [true, false],
+  );
+  assert.deepEqual(
+    [first.width, second.top, second.top + second.height],
+    [1170, first.height, 4680],
+  );
+});
 
 test('a zoom keeps what is under the fingers there', () => {
   const stage = open(scrollLayout, { aspects: Array(9).fill(1.5), initialPage: 4 });

@@ -1,27 +1,37 @@
 // The two ways in which a drawing appears on a sheet. Both are placed in shares of the page, so
 // they stretch with it until a sharper drawing comes.
+import { clamp } from '../../../utils/pdf/limits';
 
 /** In points. */
 export const STRIP_HEIGHT = 128;
 
 export const stripRows = (density) => Math.round(STRIP_HEIGHT * density);
 
-function attach(sheet, canvas, zIndex, shares) {
-  Object.assign(canvas.style, { position: 'absolute', zIndex });
-  for (const [side, share] of Object.entries(shares)) canvas.style[side] = `${share * 100}%`;
-  sheet.append(canvas);
-  return canvas;
+function attach(parent, element, zIndex, shares) {
+  Object.assign(element.style, { position: 'absolute', zIndex });
+  for (const [side, share] of Object.entries(shares)) element.style[side] = `${share * 100}%`;
+  parent.append(element);
+  return element;
 }
 
-/** A browser keeps up to three copies of a canvas, so only a page's strips in view get one. */
-export function createPageLayer(sheet, drawing, { canvases, release, density }) {
+/** A browser keeps up to three copies of a canvas, so only a band's strips in view get one. */
+export function createBandLayer(sheet, drawing, { canvases, release, density }) {
+  const { top, height, pageRows } = drawing;
+  const band = attach(sheet, document.createElement('div'), 0, {
+    top: top / pageRows,
+    width: 1,
+    height: height / pageRows,
+  });
+  // The last strip hangs over the foot of the band.
+  band.style.overflow = 'hidden';
   const rows = stripRows(density);
-  const share = rows / drawing.height;
   const strips = new Map();
 
   /** Shows what lies between two shares of the page's height. */
   function show(from, to) {
-    const [first, end] = [Math.floor(from / share), from < to ? Math.ceil(to / share) : 0];
+    const [firstRow, endRow] = [from, to].map((share) => clamp(share * pageRows - top, 0, height));
+    const first = Math.floor(firstRow / rows);
+    const end = firstRow < endRow ? Math.ceil(endRow / rows) : 0;
     for (const [index, canvas] of strips) {
       if (index >= first && index < end) continue;
       canvases.giveBack(canvas);
@@ -29,9 +39,8 @@ export function createPageLayer(sheet, drawing, { canvases, release, density }) 
     }
     for (let index = first; index < end; index++) {
       if (strips.has(index)) continue;
-      // The last strip hangs over the foot of the sheet, which cuts it off.
-      const shares = { left: 0, top: index * share, width: 1, height: share };
-      strips.set(index, attach(sheet, canvases.take(drawing, index * rows, rows), 0, shares));
+      const shares = { left: 0, top: (index * rows) / height, width: 1, height: rows / height };
+      strips.set(index, attach(band, canvases.take(drawing, index * rows, rows), 0, shares));
     }
   }
 
@@ -39,6 +48,7 @@ export function createPageLayer(sheet, drawing, { canvases, release, density }) 
     show,
     remove() {
       show(0, 0);
+      band.remove();
       release(drawing);
     },
   };

@@ -1,6 +1,6 @@
 import { PAPERS } from '../../../theme/papers';
 import { isVisible } from '../../../utils/pdf/camera';
-import { createDetailLayer, createPageLayer } from './layers';
+import { createBandLayer, createDetailLayer } from './layers';
 
 /** The element of one page, with its drawings. It is `aria-busy` until it is sharp. */
 export function createSheet(parent, page) {
@@ -18,14 +18,15 @@ export function createSheet(parent, page) {
     has: (tile) => drawn.has(tile.key),
 
     add(tile, drawing, supplies) {
-      const createLayer = tile.area ? createDetailLayer : createPageLayer;
+      const createLayer = tile.area ? createDetailLayer : createBandLayer;
       drawn.set(tile.key, { tile, layer: createLayer(element, drawing, supplies, tile) });
     },
 
     /** Drops what is not `wanted`. A drawing of another scale stays until the page is sharp. */
     keep(wanted) {
-      const sharp = wanted.every(({ key }) => drawn.has(key));
-      const scale = wanted.at(-1).size?.width;
+      const inView = wanted.filter((tile) => tile.inView);
+      const sharp = (inView.length > 0 ? inView : wanted).every(({ key }) => drawn.has(key));
+      const scale = inView.at(-1)?.size?.width;
       for (const [key, { tile, layer }] of drawn) {
         const outOfView = tile.area && tile.size.width === scale;
         if ((sharp || outOfView) && !wanted.some((each) => each.key === key)) {

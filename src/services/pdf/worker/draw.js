@@ -1,4 +1,4 @@
-import { toPixels, wholePagePixels } from '../../../utils/pdf/tiles.js';
+import { measureTile } from '../../../utils/pdf/tiles.js';
 import { copyOut } from './buffers.js';
 import { drawJpeg } from './jpeg.js';
 import { pdfium, view, withMemory } from './pdfium.js';
@@ -63,14 +63,15 @@ function aspectOf(page) {
   return pdfium.FPDF_GetPageHeightF(page) / pdfium.FPDF_GetPageWidthF(page) || BLANK_ASPECT;
 }
 
-/** Draws a tile of `planTiles`: `{ aspect, width, height }` and an RGBA `buffer` or a `bitmap`. */
+/**
+ * Draws a tile of `planTiles`, into an RGBA `buffer` or a `bitmap` of `width` and `height`. It
+ * begins at row `top` of the page's `pageRows`.
+ */
 export async function drawTile(document, tile, density) {
   const page = document.page(tile.page);
   const aspect = aspectOf(page);
-  if (tile.area) {
-    const [size, area] = [tile.size, tile.area].map((lengths) => toPixels(lengths, density));
-    return { aspect, ...rasterize(page, size, area) };
-  }
-  const size = wholePagePixels(aspect, tile.box, density);
-  return { aspect, ...(await drawWholePage(document, page, size)) };
+  const { size, area } = measureTile(tile, aspect, density);
+  const isWhole = area.width === size.width && area.height === size.height;
+  const pixels = isWhole ? await drawWholePage(document, page, size) : rasterize(page, size, area);
+  return { aspect, top: area.top, pageRows: size.height, ...pixels };
 }

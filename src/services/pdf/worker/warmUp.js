@@ -22,7 +22,7 @@ const stream = (entries, data) =>
 
 const OBJECTS = [
   '<</Type /Catalog /Pages 2 0 R>>',
-  '<</Type /Pages /Count 2 /Kids [3 0 R 4 0 R] /MediaBox [0 0 390 740] /Resources 5 0 R>>',
+  '<</Type /Pages /Count 2 /Kids [3 0 R 4 0 R] /MediaBox [0 0 390 890] /Resources 5 0 R>>',
   '<</Type /Page /Parent 2 0 R /Contents 6 0 R>>',
   '<</Type /Page /Parent 2 0 R /Contents 7 0 R>>',
   '<</Font <</F <</Type /Font /Subtype /Type1 /BaseFont /Times-Roman>> >> /XObject <</S 8 0 R>> >>',
@@ -59,7 +59,7 @@ export async function warmUp(isWanted) {
   for (let turn = 0; turn < ROUNDS * document.pageCount; turn++) {
     await new Promise((resolve) => setTimeout(resolve));
     if (isWanted()) break;
-    const tile = { page: (turn % document.pageCount) + 1, box: BOX };
+    const tile = { page: (turn % document.pageCount) + 1, box: BOX, band: 0 };
     recycle((await drawTile(document, tile, DENSITY)).buffer);
   }
   document.close();
