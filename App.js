@@ -1,7 +1,8 @@
 import { useFonts } from 'expo-font';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import Direction from './src/components/Direction';
 import StorageNotice from './src/components/StorageNotice';
 import Toast from './src/components/Toast';
@@ -22,6 +23,7 @@ export default function App() {
   const theme = useSettings((state) => state.theme);
   const language = useSettings((state) => state.uiLang);
   const systemScheme = useColorScheme();
+  const colors = palettes[theme === 'system' ? systemScheme : theme] ?? palettes.light;
   const [fontsLoaded, fontError] = useFonts(fontFiles);
 
   useEffect(() => {
@@ -35,13 +37,17 @@ export default function App() {
     return () => stops.forEach((stop) => stop());
   }, [phase]);
 
+  // The window shows behind the app as it starts and rotates.
+  useEffect(() => {
+    if (phase !== 'loading') setBackgroundColorAsync(colors.background);
+  }, [phase, colors]);
+
   // A browser redraws text when its font arrives; a phone does not.
   const fontsSettled = fontsLoaded || fontError || Platform.OS === 'web';
   if (phase === 'loading' || !fontsSettled) return null;
 
-  const colors = palettes[theme === 'system' ? systemScheme : theme] ?? palettes.light;
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeContext value={colors}>
         <LanguageContext value={language}>
           <Direction

@@ -109,6 +109,7 @@ test('bookmarks are searched, exported, and merged back from the file', async ({
   const download = page.waitForEvent('download');
   await button(page, 'Export bookmarks').click();
   const file = await readFile(await (await download).path());
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await button(page, 'Remove the bookmark on Page 8').click();
   await expect(cards).toHaveCount(2);
 
@@ -116,7 +117,8 @@ test('bookmarks are searched, exported, and merged back from the file', async ({
   await importFile(page, Buffer.from('page,note'));
   await expect(page.getByRole('alert')).toContainText('This is not a bookmarks file');
   await importFile(page, file);
-  await expect(page.getByTestId('toast')).toHaveText('1 bookmark imported');
+  await expect(page.getByText('1 bookmark imported')).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await expect(cards).toHaveCount(3);
   await expect(page.getByText('For the lesson')).toBeVisible();
 });

@@ -6,6 +6,7 @@ export default function ProgressBar({ fraction, label, tone = 'accent' }) {
   const percent = Math.round(Math.min(1, fraction) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -11,6 +11,8 @@ import screenLayout from './screenLayout';
 import Tabs from './Tabs';
 
 const Stack = createNativeStackNavigator();
+/** iOS 26 would otherwise go back on a sideways drag anywhere, such as on a slider. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export default function AppNavigator() {
   const t = useT();
@@ -35,7 +37,7 @@ export default function AppNavigator() {
       documentTitle={{ formatter: () => t('app.name') }}
     >
       <StatusBar style={colors.isDark ? 'light' : 'dark'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(STACK_ROUTES).map(([name, { load, options }]) => (
           <Stack.Screen

@@ -2,29 +2,37 @@ import { useState } from 'react';
 import { useT } from '../../i18n';
 import { exportBookmarks, importBookmarks } from '../../store/bookmarkFile';
 import { useHasBookmarks } from '../../store/bookmarks';
-import { showToast } from '../../store/toast';
 import Banner from '../Banner';
 import Button from '../Button';
 import Dialog from '../Dialog';
 
-/** Exports the bookmarks to a file, or imports one. It stays open to show a failure. */
+/**
+ * Exports the bookmarks to a file, or imports one, and shows the outcome. It never closes itself:
+ * on iOS, closing a dialog under a share sheet or a picker leaves its picture over the app.
+ */
 export default function TransferDialog({ onClose }) {
   const t = useT();
-  const [failure, setFailure] = useState(null);
+  const [outcome, setOutcome] = useState(null);
   const hasAny = useHasBookmarks();
 
-  const exportFile = () =>
-    exportBookmarks().then(onClose, () => setFailure(t('bookmarks.exportFailed')));
+  function exportFile() {
+    setOutcome(null);
+    exportBookmarks().catch(() =>
+      setOutcome({ danger: true, message: t('bookmarks.exportFailed') }),
+    );
+  }
 
   async function importFile() {
-    setFailure(null);
+    setOutcome(null);
     try {
       const count = await importBookmarks();
       if (count === null) return;
-      showToast(t(count > 0 ? 'bookmarks.imported' : 'bookmarks.importedNone', { count }));
-      onClose();
+      setOutcome({
+        message: t(count > 0 ? 'bookmarks.imported' : 'bookmarks.importedNone', { count }),
+      });
     } catch ({ reason = 'unreadable', values }) {
-      setFailure(`${t('bookmarks.importFailed')} ${t(`bookmarks.import.${reason}`, values)}`);
+      const cause = t(`bookmarks.import.${reason}`, values);
+      setOutcome({ danger: true, message: `${t('bookmarks.importFailed')} ${cause}` });
     }
   }
 
@@ -35,7 +43,7 @@ export default function TransferDialog({ onClose }) {
       actions={[{ label: t('common.close'), kind: 'plain', onPress: onClose }]}
       onClose={onClose}
     >
-      {failure ? <Banner danger message={failure} /> : null}
+      {outcome ? <Banner {...outcome} /> : null}
       <Button
         icon="share-outline"
         label={t('bookmarks.export')}

@@ -124,6 +124,7 @@ test('bookmarks move to another phone by a file, and an oversized one changes no
   shareDevice.pick = text;
   await press('Import bookmarks');
   await shows('2 bookmarks imported');
+  await press('Close');
   await shows('Ayah 2:255');
   expect(disk.names()).not.toContain('cache/picked.json');
 });
