@@ -56,6 +56,33 @@ const test = base.extend({
   },
 });
 
+test('a double tap on Download neither pauses nor cancels it', async ({ page, serveFaulty }) => {
+  const { server, url, stored } = await serveFaulty();
+  server.faults.set(KEY, ({ honest }) => hang(honest, 120_000));
+  await page.goto(`${url}/book/set`);
+  const button = page.getByTestId('download-set-1');
+  await button.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await button.boundingBox();
+  for (const across of [0.2, 0.5, 0.8]) await page.mouse.click(x + width * across, y + height / 2);
+  await stored(120_000);
+  await expect(page.getByTestId('pause-set-1')).toBeVisible();
+});
+
+test('a test id names one element, also when a covered screen lists the volume', async ({
+  page,
+  serveFaulty,
+}) => {
+  const { url } = await serveFaulty();
+  await downloadVolumes(page, url, 'set');
+  await page.goto(`${url}/downloads`);
+  await page.getByTestId('downloaded-book-set').click();
+  await expect(page).toHaveURL(/book\/set$/);
+  for (const part of ['read', 'delete', 'status']) {
+    await expect(page.getByTestId(`${part}-set-1`)).toHaveCount(1);
+    await expect(page.getByTestId(`${part}-set-1`)).toBeVisible();
+  }
+});
+
 for (const one of DOWNLOAD_CASES) {
   test(one.name, async ({ page, serveFaulty }) => {
     const { server, url, stored, expectDone } = await serveFaulty(one);

@@ -18,7 +18,7 @@ function stateKeyOf(job, hold, { phase, cause }) {
 }
 
 /** The bar and the figures of a queued or paused volume. Nothing else redraws as bytes arrive. */
-export default function JobProgress({ job, name }) {
+export default function JobProgress({ job, name, style, testID }) {
   const t = useT();
   const { id } = job.volume;
   const progress = useProgress((state) => state.get(id)) ?? { phase: 'idle', bytesDone: 0 };
@@ -34,13 +34,13 @@ export default function JobProgress({ job, name }) {
     ? [t(stateKey), bytesDone > 0 && amount]
     : [amount, ...paceFacts(t, total - bytesDone, bytesPerSecond)];
   return (
-    <View style={styles.progress}>
+    <View style={[styles.progress, style]}>
       <ProgressBar
         fraction={bytesDone / total}
         label={t('download.progress', { name })}
         tone={job.state === 'paused' || hold ? 'control' : 'accent'}
       />
-      <AppText testID={`status-${id}`} variant="detail" tone="muted" style={styles.figures}>
+      <AppText testID={testID} variant="detail" tone="muted" style={styles.figures}>
         {joinFacts(facts)}
       </AppText>
     </View>

@@ -8,6 +8,9 @@ import Card from '../Card';
 import Ornament from '../Ornament';
 import { formatSize, joinFacts, languageName } from './wording';
 
+/** A longer title would fill a phone's screen in display type. */
+const DISPLAY_LETTERS = 40;
+
 /** A book's titles and author, framed like the title page of a printed edition. */
 export default function TitlePage({ book }) {
   const t = useT();
@@ -21,6 +24,7 @@ export default function TitlePage({ book }) {
     t('book.volumes', { count: book.volumes.length }),
     formatSize(t, sumOf(book.volumes, downloadBytes)),
   ];
+  const isSecondTitle = book.titleArabic && !startsRightToLeft(book.title);
   return (
     <Card style={styles.card}>
       <View style={[styles.frame, { borderColor: colors.gold }]}>
@@ -30,7 +34,7 @@ export default function TitlePage({ book }) {
           </AppText>
         ) : null}
         <AppText
-          variant={book.titleArabic && !startsRightToLeft(book.title) ? 'title' : 'display'}
+          variant={isSecondTitle || book.title.length > DISPLAY_LETTERS ? 'title' : 'display'}
           align="center"
         >
           {book.title}

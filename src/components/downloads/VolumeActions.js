@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
-import { cancelDownloads, pauseDownloads } from '../../store/downloads';
 import { space } from '../../theme';
 import { storedBytes } from '../../utils/downloads/records';
 import Button from '../Button';
-import IconButton from '../IconButton';
+import CancelButton from './CancelButton';
 import DeleteButton from './DeleteButton';
 import DownloadButton from './DownloadButton';
 
@@ -16,7 +15,7 @@ const OFFER_ICONS = {
 };
 
 /** A volume's buttons. `offer` is what Download would do: 'start', 'update', 'retry' or nothing. */
-export default function VolumeActions({ id, name, entry, job, offer, onDownload }) {
+export default function VolumeActions({ id, name, entry, job, offer, testIdOf, onDownload }) {
   const t = useT();
   const navigation = useNavigation();
   const named = (action) => t('download.named', { action, name });
@@ -24,7 +23,7 @@ export default function VolumeActions({ id, name, entry, job, offer, onDownload 
     <View style={styles.actions}>
       {offer ? (
         <DownloadButton
-          testID={`download-${id}`}
+          testID={testIdOf('download')}
           kind="secondary"
           icon={OFFER_ICONS[offer]}
           label={t(`download.${offer}`)}
@@ -34,37 +33,11 @@ export default function VolumeActions({ id, name, entry, job, offer, onDownload 
           onPress={onDownload}
         />
       ) : null}
-      {job?.state === 'queued' ? (
-        <IconButton
-          testID={`pause-${id}`}
-          icon="pause-outline"
-          tone="accent"
-          label={named(t('download.pause'))}
-          onPress={() => pauseDownloads([id])}
-        />
-      ) : null}
-      {job?.state === 'paused' ? (
-        <IconButton
-          testID={`resume-${id}`}
-          icon="play-outline"
-          tone="accent"
-          label={named(t('download.resume'))}
-          onPress={onDownload}
-        />
-      ) : null}
-      {job ? (
-        <IconButton
-          testID={`cancel-${id}`}
-          icon="close-outline"
-          tone="muted"
-          label={named(t('common.cancel'))}
-          onPress={() => cancelDownloads([id])}
-        />
-      ) : null}
+      {job && offer ? <CancelButton testID={testIdOf('cancel')} id={id} name={name} /> : null}
       {entry ? (
         <>
           <Button
-            testID={`read-${id}`}
+            testID={testIdOf('read')}
             icon="book-outline"
             label={t('download.read')}
             aria-label={named(t('download.read'))}
@@ -72,7 +45,7 @@ export default function VolumeActions({ id, name, entry, job, offer, onDownload 
             onPress={() => navigation.navigate('Reader', { volumeId: id })}
           />
           <DeleteButton
-            testID={`delete-${id}`}
+            testID={testIdOf('delete')}
             volumeIds={[id]}
             name={name}
             bytes={storedBytes([entry])}

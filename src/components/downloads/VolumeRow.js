@@ -1,15 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { useCatalog } from '../../store/catalog';
 import { fetchMissingIndexes, useJobs } from '../../store/downloads';
 import { useShelf } from '../../store/shelf';
-import { space } from '../../theme';
+import { space, TOUCH_TARGET } from '../../theme';
 import { awaitsPdf } from '../../utils/downloads/groups';
 import { downloadBytes, holdsPdf } from '../../utils/downloads/records';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Card from '../Card';
-import JobProgress from './JobProgress';
+import JobControls from './JobControls';
 import { useDownloadRequest } from './useDownloadRequest';
 import VolumeActions from './VolumeActions';
 import VolumeSeal from './VolumeSeal';
@@ -17,6 +18,9 @@ import { formatSize, joinFacts, titleOf } from './wording';
 
 /** By what Download would do, what a volume that is not in the queue says about itself. */
 const RESTING_KEYS = { start: 'download.notDownloaded', update: 'download.updateAvailable' };
+
+/** This grows with the text size, until the buttons move below the text. */
+const TEXT_WIDTH = 72;
 
 function offerOf(entry, job, latest) {
   if (job) return job.state === 'failed' ? 'retry' : undefined;
@@ -36,6 +40,8 @@ export default function VolumeRow({ book, volume }) {
   const anyJob = useJobs((jobs) => jobs[id]);
   const listing = useCatalog((catalog) => catalog.listings.get(id));
   const { request, refusal } = useDownloadRequest();
+  const flexBasis = TEXT_WIDTH * useWindowDimensions().fontScale;
+  const isFocused = useIsFocused();
 
   const job = awaitsPdf(anyJob, entry) ? anyJob : undefined;
   const latest = listing ?? job ?? entry ?? { book, volume };
@@ -44,12 +50,15 @@ export default function VolumeRow({ book, volume }) {
   const name = t('book.volumeOf', { title: titleOf(book, language), number });
   const failure = job?.error && t(`download.error.${job.error}`);
   const problem = offer && (refusal ?? failure);
+  const download = () => request([latest]);
+  // A covered screen stays mounted, and can list the same volume as the one in view.
+  const testIdOf = (part) => (isFocused ? `${part}-${id}` : undefined);
 
   return (
-    <Card testID={`volume-${id}`} style={styles.card}>
+    <Card testID={testIdOf('volume')} style={styles.card}>
       <View style={styles.line}>
         <VolumeSeal number={number} stored={Boolean(entry)} />
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis }]}>
           <AppText variant="row">{t('book.volume', { number })}</AppText>
           <AppText variant="detail" tone="muted">
             {joinFacts([
@@ -58,19 +67,23 @@ export default function VolumeRow({ book, volume }) {
             ])}
           </AppText>
           {job || problem ? null : (
-            <AppText testID={`status-${id}`} variant="caption" tone={entry ? 'accent' : 'muted'}>
+            <AppText
+              testID={testIdOf('status')}
+              variant="caption"
+              tone={entry ? 'accent' : 'muted'}
+            >
               {t(RESTING_KEYS[offer] ?? 'download.done')}
             </AppText>
           )}
         </View>
-        <VolumeActions {...{ id, name, entry, job, offer }} onDownload={() => request([latest])} />
+        <VolumeActions {...{ id, name, entry, job, offer, testIdOf }} onDownload={download} />
       </View>
-      {job && !offer ? <JobProgress job={job} name={name} /> : null}
-      {problem ? <Banner danger testID={`status-${id}`} message={problem} /> : null}
+      {job && !offer ? <JobControls {...{ job, name, testIdOf }} onResume={download} /> : null}
+      {problem ? <Banner danger testID={testIdOf('status')} message={problem} /> : null}
       {job?.state === 'paused' && refusal ? <Banner danger message={refusal} /> : null}
       {!job && anyJob?.state === 'failed' ? (
         <Banner
-          testID={`index-failed-${id}`}
+          testID={testIdOf('index-failed')}
           message={t('download.indexFailed')}
           action={{ label: t('common.retry'), onPress: fetchMissingIndexes }}
         />
@@ -81,6 +94,12 @@ export default function VolumeRow({ book, volume }) {
 
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  text: { flexGrow: 1, flexBasis: 80, marginStart: space.xs },
+  line: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  text: { flexGrow: 1, marginStart: space.xs },
 });
