@@ -85,6 +85,7 @@ test.describe('with location allowed in London, on a device set to Tokyo', () =>
     await expectTimes(page, { fajr: '06:02', sunrise: '08:05', dhuhr: '12:06', maghrib: '16:08' });
     await expect(page.getByTestId('place')).toContainText('London');
     await expect(page.getByTestId('alerts-banner')).toBeHidden();
+    await expectAccessible(page);
   });
 });
 
@@ -118,12 +119,33 @@ test('acceptance check 4: with location refused, coordinates give times offline'
   await tapEach(page, 'onboarding-next');
   await context.setOffline(true);
   await tapEach(page, 'onboarding-next', 'locate');
+  await page.getByLabel('Latitude').fill('24');
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Longitude')).toBeFocused();
   await page.getByLabel('Latitude').fill('24.86, 67.00');
   await expect(page.getByLabel('Longitude')).toHaveValue('67.00');
   await expect(page.getByTestId('zone')).toContainText('Asia/Karachi');
-  await tapEach(page, 'save-coordinates', 'method-karachi', 'onboarding-next', 'onboarding-next');
+  await tapEach(
+    page,
+    'save-coordinates',
+    'method-karachi',
+    'onboarding-next',
+    'onboarding-decline',
+  );
   await expectTimes(page, { fajr: '05:57', isha: '19:19' });
   await expect(page.getByText('Alerts are off')).toBeVisible();
+});
+
+test('a double tap on Continue declines nothing, and "Not now" leads to Home', async ({
+  page,
+  app,
+}) => {
+  await app.open('/');
+  await tapEach(page, 'onboarding-next');
+  await page.getByTestId('onboarding-next').dblclick();
+  await expect(page.getByRole('heading', { name: 'Your location' })).toBeVisible();
+  await tapEach(page, 'onboarding-decline');
+  await expect(page.getByTestId('place')).toContainText('Set your location');
 });
 
 test('the library opens with no location, and Home then offers one and asks for a method', async ({

@@ -13,6 +13,7 @@ import Footer from '../components/prayer/Footer';
 import Screen from '../components/Screen';
 import { useT } from '../i18n';
 import { takeBackButton } from '../services/backButton';
+import { askForAlerts } from '../store/alerts';
 import { useLocation } from '../store/location';
 import { usePrayerSettings } from '../store/prayerSettings';
 import { useSettings } from '../store/settings';
@@ -30,8 +31,8 @@ export default function OnboardingScreen({ navigation }) {
   // Without a place there are no times, so nothing later is worth asking.
   const index = hasPlace ? reached : Math.min(reached, STEPS.indexOf(LocationStep));
   const Step = STEPS[index];
-  const declines = Step === AlertsStep || (Step === LocationStep && !hasPlace);
-  const next = () => (Step === AlertsStep ? finish() : setReached(index + 1));
+  const lacksPlace = Step === LocationStep && !hasPlace;
+  const next = () => setReached(index + 1);
 
   useFocusEffect(
     useCallback(
@@ -45,16 +46,24 @@ export default function OnboardingScreen({ navigation }) {
     finish();
   }
 
+  // "Not now" stays out of the footer, where a second tap on Continue would land on it.
   const footer = (
     <Footer>
       <ProgressDots index={index} count={STEPS.length} />
-      <Button
-        testID="onboarding-next"
-        kind={declines ? 'plain' : 'primary'}
-        label={t(declines ? 'onboarding.notNow' : 'onboarding.continue')}
-        disabled={Step === MethodStep && !hasMethod}
-        onPress={declines ? finish : next}
-      />
+      {Step === AlertsStep ? (
+        <Button
+          testID="allow-alerts"
+          label={t('onboarding.alerts.allow')}
+          onPress={() => askForAlerts().then(finish)}
+        />
+      ) : (
+        <Button
+          testID="onboarding-next"
+          label={t('onboarding.continue')}
+          disabled={lacksPlace || (Step === MethodStep && !hasMethod)}
+          onPress={next}
+        />
+      )}
     </Footer>
   );
   return (
@@ -77,6 +86,14 @@ export default function OnboardingScreen({ navigation }) {
       </View>
       <ScrollView key={index} contentContainerStyle={listContent}>
         <Step onNext={next} />
+        {lacksPlace || Step === AlertsStep ? (
+          <Button
+            testID="onboarding-decline"
+            kind="plain"
+            label={t('onboarding.notNow')}
+            onPress={finish}
+          />
+        ) : null}
       </ScrollView>
     </Screen>
   );

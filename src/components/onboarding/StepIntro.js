@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme';
 import AppText from '../AppText';
 import Rosette from '../home/Rosette';
@@ -6,12 +6,16 @@ import Icon from '../Icon';
 import Ornament from '../Ornament';
 
 const EMBLEM = 132;
+/** In a lower window, at the usual text size, the rosette would push the step's choices out of view. */
+const ROOMY_HEIGHT = 700;
 
-/** A step's title and reason. An `icon` is set in a rosette above them. */
+/** A step's title and reason. An `icon` is set in a rosette above them, where there is room. */
 export default function StepIntro({ icon, title, message }) {
+  const { height, fontScale } = useWindowDimensions();
+  const hasEmblem = icon && height / fontScale >= ROOMY_HEIGHT;
   return (
-    <View style={styles.intro}>
-      {icon ? (
+    <View style={[styles.intro, !icon && styles.bare]}>
+      {hasEmblem ? (
         <View style={styles.emblem}>
           <Rosette size={EMBLEM} style={styles.rosette} />
           <Icon name={icon} size={30} tone="accent" />
@@ -30,6 +34,7 @@ export default function StepIntro({ icon, title, message }) {
 
 const styles = StyleSheet.create({
   intro: { gap: space.sm },
+  bare: { paddingTop: space.md },
   emblem: {
     width: EMBLEM,
     height: EMBLEM,

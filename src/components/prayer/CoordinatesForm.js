@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { deviceZone } from '../../services/clock';
@@ -26,6 +26,7 @@ export default function CoordinatesForm({ typed, onChange, onSubmit }) {
   const [showsErrors, setShowsErrors] = useState(false);
   const [chosenZone, setChosenZone] = useState(null);
   const [isChoosingZone, setChoosingZone] = useState(false);
+  const lonField = useRef(null);
   const { point, errors } = parseCoordinates(typed);
   const proposedZone = point && zoneMap().proposeZone(point, deviceZone());
   const zone = chosenZone ?? proposedZone;
@@ -38,6 +39,8 @@ export default function CoordinatesForm({ typed, onChange, onSubmit }) {
 
   const submit = () => (point ? onSubmit(point, zone) : setShowsErrors(true));
 
+  const enter = (axis) => (axis === 'lat' && !typed.lon ? lonField.current.focus() : submit());
+
   const errorOf = (axis) =>
     showsErrors && errors?.[axis]
       ? t(`location.error.${errors[axis]}`, { limit: AXES[axis].limit, example: EXAMPLES[axis] })
@@ -49,6 +52,7 @@ export default function CoordinatesForm({ typed, onChange, onSubmit }) {
         {Object.keys(AXES).map((axis) => (
           <TextField
             key={axis}
+            ref={axis === 'lon' ? lonField : undefined}
             testID={`${axis}-field`}
             label={t(`location.${axis}`)}
             hint={t(`location.${axis}.hint`)}
@@ -58,7 +62,8 @@ export default function CoordinatesForm({ typed, onChange, onSubmit }) {
             maxLength={MAX_COORDINATE_LENGTH}
             value={typed[axis]}
             onChangeText={(text) => change(axis, text)}
-            onSubmitEditing={submit}
+            blurOnSubmit={axis === 'lon'}
+            onSubmitEditing={() => enter(axis)}
             style={styles.field}
           />
         ))}

@@ -54,7 +54,7 @@ describe('onboarding', () => {
     await tap('save-coordinates');
     await tap('method-shafii');
     await tap('onboarding-next');
-    await tap('onboarding-next');
+    await tap('onboarding-decline');
     expectText('time-asr', '15:38');
     expectText('alerts-banner', 'Turn on');
   });
