@@ -32,6 +32,11 @@ const SETUPS = {
   'English, light, on a phone': { viewport: { width: 390, height: 844 }, theme: 'light' },
   'Urdu, dark, at 320 pt': { viewport: { width: 320, height: 568 }, theme: 'dark', uiLang: 'ur' },
   'English, dark, in landscape': { viewport: { width: 844, height: 390 }, theme: 'dark' },
+  'Urdu, light, on a tablet': {
+    viewport: { width: 820, height: 1180 },
+    theme: 'light',
+    uiLang: 'ur',
+  },
 };
 
 /** Controls that stick out of the window's sides, other than in a row that scrolls sideways. */

@@ -128,7 +128,7 @@ export function setPrintedNumber(session, printed) {
   chooseGuides(session);
 }
 
-export const openOverlay = (session, overlay) => session.setState({ overlay });
+export const openOverlay = (session, overlay) => session.setState({ overlay, pageError: null });
 
 export function openSearch(session) {
   session.getState().visit.setState({ drawerTab: 'search' });

@@ -13,11 +13,17 @@ export default function HijriOffsetPicker() {
   const t = useT();
   const chosen = useHijriOffset((state) => state.offsetDays);
   const options = [
-    { value: null, label: t('calendar.offset.automatic'), testID: 'hijri-offset-auto' },
+    {
+      value: null,
+      label: t('calendar.offset.automatic'),
+      testID: 'hijri-offset-auto',
+      style: styles.automatic,
+    },
     ...OFFSETS.map((days) => ({
       value: days,
       label: signed(days),
       testID: `hijri-offset-${days}`,
+      style: styles.days,
     })),
   ];
   const effect = chosen === null ? 'sighted' : ['earlier', 'table', 'later'][Math.sign(chosen) + 1];
@@ -36,4 +42,8 @@ export default function HijriOffsetPicker() {
   );
 }
 
-const styles = StyleSheet.create({ picker: { gap: space.sm } });
+const styles = StyleSheet.create({
+  picker: { gap: space.sm },
+  automatic: { width: '100%' },
+  days: { flexGrow: 1, paddingHorizontal: space.xs },
+});

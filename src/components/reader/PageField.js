@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useT } from '../../i18n';
 import { jumpTo, jumpToTypedPage } from '../../store/readerJumps';
 import { showToast } from '../../store/toast';
-import { radius, space, TOUCH_TARGET, useColors } from '../../theme';
+import { radius, TOUCH_TARGET, useColors } from '../../theme';
 import IconButton from '../IconButton';
 import { BAR_TEXT } from './metrics';
 import PageKindSwitch from './PageKindSwitch';
@@ -99,9 +99,10 @@ const styles = StyleSheet.create({
   },
   input: {
     flex: 1,
-    minWidth: 0,
+    width: 0,
+    minWidth: TOUCH_TARGET,
     height: TOUCH_TARGET,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 0,
     paddingVertical: 0,
     fontSize: 16,
     textAlign: 'center',

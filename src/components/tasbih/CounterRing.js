@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useT } from '../../i18n';
 import { countOne } from '../../store/tasbih';
@@ -10,6 +10,8 @@ import Icon from '../Icon';
 const SIZE = 220;
 const STROKE = 10;
 const HALO = 20;
+/** In a wide window lower than this, the name and the hint stand beside the ring. */
+const STACKED_HEIGHT = 500;
 const TRACK = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE) / 2, strokeWidth: STROKE };
 const CIRCUMFERENCE = 2 * Math.PI * TRACK.r;
 
@@ -21,11 +23,19 @@ export default function CounterRing({ counter }) {
   const reached = count >= target;
   const tone = reached ? 'goldText' : 'accent';
   const halo = { backgroundColor: reached ? colors.goldFill : colors.selected };
+  const { width, height } = useWindowDimensions();
+  const isLow = height < STACKED_HEIGHT && width > STACKED_HEIGHT;
+  const caption = isLow ? styles.beside : styles.stacked;
   return (
-    <Pressable testID="tasbih-tap" role="button" style={styles.area} onPress={() => countOne(id)}>
+    <Pressable
+      testID="tasbih-tap"
+      role="button"
+      style={[styles.area, isLow && styles.low]}
+      onPress={() => countOne(id)}
+    >
       {({ pressed }) => (
         <>
-          <AppText variant="title" size={22} align="center">
+          <AppText variant="title" size={22} align="center" style={caption}>
             {counterName(t, counter)}
           </AppText>
           <View style={[styles.halo, halo, pressed && styles.pressed]}>
@@ -58,7 +68,7 @@ export default function CounterRing({ counter }) {
               </AppText>
             </View>
           </View>
-          <AppText variant="detail" tone={reached ? tone : 'muted'} align="center">
+          <AppText variant="detail" tone={reached ? tone : 'muted'} align="center" style={caption}>
             {t(reached ? 'tasbih.reached' : 'tasbih.hint')}
           </AppText>
         </>
@@ -76,6 +86,9 @@ const styles = StyleSheet.create({
     padding: space.lg,
     userSelect: 'none',
   },
+  low: { flexDirection: 'row', paddingTop: 0 },
+  beside: { flex: 1 },
+  stacked: { alignSelf: 'stretch' },
   halo: {
     width: SIZE + 2 * HALO,
     height: SIZE + 2 * HALO,
