@@ -42,7 +42,7 @@ export function plainPicture(document, page, size, index) {
   if (!kind || (kind === 'stencil' && !isFilledBlack(object))) return null;
   if (kind === 'jpeg' && !isGreyOrRgb(page, object)) return null;
   const placement = placePicture(page, size, object);
-  return placement && { object, kind, width, height, ...placement };
+  return placement && { object, kind, width, ...placement };
 }
 
 function isGreyOrRgb(page, object) {
