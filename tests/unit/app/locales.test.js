@@ -6,6 +6,7 @@ import { ROOT } from '../../../scripts/paths.js';
 import en from '../../../src/i18n/locales/en/index.js';
 import ur from '../../../src/i18n/locales/ur/index.js';
 import { translate } from '../../../src/i18n/translate.js';
+import { hasArabicScript, startsRightToLeft } from '../../../src/utils/text/script.js';
 
 const withoutSingulars = (strings) => Object.keys(strings).filter((key) => !key.endsWith('.one'));
 const placeholdersOf = (text) => [...new Set(text.match(/\{\w+\}/g))].sort();
@@ -35,4 +36,12 @@ test('every key that the code names exists', () => {
 test('a value stays text, and is isolated when it runs the other way', () => {
   assert.equal(translate('en', 'common.increase', { name: '$& {name}' }), 'Increase $& {name}');
   assert.equal(translate('en', 'common.increase', { name: 'فجر' }), 'Increase \u2068فجر\u2069');
+});
+
+test('an Urdu sentence runs right to left, also when it opens with a Latin name', () => {
+  const latinValues = new Proxy({}, { get: () => 'Karachi' });
+  const leftToRight = Object.keys(ur).filter(
+    (key) => hasArabicScript(ur[key]) && !startsRightToLeft(translate('ur', key, latinValues)),
+  );
+  assert.deepEqual(leftToRight, []);
 });

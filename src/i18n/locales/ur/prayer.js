@@ -148,7 +148,7 @@ export default {
   'prayer.voice.malmo': 'مالمو کی اذانِ فجر',
   'prayer.voice.malmo.credit': 'اسلامک سینٹر مالمو، CC BY 3.0',
   'prayer.voice.sharif': 'شریف',
-  'prayer.voice.sharif.credit': 'PrayTimes.org، آواز کا معیار کم ہے',
+  'prayer.voice.sharif.credit': 'ماخذ: PrayTimes.org، آواز کا معیار کم ہے',
   'prayer.voice.tone': 'عام گھنٹی',
   'prayer.voices.clip':
     'آئی فون پر الرٹ میں اذان کا ابتدائی حصہ بجتا ہے، کیونکہ آواز 30 سیکنڈ سے کم ہونی چاہیے۔',
