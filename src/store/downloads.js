@@ -1,7 +1,7 @@
-import { fetch } from 'expo/fetch';
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { backendUrl } from '../services/backend';
+import { fetch } from '../services/fetch';
 import * as files from '../services/files';
 import { openChannel } from '../services/tabs';
 import { createDownloader } from '../utils/downloads/downloader';
