@@ -29,6 +29,7 @@ export default function DownloadButton({ offlineStyle, ...buttonProps }) {
 const styles = StyleSheet.create({
   offline: {
     minHeight: TOUCH_TARGET,
+    flexShrink: 1,
     justifyContent: 'center',
     paddingHorizontal: space.md,
     borderWidth: 1,

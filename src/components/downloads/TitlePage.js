@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   },
   tag: {
     maxWidth: '100%',
+    justifyContent: 'center',
     paddingHorizontal: space.md,
     paddingVertical: 3,
     borderRadius: radius.card,

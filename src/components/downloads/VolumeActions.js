@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
 import { storedBytes } from '../../utils/downloads/records';
@@ -13,11 +13,13 @@ const OFFER_ICONS = {
   update: 'cloud-download-outline',
   retry: 'refresh-outline',
 };
+const OFFLINE_WIDTH = 150;
 
 /** A volume's buttons. `offer` is what Download would do: 'start', 'update', 'retry' or nothing. */
 export default function VolumeActions({ id, name, entry, job, offer, testIdOf, onDownload }) {
   const t = useT();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const named = (action) => t('download.named', { action, name });
   return (
     <View style={styles.actions}>
@@ -29,7 +31,7 @@ export default function VolumeActions({ id, name, entry, job, offer, testIdOf, o
           label={t(`download.${offer}`)}
           aria-label={named(t(`download.${offer}`))}
           style={styles.button}
-          offlineStyle={styles.offline}
+          offlineStyle={{ maxWidth: OFFLINE_WIDTH * fontScale }}
           onPress={onDownload}
         />
       ) : null}
@@ -67,5 +69,4 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   button: { paddingHorizontal: space.md },
-  offline: { maxWidth: 150 },
 });

@@ -46,6 +46,7 @@ export default function ReaderDrawer() {
       testID="drawer"
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={t('reader.drawer')}
       style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.scrim }]}
       onAccessibilityEscape={() => closeOverlay(session)}
