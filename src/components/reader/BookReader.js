@@ -9,6 +9,6 @@ export default function BookReader({ stored, linkedPage }) {
   const [visit] = useState(() =>
     createVisit({ volume: stored.volume, linkedPage, openVolume: navigation.setParams }),
   );
-  const files = `${stored.volume.id} ${stored.localPath} ${stored.indexPath}`;
-  return <VolumeReader key={files} stored={stored} linkedPage={linkedPage} visit={visit} />;
+  const file = `${stored.volume.id} ${stored.localPath}`;
+  return <VolumeReader key={file} stored={stored} linkedPage={linkedPage} visit={visit} />;
 }

@@ -19,7 +19,7 @@ export default function VolumeReader({ stored, linkedPage, visit }) {
   const failure = useStore(session, (state) => state.failure);
   const isPlaceKnown = useStore(session, (state) => state.earlierPlace === null);
   const backgroundColor = PAPERS[usePaper()].color;
-  useOpening(session, linkedPage);
+  useOpening(session, linkedPage, stored.indexPath);
   useStayAwake(!failure);
   return (
     <SessionContext value={session}>

@@ -7,7 +7,7 @@ import { followEarlierPlace, loadIndex } from '../../store/readerSession';
 import { showToast } from '../../store/toast';
 
 /** The steps around the first page: find it in an updated file, settle a link, then load the index. */
-export default function useOpening(session, linkedPage) {
+export default function useOpening(session, linkedPage, indexPath) {
   const t = useT();
   const navigation = useNavigation();
   const hasShownPage = useStore(session, (state) => state.hasShownPage);
@@ -25,7 +25,8 @@ export default function useOpening(session, linkedPage) {
     navigation.setParams({ page: undefined });
   }, [session, navigation, hasShownPage, linkedPage]);
 
+  // An index downloads after its PDF, so it can arrive while the volume is being read.
   useEffect(() => {
-    if (hasShownPage && session.getState().indexStatus === 'pending') loadIndex(session);
-  }, [session, hasShownPage]);
+    if (hasShownPage && indexPath) loadIndex(session);
+  }, [session, hasShownPage, indexPath]);
 }

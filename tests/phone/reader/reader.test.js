@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { writeFileSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import {
   BackHandler,
   DeviceEventEmitter,
@@ -383,6 +383,22 @@ describe('what cannot be shown', () => {
     pdfDevice.document = { pageCount: 3 };
     await press('read-bad-1');
     await expectPage(1);
+  });
+
+  test('an index that arrives during reading adds its numbers, and disturbs nothing', async () => {
+    await shelveLibrary([SET]);
+    const { indexPath: stored, ...entry } = JSON.parse(storageDevice.rows.get('shelf/set-1')).data;
+    rmSync(disk.pathOf(stored));
+    seedRecords({ 'shelf/set-1': entry });
+    network.switchTo('none');
+    await launchApp('/read/set-1?page=64');
+    await pdfLoaded();
+    fireEvent.changeText(byId('page-field'), '12');
+
+    await act(async () => network.switchTo('wifi'));
+    await expectPage(64, '.*printed 49');
+    expect(byId('page-field')).toHaveDisplayValue('12');
+    expect(pdfDevice.loads).toBe(1);
   });
 
   test('an index that cannot be read leaves the pages, and can be retried', async () => {
