@@ -50,6 +50,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: radius.card,
     backgroundColor: palettes.dark.border,

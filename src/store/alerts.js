@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
-import { translate } from '../i18n';
 import { AlertScheduler } from '../services/alertScheduler';
 import { uses24HourClock } from '../services/clock';
 import { placeLabel } from '../utils/location/place';
@@ -12,7 +11,7 @@ import { useLocation } from './location';
 import { createPersistedStore } from './persistence/stores';
 import { bundledVoices, playVoice, stopVoice } from './playback';
 import { prayerInputsOf, usePrayerSettings } from './prayerSettings';
-import { useSettings } from './settings';
+import { say } from './settings';
 import { showToast } from './toast';
 
 /** What the scheduler was last given, soonest first. */
@@ -27,18 +26,16 @@ export const useAlerts = createPersistedStore({
 /** `permission` is null until it is known. `failed` says that the last rebuild did not finish. */
 export const useAlertStatus = create(() => ({ permission: null, failed: false }));
 
-const t = (key, values) => translate(useSettings.getState().uiLang, key, values);
-
-const soundNameOf = (voiceId) => t(`prayer.voice.${voiceId ?? 'tone'}`);
+const soundNameOf = (voiceId) => say(`prayer.voice.${voiceId ?? 'tone'}`);
 
 function withWords(alert, place, isLast) {
   const { name, at, minutesBefore, voiceId } = alert;
-  const title = t(minutesBefore ? 'alerts.reminder' : 'alerts.title', {
-    name: t(`prayer.time.${name}`),
+  const title = say(minutesBefore ? 'alerts.reminder' : 'alerts.title', {
+    name: say(`prayer.time.${name}`),
     time: formatClock(at + minutesBefore * MINUTE_MS, place.timezone, uses24HourClock()),
     count: minutesBefore,
   });
-  const body = isLast ? t('alerts.last') : placeLabel(place);
+  const body = isLast ? say('alerts.last') : placeLabel(place);
   return { ...alert, title, body, soundName: soundNameOf(voiceId) };
 }
 
@@ -90,11 +87,11 @@ export async function askForAlerts() {
 
 export function openAlertSettings() {
   if (AlertScheduler.openSettings) AlertScheduler.openSettings();
-  else showToast(t('alerts.allowInBrowser'));
+  else showToast(say('alerts.allowInBrowser'));
 }
 
 /** Shows and sounds an alert that the system does not sound itself. */
 export async function announceAlert({ title, voiceId }) {
   const isPlaying = voiceId !== null && (await playVoice(voiceId));
-  showToast(title, isPlaying ? { label: t('alerts.stop'), onPress: stopVoice } : undefined);
+  showToast(title, isPlaying ? { label: say('alerts.stop'), onPress: stopVoice } : undefined);
 }

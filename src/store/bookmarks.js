@@ -1,4 +1,3 @@
-import { translate } from '../i18n';
 import {
   changeRecord,
   EMPTY_RECORD,
@@ -10,7 +9,7 @@ import {
 import { withoutVolumes } from '../utils/downloads/records';
 import { useStorageStatus } from './persistence/records';
 import { createPersistedCollection } from './persistence/stores';
-import { useSettings } from './settings';
+import { say } from './settings';
 import { showToast, useToast } from './toast';
 
 /** One record for each volume, and one for the Quran's ayat. */
@@ -25,8 +24,6 @@ useBookmarks.subscribe((records, previous) => {
     if (merged !== record) useBookmarks.put(id, merged);
   }
 });
-
-const say = (key, values) => translate(useSettings.getState().uiLang, key, values);
 
 const recordOf = (volumeId) => useBookmarks.getState()[volumeId] ?? EMPTY_RECORD;
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { translate } from '../i18n';
 import { createPersistedStore } from './persistence/stores';
 
 export const THEMES = ['system', 'light', 'dark'];
@@ -21,3 +22,6 @@ export const useSettings = createPersistedStore({
     onlineCitySearchAccepted: false,
   },
 });
+
+/** A string in the interface's language, for code outside React. */
+export const say = (key, values) => translate(useSettings.getState().uiLang, key, values);

@@ -1,9 +1,6 @@
-import { createHash } from 'node:crypto';
 import { readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { writeLibrary } from './library.js';
-
-export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('hex');
+import { sha256Of, writeLibrary } from './library.js';
 
 /** The right answer to a request for `bytes`, as a plan that a fault can change. */
 export function honestAnswer(bytes, range) {

@@ -1,8 +1,10 @@
-import { mkdir, mkdtemp, writeFile } from 'node:fs/promises';
 import { createHash } from 'node:crypto';
+import { mkdir, mkdtemp, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PDFDocument, StandardFonts } from 'pdf-lib';
+
+export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 /** A PDF whose pages each show their number. `customize` may change the document before saving. */
 export async function numberedPdf(pageCount, customize) {
@@ -26,8 +28,7 @@ export async function writeLibrary(books) {
 
   async function publish(remoteKey, bytes) {
     await writeFile(path.join(dir, 'volumes', remoteKey), bytes);
-    const sha256 = createHash('sha256').update(bytes).digest('hex');
-    return { remoteKey, sizeBytes: bytes.length, sha256 };
+    return { remoteKey, sizeBytes: bytes.length, sha256: sha256Of(bytes) };
   }
 
   async function volumeOf(bookId, { pdf, index, ...fields }, number) {

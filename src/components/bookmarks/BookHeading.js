@@ -20,11 +20,13 @@ export default function BookHeading({ title, count }) {
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    justifyContent: 'space-between',
+    columnGap: space.md,
     paddingHorizontal: space.xs,
     paddingTop: space.lg,
     paddingBottom: space.sm,
   },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
 });

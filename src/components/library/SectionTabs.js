@@ -1,9 +1,8 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
-import { space, TOUCH_TARGET, useColors } from '../../theme';
+import { space, useColors } from '../../theme';
 import { SECTIONS } from '../../utils/library/sections';
-import AppText from '../AppText';
-import Touchable from '../Touchable';
+import Tab from '../Tab';
 
 export default function SectionTabs({ current, onChange }) {
   const t = useT();
@@ -18,18 +17,13 @@ export default function SectionTabs({ current, onChange }) {
       contentContainerStyle={styles.tabs}
     >
       {SECTIONS.map((section) => (
-        <Touchable
+        <Tab
           key={section}
           testID={`section-${section}`}
-          role="tab"
-          aria-selected={section === current}
+          label={t(`library.section.${section}`)}
+          selected={section === current}
           onPress={() => onChange(section)}
-          style={[styles.tab, { borderColor: section === current ? colors.accent : 'transparent' }]}
-        >
-          <AppText variant="label" tone={section === current ? 'accent' : 'muted'} align="center">
-            {t(`library.section.${section}`)}
-          </AppText>
-        </Touchable>
+        />
       ))}
     </ScrollView>
   );
@@ -38,12 +32,4 @@ export default function SectionTabs({ current, onChange }) {
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: StyleSheet.hairlineWidth },
   tabs: { flexGrow: 1, paddingHorizontal: space.sm },
-  tab: {
-    flexGrow: 1,
-    minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderBottomWidth: 2,
-  },
 });

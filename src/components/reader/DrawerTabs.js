@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { space, TOUCH_TARGET, useColors } from '../../theme';
-import AppText from '../AppText';
-import Touchable from '../Touchable';
+import Tab from '../Tab';
 import { BAR_TEXT } from './metrics';
 import { useReader, useVisit } from './session';
 
@@ -16,23 +15,15 @@ export default function DrawerTabs() {
   return (
     <View role="tablist" style={[styles.tabs, { borderColor: colors.border }]}>
       {TABS.map((tab) => (
-        <Touchable
+        <Tab
           key={tab}
           testID={`drawer-${tab}`}
-          role="tab"
-          aria-selected={tab === shownTab}
-          style={[styles.tab, { borderColor: tab === shownTab ? colors.accent : 'transparent' }]}
+          label={t(`reader.tab.${tab}`)}
+          selected={tab === shownTab}
+          textProps={BAR_TEXT}
+          style={styles.tab}
           onPress={() => visit.setState({ drawerTab: tab })}
-        >
-          <AppText
-            variant="label"
-            tone={tab === shownTab ? 'accent' : 'muted'}
-            align="center"
-            {...BAR_TEXT}
-          >
-            {t(`reader.tab.${tab}`)}
-          </AppText>
-        </Touchable>
+        />
       ))}
     </View>
   );
@@ -40,11 +31,5 @@ export default function DrawerTabs() {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: TOUCH_TARGET + space.xs,
-    justifyContent: 'center',
-    borderBottomWidth: 2,
-  },
+  tab: { flexShrink: 1, minHeight: TOUCH_TARGET + space.xs, paddingHorizontal: 0 },
 });

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { partialPathsOf } from '../../../src/utils/downloads/paths.js';
-import { honestAnswer, sha256Of } from '../../support/faultServer.js';
+import { honestAnswer } from '../../support/faultServer.js';
+import { sha256Of } from '../../support/library.js';
 import { inWorld, listing, publish } from './support/world.js';
 
 const remoteFiles = new Map();

@@ -9,7 +9,7 @@ export default {
   'search.hint': 'Type a word or a phrase. Vowel marks, hamza and punctuation need not match.',
   'search.next': 'Next result',
   'search.noResults': 'Not found. Try fewer words, or another spelling.',
-  'search.noText': 'This volume has no text to search, only pictures of its pages.',
+  'search.noText': 'This volume has no text to search.',
   'search.notLoaded':
     'The text of this volume is not on the device yet. It downloads when there is a connection.',
   'search.position': '{number} of {count}',

@@ -4,7 +4,8 @@ import assert from 'node:assert/strict';
 import FakeTimers from '@sinonjs/fake-timers';
 import { createStore } from 'zustand/vanilla';
 import { createDownloader } from '../../../../src/utils/downloads/downloader.js';
-import { honestAnswer, parseRange, sha256Of } from '../../../support/faultServer.js';
+import { honestAnswer, parseRange } from '../../../support/faultServer.js';
+import { sha256Of } from '../../../support/library.js';
 
 const CHUNK_BYTES = 100;
 const settle = () => new Promise(setImmediate);
