@@ -10,6 +10,7 @@ export default function Header({ title, subtitle, start, end }) {
       <View style={styles.middle}>
         <AppText
           role="heading"
+          aria-level={1}
           variant={subtitle ? 'row' : 'title'}
           align="center"
           numberOfLines={1}

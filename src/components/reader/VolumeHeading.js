@@ -47,7 +47,7 @@ export default function VolumeHeading() {
     </>
   );
   return (
-    <View role="heading" style={styles.heading}>
+    <View role="heading" aria-level={1} style={styles.heading}>
       {isSet ? (
         <Touchable
           testID="open-volumes"
