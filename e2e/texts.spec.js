@@ -201,3 +201,14 @@ for (const [uiLang, theme] of Object.entries({ en: 'light', ur: 'dark' })) {
     }
   });
 }
+
+test('a dua keeps its line in view when the font size changes', async ({ page, serve }) => {
+  const { url } = await serve();
+  await page.setViewportSize({ width: 390, height: 480 });
+  await page.goto(`${url}/duas/quran-guidance`);
+  const line = page.getByTestId('dua-line').nth(3);
+  await line.evaluate((element) => element.scrollIntoView());
+  await page.getByTestId('dua-font-size').press('End');
+  await expect(page.getByTestId('dua-font-size')).toHaveValue('44');
+  await expect(line).toBeInViewport();
+});

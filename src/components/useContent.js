@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 /**
  * Loads bundled content with `load(id)`. Gives `{ data }` once it is there, and until then
@@ -7,18 +7,23 @@ import { useEffect, useState } from 'react';
 export default function useContent(load, id) {
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState(null);
+  // Begun while rendering, so that the text is read as its screen is built. Repeating it is harmless.
+  const loading = useMemo(
+    () =>
+      load(id).then(
+        (data) => ({ data }),
+        () => ({ retry: () => setAttempt(attempt + 1) }),
+      ),
+    [load, id, attempt],
+  );
 
   useEffect(() => {
     let wanted = true;
-    const settle = (result) => wanted && setOutcome({ id, attempt, result });
-    load(id).then(
-      (data) => settle({ data }),
-      () => settle({ retry: () => setAttempt(attempt + 1) }),
-    );
+    loading.then((result) => wanted && setOutcome({ loading, result }));
     return () => {
       wanted = false;
     };
-  }, [load, id, attempt]);
+  }, [loading]);
 
-  return outcome?.attempt === attempt && outcome.id === id ? outcome.result : {};
+  return outcome?.loading === loading ? outcome.result : {};
 }
