@@ -205,27 +205,30 @@ test('unsaved settings are not lost without a question', async ({ page, app }) =
   await expectTimes(page, { fajr: '05:57' });
 });
 
-test('an open tab sounds the azan at its time, until it is stopped', async ({
-  page,
-  context,
-  app,
-}) => {
+test.describe('with the recordings', () => {
   const { full } = soundFiles('sharif');
   test.skip(!existsSync(path.join(GENERATED_DIR, 'sounds', full)), 'this build has no recordings');
-  await context.grantPermissions(['notifications']);
-  await app.open('/', user({ method: 'leva' }));
-  await tapEach(page, 'prayer-settings');
-  await expect(page.getByTestId('alert-status')).toContainText('only while this tab is open');
-  await tapEach(page, 'back');
 
-  const recording = page.waitForRequest(/azan_sharif/);
-  await page.clock.setSystemTime(new Date('2027-01-06T12:37:30+05:00'));
-  await page.clock.fastForward('01:00');
-  await recording;
-  await expect(page.getByTestId('next-prayer')).toContainText('Asr');
-  const banner = page.getByRole('status').filter({ hasText: 'The azan is playing' });
-  await banner.getByRole('button', { name: 'Stop' }).click();
-  await expect(banner).toBeHidden();
+  test('an open tab sounds the azan at its time, until it is stopped', async ({
+    page,
+    context,
+    app,
+  }) => {
+    await context.grantPermissions(['notifications']);
+    await app.open('/', user({ method: 'leva' }));
+    await tapEach(page, 'prayer-settings');
+    await expect(page.getByTestId('alert-status')).toContainText('only while this tab is open');
+    await tapEach(page, 'back');
+
+    const recording = page.waitForRequest(/azan_sharif/);
+    await page.clock.setSystemTime(new Date('2027-01-06T12:37:30+05:00'));
+    await page.clock.fastForward('01:00');
+    await recording;
+    await expect(page.getByTestId('next-prayer')).toContainText('Asr');
+    const banner = page.getByRole('status').filter({ hasText: 'The azan is playing' });
+    await banner.getByRole('button', { name: 'Stop' }).click();
+    await expect(banner).toBeHidden();
+  });
 });
 
 test('acceptance check 6: Qibla reads 267.7° and 2,800 km, and turns green on it', async ({
