@@ -1,15 +1,11 @@
-import { existsSync, readdirSync } from 'node:fs';
-import path from 'node:path';
-import { GENERATED_DIR } from './scripts/paths.js';
 import { assertReadyForRelease, isReleaseBuild } from './scripts/release.js';
+import { bundledSounds } from './scripts/sounds.js';
 import { BRAND } from './src/theme/brand.js';
 
 const APP_ID = process.env.APP_ID || 'org.islamicprayerlibrary.app';
 const MOTION_REASON = 'The motion sensors turn the qibla compass.';
 
 const icon = (name) => `./generated/icons/${name}.png`;
-const soundsDir = path.join(GENERATED_DIR, 'sounds');
-const sounds = existsSync(soundsDir) ? readdirSync(soundsDir) : [];
 
 if (isReleaseBuild(process.argv)) assertReadyForRelease();
 
@@ -69,7 +65,7 @@ export default {
       {
         icon: icon('notification'),
         color: BRAND.green,
-        sounds: sounds.map((name) => `./generated/sounds/${name}`),
+        sounds: bundledSounds().map((name) => `./generated/sounds/${name}`),
       },
     ],
     [

@@ -1,6 +1,7 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { GENERATED_DIR } from './paths.js';
+import { bundledSounds } from './sounds.js';
 
 /** Whether the Expo CLI is bundling for a release, by `expo run` or on behalf of Gradle or Xcode. */
 export const isReleaseBuild = (argv) =>
@@ -11,18 +12,13 @@ function hasAllDuas() {
   return existsSync(status) && JSON.parse(readFileSync(status, 'utf8')).complete;
 }
 
-function hasVoices() {
-  const folder = path.join(GENERATED_DIR, 'sounds');
-  return existsSync(folder) && readdirSync(folder).length > 0;
-}
-
 export function assertReadyForRelease() {
   const fetchAdvice = 'Run `npm run content` with a connection, or with SOURCES_DIR set.';
   const problems = [
     URL.parse(process.env.EXPO_PUBLIC_BACKEND_URL)?.protocol !== 'https:' &&
       'Set EXPO_PUBLIC_BACKEND_URL to the https:// address of the backend.',
     !hasAllDuas() && `The duas are missing. ${fetchAdvice}`,
-    !hasVoices() && `The azan voices are missing. ${fetchAdvice}`,
+    bundledSounds().length === 0 && `The azan voices are missing. ${fetchAdvice}`,
   ].filter(Boolean);
   if (problems.length > 0) {
     throw new Error(['This release build cannot go ahead:', ...problems].join('\n- '));

@@ -1,18 +1,11 @@
 import assert from 'node:assert/strict';
-import {
-  cpSync,
-  existsSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  symlinkSync,
-} from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { runExpo } from '../../scripts/expo.js';
-import { GENERATED_DIR, ROOT } from '../../scripts/paths.js';
+import { ROOT } from '../../scripts/paths.js';
+import { bundledSounds } from '../../scripts/sounds.js';
 
 const scratch = mkdtempSync(path.join(tmpdir(), 'phone-build-'));
 after(() => rmSync(scratch, { recursive: true }));
@@ -21,8 +14,7 @@ const read = (name) => readFileSync(path.join(scratch, name), 'utf8');
 const namesIn = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
 
 describe('the native projects', () => {
-  const soundsDir = path.join(GENERATED_DIR, 'sounds');
-  const sounds = existsSync(soundsDir) ? readdirSync(soundsDir) : [];
+  const sounds = bundledSounds();
   const manifest = () => read('android/app/src/main/AndroidManifest.xml');
   const infoPlist = () => read('ios/IslamicPrayerLibrary/Info.plist');
 
