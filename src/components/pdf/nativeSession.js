@@ -1,10 +1,10 @@
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { createGestureKeeper } from '../../utils/pdf/gestureKeeper';
 import { clampPage, clampZoom, MAX_ZOOM, PAGE_GAP } from '../../utils/pdf/limits';
 import { isWebLink } from '../../utils/pdf/links';
 import { flattenOutline } from '../../utils/pdf/outline';
 import { createPageKeeper } from '../../utils/pdf/pageKeeper';
-import { createTouchTracker } from '../../utils/pdf/touchTracker';
 import { createZoomKeeper } from '../../utils/pdf/zoomKeeper';
 
 const FIT_WIDTH = 0;
@@ -23,9 +23,10 @@ export function createNativeSession({ localPath, initialPage, initialZoom, mode,
   let view = null;
   let loaded = false;
 
-  const touches = createTouchTracker();
+  const gestures = createGestureKeeper({ android, onTap: () => emit('onTap') });
   const pages = createPageKeeper({
     initialPage,
+    android,
     reversed: turnsLeft && android,
     setNativePage: (page) => view?.setPage(page),
     onPage: (page) => emit('onPageChange', page),
@@ -56,13 +57,21 @@ export function createNativeSession({ localPath, initialPage, initialZoom, mode,
     onLoadComplete(pageCount, path, size, tree) {
       if (!loaded) emit('onLoad', { pageCount, outline: flattenOutline(tree, pageCount) });
       loaded = true;
-      touches.forget();
+      gestures.forget();
       pages.loaded(pageCount);
     },
-    onPageChanged: (page) => pages.reported(page, { afterTap: touches.justTapped() }),
-    onScaleChanged: (scale) => zoom.reported(scale, { byReader: touches.mayBeZooming() }),
-    onPageSingleTap: () => emit('onTap'),
+    onPageChanged(page) {
+      if (gestures.isLinkJump(pages.distanceTo(page))) {
+        gestures.followedLink();
+        pages.linked(page);
+      } else {
+        pages.reported(page);
+      }
+    },
+    onScaleChanged: (scale) => zoom.reported(scale, { byReader: gestures.isZooming() }),
+    onPageSingleTap: gestures.tapped,
     onPressLink(url) {
+      gestures.followedLink();
       if (isWebLink(url)) emit('onWebLink', url);
     },
     onError({ message }) {
@@ -73,19 +82,19 @@ export function createNativeSession({ localPath, initialPage, initialZoom, mode,
 
   const frameProps = {
     onLayout() {
-      touches.forget();
+      gestures.forget();
       pages.resized();
     },
     onTouchStart({ nativeEvent }) {
-      touches.start(nativeEvent);
+      gestures.start(nativeEvent);
       pages.touched();
     },
-    onTouchMove: ({ nativeEvent }) => touches.move(nativeEvent),
-    onTouchCancel: touches.cancel,
+    onTouchMove: ({ nativeEvent }) => gestures.move(nativeEvent),
+    onTouchCancel: gestures.cancel,
   };
 
   function goToPage(page) {
-    touches.forget();
+    gestures.forget();
     pages.goTo(page);
   }
 

@@ -1,7 +1,7 @@
 import { clampPage } from './limits.js';
 
 const HOLD_MS = 1000;
-/** A view that cannot scroll far enough keeps naming another page; it is not fought for ever. */
+/** An iOS view that cannot scroll far enough keeps naming another page; it is not fought for ever. */
 const MAX_CORRECTIONS = 3;
 
 /**
@@ -11,11 +11,18 @@ const MAX_CORRECTIONS = 3;
  *
  * `reversed` is Android's right-to-left mode, which numbers pages from the end.
  */
-export function createPageKeeper({ initialPage, reversed, setNativePage, onPage, onLinkJump }) {
+export function createPageKeeper({
+  initialPage,
+  android,
+  reversed,
+  setNativePage,
+  onPage,
+  onLinkJump,
+}) {
   let page = clampPage(initialPage);
   let pageCount = 0;
   let announced = null;
-  let hold = { until: Infinity, corrections: 0 };
+  let hold = { until: 0 };
 
   const translate = (number) => (reversed ? pageCount + 1 - number : number);
 
@@ -24,39 +31,53 @@ export function createPageKeeper({ initialPage, reversed, setNativePage, onPage,
     if (page !== announced) onPage((announced = page));
   }
 
+  function holdPage() {
+    hold = { until: Date.now() + HOLD_MS, corrections: MAX_CORRECTIONS };
+  }
+
   function goTo(target) {
     if (!pageCount) {
       page = clampPage(target);
       return;
     }
-    hold = { until: Date.now() + HOLD_MS, corrections: MAX_CORRECTIONS };
+    holdPage();
     moveTo(target);
     setNativePage(translate(page));
+  }
+
+  /** Android finds its own way back to the very line, which setting the page would lose. */
+  const restore = () => (android ? holdPage() : goTo(page));
+
+  function correct() {
+    // On Android a fling outlives a jump, and undoes it on every frame until it ends.
+    if (android) goTo(page);
+    else if (hold.corrections-- > 0) setNativePage(page);
   }
 
   return {
     goTo,
     loaded(count) {
+      const isFirstLoad = !pageCount;
       pageCount = count;
-      goTo(page);
+      if (isFirstLoad) goTo(page);
+      else restore();
     },
-    resized: () => goTo(page),
+    resized: restore,
     touched() {
-      if (pageCount) hold.until = 0;
+      hold.until = 0;
     },
-    reported(nativePage, { afterTap }) {
+    distanceTo: (nativePage) => Math.abs(translate(nativePage) - page),
+    reported(nativePage) {
       const shown = translate(nativePage);
       if (shown === page || shown < 1 || shown > pageCount) return;
-      if (Date.now() < hold.until) {
-        if (hold.corrections-- > 0) setNativePage(translate(page));
-      } else if (afterTap && Math.abs(shown - page) > 1) {
-        onLinkJump(page);
-        // A link ignores the reversal, so the number that it lands on is the page that it meant.
-        if (reversed) goTo(nativePage);
-        else moveTo(shown);
-      } else {
-        moveTo(shown);
-      }
+      if (Date.now() < hold.until) correct();
+      else moveTo(shown);
+    },
+    /** A link ignores the reversal, so the number that it lands on is the page that it meant. */
+    linked(target) {
+      if (target !== page) onLinkJump(page);
+      if (reversed) goTo(target);
+      else moveTo(target);
     },
   };
 }

@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import PdfView from '../../../src/components/pdf/PdfView';
 import { lockedPdf } from '../../support/pdfs';
 import {
+  gesture,
   pdfDevice,
   pdfLoaded,
   pinchTo,
@@ -19,6 +20,8 @@ import {
 import { shelveLibrary } from '../support/shelf';
 
 const CALLBACKS = 'onLoad onPageChange onZoomChange onTap onWebLink onLinkJump onError'.split(' ');
+
+const android = Platform.OS === 'android';
 
 function mount(options) {
   const props = {
@@ -45,6 +48,20 @@ async function open(options, document) {
   await pdfLoaded();
   return view;
 }
+
+async function doubleTap(effect, distance) {
+  await gesture({}, () => {});
+  await gesture({ distance }, effect);
+}
+
+// The adapter tells gestures apart by their timing, which must not depend on this machine's speed.
+let clock;
+beforeEach(() => {
+  clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+});
+afterEach(() => clock.mockRestore());
+
+const wait = (ms) => clock.mockReturnValue(Date.now() + ms);
 
 describe.each([
   { mode: 'scroll', rtl: false },
@@ -97,6 +114,33 @@ describe.each([
     await tapPageLink(120);
     expect([shownPage(), view.pages()]).toEqual([120, [10, 20, 120]]);
     expect(view.onLinkJump.mock.calls).toEqual([[20]]);
+    expect(view.onTap).not.toHaveBeenCalled();
+  });
+
+  // Numbered from the end, page 10 is 391, so the last three seem to go nowhere or next door.
+  test.each([9, 11, 390, 391, 392])('a link from 10 to %d does the same', async (page) => {
+    const view = await open(layout);
+    await tapPage({ page, linkFirst: !android && page % 2 === 1 });
+    expect([shownPage(), view.pages()]).toEqual([page, [10, page]]);
+    expect(view.onLinkJump.mock.calls).toEqual([[10]]);
+    expect(view.onTap).not.toHaveBeenCalled();
+  });
+
+  test('a link to its own page leaves no step back', async () => {
+    const view = await open(layout);
+    await tapPageLink(10);
+    expect([shownPage(), view.pages()]).toEqual([10, [10]]);
+    expect(view.onLinkJump).not.toHaveBeenCalled();
+  });
+
+  test('a touch during a page turn, or a double tap that moves the page, is no link', async () => {
+    const view = await open(layout);
+    await gesture({ distance: 200 }, () => {});
+    await gesture({}, (native) => native.scrollTo(11));
+    wait(2000);
+    await doubleTap((native) => native.scrollTo(12));
+    expect([shownPage(), view.pages()]).toEqual([12, [10, 11, 12]]);
+    expect(view.onLinkJump).not.toHaveBeenCalled();
   });
 });
 
@@ -111,9 +155,8 @@ test.each([
 
 test('a page turned with no touch, as by a screen reader, counts once the view has settled', async () => {
   const view = await open();
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2000);
+  wait(2000);
   await act(async () => pdfDevice.view.scrollTo(11));
-  clock.mockRestore();
   expect(view.pages()).toEqual([10, 11]);
 });
 
@@ -122,6 +165,35 @@ test('zoom is reported as the reader sees it, and only when the reader changed i
   await act(async () => pdfDevice.view.zoomTo(2));
   await pinchTo(3);
   expect(view.onZoomChange.mock.calls).toEqual([[3]]);
+});
+
+test('a double tap zooms, with a drag too, and a link to a wider page does not', async () => {
+  const view = await open();
+  await doubleTap((native) => native.zoomTo(2.5));
+  await doubleTap((native) => native.zoomTo(3), 200);
+  await tapPageLink(50);
+  await act(async () => pdfDevice.view.zoomTo(4));
+  expect(view.onZoomChange.mock.calls).toEqual([[2.5], [3]]);
+});
+
+test('a rotation and a return keep the line, where the native view can', async () => {
+  await open();
+  pdfDevice.view.offset = 120;
+  await rotatePhone();
+  await returnFromAnotherScreen();
+  expect([shownPage(), pdfDevice.view.offset]).toEqual([10, android ? 120 : 0]);
+});
+
+test('a jump outlasts a fling that is still running', async () => {
+  const view = await open();
+  await scrollToPage(20);
+  await view.goToPage(300);
+  // Android's fling runs on for seconds. Nothing in the source says that an iOS one does.
+  for (let frame = 0; frame < (android ? 20 : 2); frame++) {
+    wait(100);
+    await act(async () => pdfDevice.view.scrollTo(21 + frame));
+  }
+  expect([shownPage(), view.pages()]).toEqual([300, [10, 20, 300]]);
 });
 
 test('taps and web links are passed on, and other links are not', async () => {

@@ -1,4 +1,5 @@
-// Follows react-native-pdf 7.0.5: index.js, RNPDFPdfView.mm on iOS, and PdfView.java on Android.
+// Follows react-native-pdf 7.0.5: index.js, RNPDFPdfView.mm on iOS, and on Android PdfView.java
+// with the AndroidPdfViewer 4.0.1 that it extends.
 import { File } from 'expo-file-system';
 import { PDFDocument } from 'pdf-lib';
 import { Component } from 'react';
@@ -40,6 +41,8 @@ export default class Pdf extends Component {
   /** The opening page or the last one set, to which iOS returns on a resize. */
   lastSetPage = null;
   pageCount = 0;
+  /** How far the reader has scrolled into the page. A jump goes to its top. */
+  offset = 0;
 
   get reversed() {
     return android && Boolean(this.props.enableRTL);
@@ -52,7 +55,8 @@ export default class Pdf extends Component {
 
   componentDidMount() {
     pdfDevice.view = this;
-    this.load(this.props.page);
+    // Android starts to load twice, and in a reversed view the first start moves any page but 1.
+    this.load(this.reversed && this.props.page !== 1 ? Infinity : this.props.page);
   }
 
   componentDidUpdate(previous) {
@@ -84,7 +88,7 @@ export default class Pdf extends Component {
       return;
     }
     if (!android) this.show(1);
-    this.show(this.reversed && page !== 1 ? this.pageCount : page);
+    this.show(page);
   }
 
   /** Android clamps and always reports. iOS ignores a page out of range, and reports changes. */
@@ -101,16 +105,19 @@ export default class Pdf extends Component {
     }
     if (!this.pageCount) return;
     this.lastSetPage = page;
+    this.offset = 0;
     queueMicrotask(() => this.show(page));
   }
 
+  /** Android keeps the point at the centre of the view. */
   resize() {
     if (android) return;
+    this.offset = 0;
     this.show(1);
     this.show(this.lastSetPage);
   }
 
-  /** Android drops the document while another screen covers it, and loads it again afterwards. */
+  /** Android drops the document while another screen covers it, then loads it and restores the view. */
   async reattach() {
     if (android) await this.load(this.nativePage);
   }
@@ -123,6 +130,18 @@ export default class Pdf extends Component {
 
   scrollTo(page) {
     this.show(this.reversed ? this.pageCount + 1 - page : page);
+  }
+
+  /**
+   * A single tap, on a link if it names a `page` or a `url`. The page is taken as it stands, even in
+   * a reversed view. Android reports the tap first. On iOS the order is PDFKit's, and may be either.
+   */
+  tap({ page, url, linkFirst = !android } = {}) {
+    const reportTap = () => this.send('onPageSingleTap', this.nativePage);
+    if (!linkFirst) reportTap();
+    if (page) this.show(page);
+    if (url) this.send('onPressLink', url);
+    if (linkFirst) reportTap();
   }
 
   /** Android counts from the opening scale. */

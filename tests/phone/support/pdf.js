@@ -1,5 +1,6 @@
 // What a reader does to the native PDF view. Each gesture sends the touches that a phone would.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { LINK_WAIT_MS } from '../../../src/utils/pdf/gestureKeeper';
 import { pdfDevice } from '../standins/reactNativePdf';
 
 export { pdfDevice };
@@ -18,7 +19,7 @@ export async function pdfLoaded() {
   await act(async () => {});
 }
 
-async function gesture({ fingers = 1, distance = 0 }, effect) {
+export async function gesture({ fingers = 1, distance = 0 }, effect) {
   await pdfLoaded();
   const touches = Array.from({ length: fingers }, () => ({}));
   fire('touchStart', { pageX: 100, pageY: 300, touches });
@@ -33,12 +34,15 @@ export const swipePage = (direction) => gesture({ distance: 200 }, (view) => vie
 
 export const pinchTo = (zoom) => gesture({ fingers: 2 }, (view) => view.zoomTo(zoom));
 
-export const tapPage = () => gesture({}, (view) => view.send('onPageSingleTap', view.nativePage));
+/** Resolves after the timer by which the app waits for a link, as timers fire in order. */
+export async function tapPage(link) {
+  await gesture({}, (view) => view.tap(link));
+  await act(() => new Promise((resolve) => setTimeout(resolve, LINK_WAIT_MS)));
+}
 
-export const tapWebLink = (url) => gesture({}, (view) => view.send('onPressLink', url));
+export const tapWebLink = (url) => tapPage({ url });
 
-/** A link inside the file goes to its page number as it stands, even in a reversed view. */
-export const tapPageLink = (page) => gesture({}, (view) => view.show(page));
+export const tapPageLink = (page) => tapPage({ page });
 
 export async function rotatePhone() {
   await pdfLoaded();
