@@ -1,15 +1,20 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
-const TIMEOUT_MS = 15_000;
+/** Without a network, the satellites are slow to give a first fix. */
+const TIMEOUT_MS = 30_000;
 /** An older position may be from before a flight. */
 const MAX_AGE_MS = 120_000;
 
-async function measure(mayAsk) {
+/** Android's balanced accuracy leaves the GPS off, and so finds nothing without a network. */
+const ACCURACY = Location.Accuracy[Platform.OS === 'android' ? 'High' : 'Balanced'];
+
+async function measure() {
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_AGE_MS })) ??
     (await Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.Balanced,
-      mayShowUserSettingsDialog: mayAsk,
+      accuracy: ACCURACY,
+      mayShowUserSettingsDialog: false,
     }));
   return { point: { lat: coords.latitude, lon: coords.longitude } };
 }
@@ -22,10 +27,12 @@ export async function readPosition({ mayAsk }) {
       ? Location.requestForegroundPermissionsAsync()
       : Location.getForegroundPermissionsAsync());
     if (!granted) return { failure: 'denied' };
+    // Android's offer to turn location on is not timed, and if it is declined the GPS may still do.
+    if (mayAsk) await Location.enableNetworkProviderAsync().catch(() => {});
     const timeout = new Promise((_, reject) => {
       timer = setTimeout(reject, TIMEOUT_MS);
     });
-    return await Promise.race([measure(mayAsk), timeout]);
+    return await Promise.race([measure(), timeout]);
   } catch {
     return { failure: 'unavailable' };
   } finally {

@@ -21,5 +21,10 @@ export async function shareJsonFile(name, text) {
   outbox().create();
   const file = new File(outbox(), name);
   file.write(text);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' }).catch(
+    (error) => {
+      // A second tap while Android's sheet is opening is no failure.
+      if (error.code !== 'ERR_SHARING_IN_PROGRESS') throw error;
+    },
+  );
 }

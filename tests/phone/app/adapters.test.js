@@ -5,8 +5,14 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import Dialog from '../../../src/components/Dialog';
 import Slider from '../../../src/components/Slider';
 import { fetch } from '../../../src/services/fetch';
+import { pickFile } from '../../../src/services/filePicker';
 import { watchNetwork } from '../../../src/services/network';
+import { readPosition } from '../../../src/services/position';
+import { shareJsonFile } from '../../../src/services/sharing';
+import { disk } from '../standins/fileSystem';
+import { gpsDevice } from '../standins/location';
 import { network } from '../standins/netInfo';
+import { shareDevice } from '../standins/sharing';
 import { serveBackend } from '../support/backend';
 import { followAppState } from '../support/prayer';
 
@@ -47,6 +53,50 @@ test('a network that changed in the background is noticed on the return', async 
   await moveApp('active');
   stop();
   expect(onChange).toHaveBeenLastCalledWith({ online: true, metered: true });
+});
+
+describe('a phone that cannot find its place from the network', () => {
+  const point = { lat: 32, lon: 44.3 };
+  beforeEach(() => {
+    jest.useFakeTimers();
+    Object.assign(gpsDevice, { position: point, hasNetworkProvider: false });
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test.each([true, false])('is located, after an answer of %s a minute later', async (answer) => {
+    gpsDevice.answerOffer = () => new Promise((resolve) => setTimeout(resolve, 60_000, answer));
+    const reading = readPosition({ mayAsk: true });
+    await jest.advanceTimersByTimeAsync(60_000);
+    expect(await reading).toEqual({ point });
+  });
+
+  test('is located without a question when the user did not ask', async () => {
+    Object.assign(gpsDevice, { permission: 'granted', answerOffer: jest.fn() });
+    expect(await readPosition({ mayAsk: false })).toEqual({ point });
+    expect(gpsDevice.answerOffer).not.toHaveBeenCalled();
+  });
+
+  test('gives up after half a minute without a fix', async () => {
+    gpsDevice.position = null;
+    const reading = readPosition({ mayAsk: true });
+    await jest.advanceTimersByTimeAsync(30_000);
+    expect(await reading).toEqual({ failure: 'unavailable' });
+  });
+});
+
+test('a picked file is read where it is, and no file is left but the user’s own', async () => {
+  shareDevice.pick = 'text';
+  const read = async (file) => [disk.names().length, await file.text()];
+  expect(await pickFile(read)).toEqual([1, 'text']);
+  expect(disk.names()).toEqual(Platform.OS === 'android' ? ['cache/own.json'] : []);
+});
+
+test('a second tap while the picker or the share sheet is opening is no failure', async () => {
+  shareDevice.pick = 'text';
+  const pick = () => pickFile((file) => file.text());
+  expect(await Promise.all([pick(), pick()])).toEqual(['text', null]);
+  await Promise.all([shareJsonFile('a.json', '{}'), shareJsonFile('a.json', '{}')]);
+  expect(shareDevice.sharedFiles[0]).toMatchObject({ name: 'a.json', text: '{}' });
 });
 
 testOnIos('VoiceOver names a slider, and steps it within its range', () => {

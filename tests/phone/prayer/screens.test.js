@@ -62,7 +62,7 @@ describe('onboarding', () => {
   test('a fix that never comes opens Manual Location after the timeout', async () => {
     await askForLocation();
     expectText('locate', 'Finding your position');
-    await passTime(15 * SECOND_MS);
+    await passTime(30 * SECOND_MS);
     expectText('location-failure', 'could not be found');
   });
 });

@@ -1,4 +1,8 @@
 // Follows expo-location: positions need the permission, and the current one has no timeout.
+import { Platform } from 'react-native';
+
+const android = Platform.OS === 'android';
+
 export const gpsDevice = {
   reset() {
     Object.assign(this, {
@@ -9,11 +13,15 @@ export const gpsDevice = {
       position: null,
       /** `{ lat, lon, timestamp }` or null. */
       lastKnown: null,
+      /** Whether the phone can find its place from masts and Wi-Fi. */
+      hasNetworkProvider: true,
+      /** Resolves to whether the user accepts Android's offer to turn that on. */
+      answerOffer: async () => true,
     });
   },
 };
 
-export const Accuracy = { Balanced: 3 };
+export const Accuracy = { Balanced: 3, High: 4 };
 
 const fixOf = ({ lat, lon }) => ({ coords: { latitude: lat, longitude: lon } });
 
@@ -37,7 +45,17 @@ export async function getLastKnownPositionAsync({ maxAge = Infinity } = {}) {
   return lastKnown && Date.now() - lastKnown.timestamp <= maxAge ? fixOf(lastKnown) : null;
 }
 
-export async function getCurrentPositionAsync() {
+export async function enableNetworkProviderAsync() {
+  if (!android || gpsDevice.hasNetworkProvider) return;
+  gpsDevice.hasNetworkProvider = await gpsDevice.answerOffer();
+  if (!gpsDevice.hasNetworkProvider) throw new Error('Unsatisfied device settings');
+}
+
+export async function getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog = true }) {
   assertPermitted();
+  if (mayShowUserSettingsDialog) await enableNetworkProviderAsync();
+  if (android && !gpsDevice.hasNetworkProvider && accuracy < Accuracy.High) {
+    throw new Error('Current location is unavailable');
+  }
   return gpsDevice.position ? fixOf(gpsDevice.position) : new Promise(() => {});
 }

@@ -1,29 +1,45 @@
+import { Platform } from 'react-native';
 import { File, Paths } from './fileSystem';
+
+const android = Platform.OS === 'android';
 
 export const shareDevice = {
   /** Every file given to the share sheet, as `{ name, text, mimeType }`. */
   sharedFiles: [],
   /** The contents of the file that the user picks next, or null if they close the picker. */
   pick: null,
+  isSheetOpen: false,
   reset() {
-    Object.assign(this, { sharedFiles: [], pick: null });
+    Object.assign(this, { sharedFiles: [], pick: null, isSheetOpen: false });
   },
 };
+
+/** Shows a system sheet for a moment. A second call meanwhile is refused with `code`. */
+async function showSheet(code) {
+  if (shareDevice.isSheetOpen) throw Object.assign(new Error('Already in progress'), { code });
+  shareDevice.isSheetOpen = true;
+  await new Promise(setImmediate);
+  shareDevice.isSheetOpen = false;
+}
 
 export const sharing = {
   async shareAsync(uri, { mimeType }) {
     if (!uri.startsWith('file://')) throw new Error('Only local file URLs are supported');
+    await (android ? showSheet('ERR_SHARING_IN_PROGRESS') : new Promise(setImmediate));
     const file = new File(uri);
     shareDevice.sharedFiles.push({ name: file.name, text: await file.text(), mimeType });
   },
 };
 
 export const documentPicker = {
-  /** The real picker copies the chosen file into the cache. */
-  async getDocumentAsync() {
+  /** Android gives the user's own file, and iOS a temporary copy. Either may be copied again. */
+  async getDocumentAsync({ copyToCacheDirectory = true } = {}) {
+    await showSheet('ERR_PICKING_IN_PROGRESS');
     if (shareDevice.pick === null) return { canceled: true, assets: null };
-    const file = new File(Paths.cache, 'picked.json');
-    file.write(shareDevice.pick);
-    return { canceled: false, assets: [{ uri: file.uri, name: file.name, size: file.size }] };
+    const names = [android ? 'own.json' : 'inbox.json', copyToCacheDirectory && 'copy.json'];
+    const files = names.filter(Boolean).map((name) => new File(Paths.cache, name));
+    files.forEach((file) => file.write(shareDevice.pick));
+    const { uri, name, size } = files.at(-1);
+    return { canceled: false, assets: [{ uri, name, size }] };
   },
 };
