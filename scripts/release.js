@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { soundFiles, VOICES } from '../src/data/voices.js';
 import { GENERATED_DIR } from './paths.js';
 import { bundledSounds } from './sounds.js';
 
@@ -12,13 +13,20 @@ function hasAllDuas() {
   return existsSync(status) && JSON.parse(readFileSync(status, 'utf8')).complete;
 }
 
+function missingVoices() {
+  const sounds = bundledSounds();
+  const isWhole = (id) => Object.values(soundFiles(id)).every((name) => sounds.includes(name));
+  return VOICES.map(({ id }) => id).filter((id) => !isWhole(id));
+}
+
 export function assertReadyForRelease() {
+  const voices = missingVoices();
   const fetchAdvice = 'Run `npm run content` with a connection, or with SOURCES_DIR set.';
   const problems = [
     URL.parse(process.env.EXPO_PUBLIC_BACKEND_URL)?.protocol !== 'https:' &&
       'Set EXPO_PUBLIC_BACKEND_URL to the https:// address of the backend.',
     !hasAllDuas() && `The duas are missing. ${fetchAdvice}`,
-    bundledSounds().length === 0 && `The azan voices are missing. ${fetchAdvice}`,
+    voices.length > 0 && `These azan voices are missing: ${voices.join(', ')}. ${fetchAdvice}`,
   ].filter(Boolean);
   if (problems.length > 0) {
     throw new Error(['This release build cannot go ahead:', ...problems].join('\n- '));

@@ -1,11 +1,21 @@
 import assert from 'node:assert/strict';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { runExpo } from '../../scripts/expo.js';
 import { ROOT } from '../../scripts/paths.js';
 import { bundledSounds } from '../../scripts/sounds.js';
+import { soundFiles } from '../../src/data/voices.js';
 
 const scratch = mkdtempSync(path.join(tmpdir(), 'phone-build-'));
 after(() => rmSync(scratch, { recursive: true }));
@@ -25,6 +35,7 @@ describe('the native projects', () => {
       'index.js',
       'package.json',
       'scripts',
+      'src/data',
       'src/theme',
       'generated',
     ]) {
@@ -104,22 +115,27 @@ describe('the native projects', () => {
     },
   );
 
+  function release(address) {
+    const args = 'export:embed --platform android --dev false --bundle-output out.js'.split(' ');
+    return runExpo(args, { cwd: scratch, env: { EXPO_PUBLIC_BACKEND_URL: address } });
+  }
+
   test('a release says what it lacks: an HTTPS address, the duas and the voices', async () => {
     rmSync(path.join(scratch, 'generated'), { recursive: true });
-    const args = [
-      'export:embed',
-      '--platform',
-      'android',
-      '--dev',
-      'false',
-      '--bundle-output',
-      'out.js',
-    ];
-    const env = { EXPO_PUBLIC_BACKEND_URL: 'http://localhost:8080' };
     await assert.rejects(
-      runExpo(args, { cwd: scratch, env }),
+      release('http://localhost:8080'),
       /EXPO_PUBLIC_BACKEND_URL to the https[^]*duas are missing[^]*voices are missing/,
     );
+  });
+
+  test('a release needs both files of every voice', async () => {
+    const folder = path.join(scratch, 'generated/sounds');
+    rmSync(folder, { recursive: true, force: true });
+    mkdirSync(folder, { recursive: true });
+    for (const name of [...Object.values(soundFiles('aaqib')), soundFiles('malmo').full]) {
+      writeFileSync(path.join(folder, name), '');
+    }
+    await assert.rejects(release('https://example.org'), /voices are missing: malmo, sharif\./);
   });
 });
 
