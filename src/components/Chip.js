@@ -4,17 +4,21 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** One choice. Its `role` is radio among alternatives, or checkbox when it stands alone. */
+/**
+ * One choice. Its `role` is radio among alternatives, or checkbox when it stands alone.
+ * The tick takes the place of its `icon`.
+ */
 export default function Chip({
   label,
+  icon,
   selected,
   role = 'radio',
   script,
-  size,
   style,
   ...touchableProps
 }) {
   const colors = useColors();
+  const mark = selected ? 'checkmark' : icon;
   const look = {
     backgroundColor: selected ? colors.selected : colors.card,
     borderColor: selected ? colors.accent : colors.border,
@@ -26,11 +30,10 @@ export default function Chip({
       style={[styles.chip, look, style]}
       {...touchableProps}
     >
-      {selected ? <Icon name="checkmark" size={16} tone="accent" /> : null}
+      {mark ? <Icon name={mark} size={16} tone={selected ? 'accent' : 'muted'} /> : null}
       <AppText
         variant="label"
         script={script}
-        size={size}
         tone={selected ? 'accent' : 'text'}
         style={styles.label}
       >

@@ -13,7 +13,7 @@ export default function Header({ title, subtitle, start, end }) {
           aria-level={1}
           variant={subtitle ? 'row' : 'title'}
           align="center"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.5}
         >
           {title}
@@ -23,7 +23,7 @@ export default function Header({ title, subtitle, start, end }) {
             variant="caption"
             tone="muted"
             align="center"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.5}
           >
             {subtitle}

@@ -5,17 +5,27 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** A row of a flush card. `end` replaces the chevron that a pressable row has. */
-export default function ListRow({ icon, title, detail, end, tone, style, ...props }) {
+export default function ListRow({
+  icon,
+  title,
+  script,
+  tone,
+  detail,
+  detailTone = 'muted',
+  end,
+  style,
+  ...props
+}) {
   const Row = props.onPress ? Touchable : View;
   return (
     <Row style={[styles.row, style]} {...props}>
       {icon ? <Icon name={icon} tone={tone ?? 'accent'} /> : null}
       <View style={styles.text}>
-        <AppText variant="row" tone={tone}>
+        <AppText variant="row" script={script} tone={tone}>
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="detail" tone="muted">
+          <AppText variant="detail" tone={detailTone}>
             {detail}
           </AppText>
         ) : null}

@@ -1,15 +1,18 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import { useLanguage, useT } from '../i18n';
 import { useSettings } from '../store/settings';
+import { space } from '../theme';
+import { useWindowShape } from '../theme/windowShape';
 import { TAB_ROUTES } from './routes';
 import screenLayout from './screenLayout';
 
 const Tab = createBottomTabNavigator();
-const BAR_HEIGHT = { en: 56, ur: 64 };
+const BAR_HEIGHT = { en: 56, ur: 66 };
+const LOW_BAR_HEIGHT = 45;
 
 const toneOf = (focused) => (focused ? 'accent' : 'muted');
 
@@ -22,7 +25,9 @@ const tabBar = (props) => (
 export default function Tabs() {
   const t = useT();
   const insets = useSafeAreaInsets();
-  const height = BAR_HEIGHT[useLanguage()] + insets.bottom;
+  const language = useLanguage();
+  const { isLow } = useWindowShape();
+  const height = (isLow ? LOW_BAR_HEIGHT : BAR_HEIGHT[language]) + insets.bottom;
   const onboardingDone = useSettings((state) => state.onboardingDone);
 
   function optionsOf({ route: { name } }) {
@@ -33,13 +38,19 @@ export default function Tabs() {
       headerShown: false,
       tabBarAccessibilityLabel: title,
       tabBarButtonTestID: `tab-${name.toLowerCase()}`,
-      tabBarLabelPosition: 'below-icon',
+      tabBarLabelPosition: isLow ? 'beside-icon' : 'below-icon',
       tabBarStyle: name === 'Home' && !onboardingDone ? { display: 'none', height: 0 } : { height },
       tabBarIcon: ({ focused }) => (
         <Icon name={focused ? icon : `${icon}-outline`} tone={toneOf(focused)} />
       ),
       tabBarLabel: ({ focused }) => (
-        <AppText variant="caption" tone={toneOf(focused)} align="center" allowFontScaling={false}>
+        <AppText
+          variant="caption"
+          tone={toneOf(focused)}
+          align="center"
+          allowFontScaling={false}
+          style={isLow && styles.beside}
+        >
           {title}
         </AppText>
       ),
@@ -54,3 +65,5 @@ export default function Tabs() {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ beside: { marginStart: space.xs } });

@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import Colophon from '../components/downloads/Colophon';
 import DownloadAll from '../components/downloads/DownloadAll';
 import NotInLibrary from '../components/downloads/NotInLibrary';
@@ -9,12 +9,14 @@ import { titleOf } from '../components/downloads/wording';
 import Screen from '../components/Screen';
 import { useLanguage, useT } from '../i18n';
 import { useBook } from '../store/books';
-import { listContent, space } from '../theme';
+import { column, listContent, space } from '../theme';
+import { useWindowShape } from '../theme/windowShape';
 
 export default function BookDetailScreen({ route }) {
   const t = useT();
   const language = useLanguage();
   const book = useBook(route.params.bookId);
+  const { isSplit } = useWindowShape();
   if (!book) {
     return (
       <Screen title={t('tab.library')}>
@@ -26,7 +28,7 @@ export default function BookDetailScreen({ route }) {
   const isSet = book.volumes.length > 1;
   const header = (
     <View style={styles.header}>
-      <TitlePage book={book} />
+      {isSplit ? null : <TitlePage book={book} />}
       {isSet ? <DownloadAll book={book} /> : null}
     </View>
   );
@@ -36,16 +38,33 @@ export default function BookDetailScreen({ route }) {
       scroll={false}
       footer={isSet ? <QueueBar bookId={book.id} /> : null}
     >
-      <FlatList
-        data={book.volumes}
-        renderItem={({ item }) => <VolumeRow book={book} volume={item} />}
-        initialNumToRender={20}
-        contentContainerStyle={listContent}
-        ListHeaderComponent={header}
-        ListFooterComponent={<Colophon book={book} />}
-      />
+      <View style={isSplit ? styles.split : styles.fill}>
+        {isSplit ? (
+          <ScrollView
+            tabIndex={0}
+            style={styles.fill}
+            contentContainerStyle={[listContent, styles.titlePane]}
+          >
+            <TitlePage book={book} />
+          </ScrollView>
+        ) : null}
+        <FlatList
+          data={book.volumes}
+          renderItem={({ item }) => <VolumeRow book={book} volume={item} />}
+          initialNumToRender={20}
+          style={styles.fill}
+          contentContainerStyle={listContent}
+          ListHeaderComponent={header}
+          ListFooterComponent={<Colophon book={book} />}
+        />
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.sm } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  split: { ...column, flex: 1, flexDirection: 'row' },
+  titlePane: { paddingEnd: 0 },
+  header: { gap: space.sm },
+});

@@ -5,6 +5,7 @@ import MonthGrid from '../components/calendar/MonthGrid';
 import MonthOccasions from '../components/calendar/MonthOccasions';
 import Card from '../components/Card';
 import IconButton from '../components/IconButton';
+import Panes from '../components/Panes';
 import Screen from '../components/Screen';
 import SectionTitle from '../components/SectionTitle';
 import { useT } from '../i18n';
@@ -24,6 +25,15 @@ export default function CalendarScreen({ navigation }) {
   const [isFirst, isLast] = [index === 0, index === LAST_MONTH_INDEX];
   const openDay = (date) => navigation.navigate('OccasionDetail', { date });
 
+  const grid = (
+    <MonthGrid
+      days={days}
+      today={civilDate}
+      onPrevious={isFirst ? undefined : () => setBrowsedIndex(index - 1)}
+      onNext={isLast ? undefined : () => setBrowsedIndex(index + 1)}
+      onOpenDay={openDay}
+    />
+  );
   return (
     <Screen
       title={t('calendar.title')}
@@ -37,18 +47,14 @@ export default function CalendarScreen({ navigation }) {
       }
     >
       {isFirst || isLast ? <Banner message={t('calendar.range')} /> : null}
-      <MonthGrid
-        days={days}
-        today={civilDate}
-        onPrevious={isFirst ? undefined : () => setBrowsedIndex(index - 1)}
-        onNext={isLast ? undefined : () => setBrowsedIndex(index + 1)}
-        onOpenDay={openDay}
-      />
-      <MonthOccasions days={days} onOpenDay={openDay} />
-      <SectionTitle>{t('calendar.offset')}</SectionTitle>
-      <Card>
-        <HijriOffsetPicker />
-      </Card>
+      <Panes first={grid}>
+        {' '}
+        <MonthOccasions days={days} onOpenDay={openDay} />
+        <SectionTitle>{t('calendar.offset')}</SectionTitle>
+        <Card>
+          <HijriOffsetPicker />
+        </Card>
+      </Panes>
     </Screen>
   );
 }

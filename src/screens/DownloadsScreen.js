@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { SectionList } from 'react-native';
-import BookHeading from '../components/downloads/BookHeading';
 import QueueBar from '../components/downloads/QueueBar';
 import StorageCard from '../components/downloads/StorageCard';
+import StoredBookRow from '../components/downloads/StoredBookRow';
 import VolumeRow from '../components/downloads/VolumeRow';
 import EmptyState from '../components/EmptyState';
 import Loading from '../components/Loading';
@@ -15,7 +15,7 @@ import { listContent } from '../theme';
 import { groupByBook } from '../utils/downloads/groups';
 
 const renderHeading = ({ section: { book, data, entries } }) => (
-  <BookHeading book={book} volumes={data} entries={entries} />
+  <StoredBookRow book={book} volumes={data} entries={entries} />
 );
 const renderVolume = ({ section, item }) => <VolumeRow book={section.book} volume={item} />;
 

@@ -4,6 +4,7 @@ import PlaceBar from '../components/home/PlaceBar';
 import Tiles from '../components/home/Tiles';
 import Timetable from '../components/home/Timetable';
 import MethodStep from '../components/onboarding/MethodStep';
+import Panes from '../components/Panes';
 import PlacePrompt from '../components/prayer/PlacePrompt';
 import ContinueReading from '../components/reader/ContinueReading';
 import Screen from '../components/Screen';
@@ -18,16 +19,22 @@ export default function HomeScreen() {
   const inputs = usePrayerInputs();
   const next = useNextPrayer(inputs);
   const today = useToday();
-  return (
-    <Screen>
-      <PlaceBar place={place} />
+  const overview = (
+    <>
       <DayCard {...today} next={next} zone={place?.timezone} />
       {inputs ? <Notices place={place} /> : null}
       <Tiles />
       <ContinueReading />
-      {inputs ? <Timetable inputs={inputs} civilDate={today.civilDate} next={next} /> : null}
-      {place && !inputs ? <MethodStep /> : null}
-      {place ? null : <PlacePrompt title={t('home.needsPlace')} />}
+    </>
+  );
+  return (
+    <Screen>
+      <PlaceBar place={place} />
+      <Panes first={overview}>
+        {inputs ? <Timetable inputs={inputs} civilDate={today.civilDate} next={next} /> : null}
+        {place && !inputs ? <MethodStep /> : null}
+        {place ? null : <PlacePrompt title={t('home.needsPlace')} />}
+      </Panes>
     </Screen>
   );
 }

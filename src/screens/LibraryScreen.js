@@ -1,36 +1,30 @@
 import { useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import EmptyState from '../components/EmptyState';
+import LibraryBar from '../components/library/LibraryBar';
 import Shelves from '../components/library/Shelves';
 import Loading from '../components/Loading';
 import Screen from '../components/Screen';
-import SearchField from '../components/SearchField';
 import { useT } from '../i18n';
 import { useBooks } from '../store/books';
 import { refreshCatalog, useCatalog } from '../store/catalog';
-import { column, space } from '../theme';
+import { useWindowShape } from '../theme/windowShape';
 
 export default function LibraryScreen() {
   const t = useT();
   const books = useBooks();
   const status = useCatalog((state) => state.status);
   const [query, setQuery] = useState('');
+  const [section, setSection] = useState('all');
   // The field answers each key at once, and the list follows.
   const listedQuery = useDeferredValue(query.trim());
+  const barHasTitle = useWindowShape().isLow && books.length > 0;
 
   return (
-    <Screen title={t('tab.library')} scroll={false}>
+    <Screen title={barHasTitle ? null : t('tab.library')} scroll={false}>
       {books.length > 0 ? (
         <>
-          <View style={styles.search}>
-            <SearchField
-              testID="library-search"
-              label={t('library.search')}
-              value={query}
-              onChangeText={setQuery}
-            />
-          </View>
-          <Shelves books={books} query={listedQuery} />
+          <LibraryBar query={query} onQuery={setQuery} section={section} onSection={setSection} />
+          <Shelves books={books} query={listedQuery} section={section} onSection={setSection} />
         </>
       ) : status === 'loading' ? (
         <Loading />
@@ -44,7 +38,3 @@ export default function LibraryScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { ...column, paddingHorizontal: space.lg, paddingTop: space.sm },
-});

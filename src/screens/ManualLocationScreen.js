@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import Banner from '../components/Banner';
 import Card from '../components/Card';
+import Hint from '../components/Hint';
 import LeaveGuard from '../components/LeaveGuard';
 import CitySearch from '../components/prayer/CitySearch';
 import CoordinatesForm from '../components/prayer/CoordinatesForm';
-import Hint from '../components/prayer/Hint';
 import LocateButton from '../components/prayer/LocateButton';
 import PlaceRow from '../components/prayer/PlaceRow';
 import Screen from '../components/Screen';

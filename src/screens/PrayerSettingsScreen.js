@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import Button from '../components/Button';
 import Card from '../components/Card';
+import Footer from '../components/Footer';
 import LeaveGuard from '../components/LeaveGuard';
 import AlertStatusRow from '../components/prayer/AlertStatusRow';
-import Footer from '../components/prayer/Footer';
 import MethodPicker from '../components/prayer/MethodPicker';
 import OffsetSettings from '../components/prayer/OffsetSettings';
 import PlaceRow from '../components/prayer/PlaceRow';

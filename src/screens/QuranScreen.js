@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList } from 'react-native';
 import Card from '../components/Card';
 import ListRow from '../components/ListRow';
 import PendingContent from '../components/PendingContent';
@@ -9,7 +9,7 @@ import useContent from '../components/useContent';
 import { useLanguage, useT } from '../i18n';
 import { loadSurahList } from '../services/texts';
 import { useQuranPosition } from '../store/quran';
-import { column, listContent, space } from '../theme';
+import { listContent } from '../theme';
 import { surahName } from '../utils/quran/names';
 
 function LastRead({ surahs, onOpen }) {
@@ -19,17 +19,15 @@ function LastRead({ surahs, onOpen }) {
   const surah = position && surahs[position.surah - 1];
   if (!surah) return null;
   return (
-    <View style={styles.lastRead}>
-      <Card flush selected>
-        <ListRow
-          testID="quran-continue"
-          icon="book-outline"
-          title={t('quran.continue')}
-          detail={t('quran.place', { surah: surahName(surah, language), ayah: position.ayah })}
-          onPress={() => onOpen(position)}
-        />
-      </Card>
-    </View>
+    <Card flush selected>
+      <ListRow
+        testID="quran-continue"
+        icon="book-outline"
+        title={t('quran.continue')}
+        detail={t('quran.place', { surah: surahName(surah, language), ayah: position.ayah })}
+        onPress={() => onOpen(position)}
+      />
+    </Card>
   );
 }
 
@@ -52,30 +50,19 @@ export default function QuranScreen({ navigation }) {
   return (
     <Screen title={t('quran.title')} scroll={false}>
       {surahs ? (
-        <>
-          <LastRead surahs={surahs} onOpen={open} />
-          <FlatList
-            windowSize={5}
-            keyExtractor={({ number }) => String(number)}
-            data={surahs}
-            contentContainerStyle={listContent}
-            renderItem={({ item }) => (
-              <SurahRow surah={item} onPress={() => openFromStart(item.number)} />
-            )}
-          />
-        </>
+        <FlatList
+          windowSize={5}
+          keyExtractor={({ number }) => String(number)}
+          data={surahs}
+          contentContainerStyle={listContent}
+          ListHeaderComponent={<LastRead surahs={surahs} onOpen={open} />}
+          renderItem={({ item }) => (
+            <SurahRow surah={item} onPress={() => openFromStart(item.number)} />
+          )}
+        />
       ) : (
         <PendingContent retry={retry} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  lastRead: {
-    ...column,
-    paddingHorizontal: space.lg,
-    paddingTop: space.lg,
-    paddingBottom: space.xs,
-  },
-});

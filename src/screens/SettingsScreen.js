@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import TransferDialog from '../components/bookmarks/TransferDialog';
 import HijriOffsetPicker from '../components/calendar/HijriOffsetPicker';
 import Card from '../components/Card';
@@ -23,9 +23,12 @@ export default function SettingsScreen({ navigation }) {
 
   return (
     <Screen title={t('tab.settings')}>
-      <SettingChoice name="theme" />
-      <SettingChoice name="uiLang" />
-      <SettingChoice name="translationLang" />
+      {['theme', 'uiLang', 'translationLang'].map((name) => (
+        <Fragment key={name}>
+          <SectionTitle>{t(`settings.${name}`)}</SectionTitle>
+          <SettingChoice name={name} />
+        </Fragment>
+      ))}
 
       <SectionTitle>{t('settings.prayer')}</SectionTitle>
       <Card flush>

@@ -23,13 +23,13 @@ export default function HijriOffsetPicker() {
       value: days,
       label: signed(days),
       testID: `hijri-offset-${days}`,
-      style: styles.days,
     })),
   ];
   const effect = chosen === null ? 'sighted' : ['earlier', 'table', 'later'][Math.sign(chosen) + 1];
   return (
     <View style={styles.picker}>
       <ChipGroup
+        fill
         label={t('calendar.offset')}
         options={options}
         value={chosen}
@@ -45,5 +45,4 @@ export default function HijriOffsetPicker() {
 const styles = StyleSheet.create({
   picker: { gap: space.sm },
   automatic: { width: '100%' },
-  days: { flexGrow: 1, paddingHorizontal: space.xs },
 });

@@ -29,7 +29,14 @@ export default function TitlePage({ book }) {
     <Card style={styles.card}>
       <View style={[styles.frame, { borderColor: colors.gold }]}>
         {book.titleArabic ? (
-          <AppText script="arabic" size={30} tone="accent" align="center" style={styles.arabic}>
+          <AppText
+            script="arabic"
+            size={30}
+            tone="accent"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.arabic}
+          >
             {book.titleArabic}
           </AppText>
         ) : null}

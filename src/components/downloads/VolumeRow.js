@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { useCatalog } from '../../store/catalog';
 import { fetchMissingIndexes, useJobs } from '../../store/downloads';
 import { useShelf } from '../../store/shelf';
 import { space, TOUCH_TARGET } from '../../theme';
+import { useTextWidth } from '../../theme/windowShape';
 import { awaitsPdf } from '../../utils/downloads/groups';
 import { downloadBytes, holdsPdf } from '../../utils/downloads/records';
 import AppText from '../AppText';
@@ -19,7 +20,6 @@ import { formatSize, joinFacts, titleOf } from './wording';
 /** By what Download would do, what a volume that is not in the queue says about itself. */
 const RESTING_KEYS = { start: 'download.notDownloaded', update: 'download.updateAvailable' };
 
-/** This grows with the text size, until the buttons move below the text. */
 const TEXT_WIDTH = 72;
 
 function offerOf(entry, job, latest) {
@@ -40,7 +40,7 @@ export default function VolumeRow({ book, volume }) {
   const anyJob = useJobs((jobs) => jobs[id]);
   const listing = useCatalog((catalog) => catalog.listings.get(id));
   const { request, refusal } = useDownloadRequest();
-  const flexBasis = TEXT_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = useTextWidth(TEXT_WIDTH);
   const isFocused = useIsFocused();
 
   const job = awaitsPdf(anyJob, entry) ? anyJob : undefined;

@@ -6,8 +6,8 @@ import { palettes, radius, space, ThemeContext, useColors } from '../../theme';
 import { formatHijriDate } from '../../utils/hijri/format';
 import { formatCivilDate, formatClock } from '../../utils/time/format';
 import AppText from '../AppText';
+import Rosette from '../Rosette';
 import Countdown from './Countdown';
-import Rosette from './Rosette';
 
 const MAX_ROSETTE = 260;
 
@@ -15,7 +15,8 @@ const MAX_ROSETTE = 260;
 export default function DayCard({ civilDate, hijriCivilDate, next, zone }) {
   const t = useT();
   const { isDark, selected, accent } = useColors();
-  const size = Math.min(MAX_ROSETTE, useWindowDimensions().width * 0.54);
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(MAX_ROSETTE, Math.min(width, height) * 0.54);
   const hijriDate = useHijriDate(hijriCivilDate);
   return (
     // The card is deep green in both themes, so its text is always the dark theme's.

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useT } from '../../i18n';
-import { radius, space, useColors } from '../../theme';
+import { column, radius, space, useColors } from '../../theme';
+import { useWindowShape } from '../../theme/windowShape';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -23,7 +24,8 @@ export default function Tiles() {
   const colors = useColors();
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale >= ONE_ROW_WIDTH ? '16%' : '33%';
+  const room = useWindowShape().isSplit ? Math.min(width, column.maxWidth) / 2 : width;
+  const flexBasis = room / fontScale >= ONE_ROW_WIDTH ? '16%' : '33%';
   return (
     <Card style={styles.tiles}>
       {Object.entries(TILES).map(([route, icon]) => (

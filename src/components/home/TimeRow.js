@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { toggleAlert, usePrayerSettings } from '../../store/prayerSettings';
 import { radius, space, TOUCH_TARGET, useColors } from '../../theme';
@@ -26,12 +26,14 @@ export default function TimeRow({ name, time, isNext, isEstimated }) {
       style={[styles.row, isNext && { backgroundColor: colors.selected }]}
       onPress={() => toggleAlert(name)}
     >
-      <AppText {...look} style={styles.name}>
-        {title}
-      </AppText>
-      <AppText {...look} style={styles.time}>
-        {isEstimated ? `≈ ${time}` : time}
-      </AppText>
+      <View style={styles.text}>
+        <AppText {...look} style={styles.name}>
+          {title}
+        </AppText>
+        <AppText {...look} style={styles.time}>
+          {isEstimated ? `≈ ${time}` : time}
+        </AppText>
+      </View>
       <Icon
         name={alertOn ? 'notifications' : 'notifications-off-outline'}
         size={18}
@@ -50,6 +52,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.field,
   },
-  name: { flex: 1 },
-  time: { fontVariant: ['tabular-nums'] },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  name: { flexShrink: 1 },
+  time: { marginStart: 'auto', fontVariant: ['tabular-nums'] },
 });

@@ -7,7 +7,7 @@ import { TIME_NAMES } from '../../utils/prayer/names';
 import { formatClock } from '../../utils/time/format';
 import Banner from '../Banner';
 import Card from '../Card';
-import Hint from '../prayer/Hint';
+import Hint from '../Hint';
 import TimeRow from './TimeRow';
 
 /** The day's times, with the notes that they need. */

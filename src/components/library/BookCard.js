@@ -57,7 +57,7 @@ function BookCard({ book, onOpen }) {
 export default memo(BookCard);
 
 const styles = StyleSheet.create({
-  card: { gap: 2, paddingVertical: space.md },
+  card: { flexGrow: 1, gap: 2, paddingVertical: space.md },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

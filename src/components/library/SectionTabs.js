@@ -1,19 +1,20 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
-import { space, useColors } from '../../theme';
+import { space } from '../../theme';
+import { useTextWidth } from '../../theme/windowShape';
 import { SECTIONS } from '../../utils/library/sections';
 import Tab from '../Tab';
 
-export default function SectionTabs({ current, onChange }) {
+export default function SectionTabs({ current, onChange, style }) {
   const t = useT();
-  const colors = useColors();
+  const paddingHorizontal = useTextWidth(space.xs);
   return (
     <ScrollView
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.bar, { borderColor: colors.border }]}
+      style={[styles.bar, style]}
       contentContainerStyle={styles.tabs}
     >
       {SECTIONS.map((section) => (
@@ -22,6 +23,7 @@ export default function SectionTabs({ current, onChange }) {
           testID={`section-${section}`}
           label={t(`library.section.${section}`)}
           selected={section === current}
+          style={{ paddingHorizontal }}
           onPress={() => onChange(section)}
         />
       ))}
@@ -30,6 +32,6 @@ export default function SectionTabs({ current, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: StyleSheet.hairlineWidth },
-  tabs: { flexGrow: 1, paddingHorizontal: space.sm },
+  bar: { flexGrow: 0, flexShrink: 0 },
+  tabs: { flexGrow: 1 },
 });

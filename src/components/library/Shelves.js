@@ -1,7 +1,8 @@
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
-import { column, space } from '../../theme';
+import { space } from '../../theme';
+import { useWindowShape } from '../../theme/windowShape';
 import { searchBooks } from '../../utils/library/search';
 import { booksInSection, inTitleOrder, SECTIONS } from '../../utils/library/sections';
 import ChipGroup from '../ChipGroup';
@@ -10,14 +11,13 @@ import Pager from '../Pager';
 import ContinueReading from '../reader/ContinueReading';
 import BookList from './BookList';
 import CatalogNotice from './CatalogNotice';
-import SectionTabs from './SectionTabs';
 
 const ANY = 'any';
 
-/** The books that match `query`, under the section tabs and the tradition filter. */
-function Shelves({ books, query }) {
+/** The books that match `query`, in a `section` that a swipe changes, under the tradition filter. */
+function Shelves({ books, query, section, onSection }) {
   const t = useT();
-  const [section, setSection] = useState('all');
+  const { isLow } = useWindowShape();
   const [tradition, setTradition] = useState(ANY);
   const ordered = useMemo(() => inTitleOrder(books), [books]);
   const matches = useMemo(() => searchBooks(ordered, query), [ordered, query]);
@@ -27,9 +27,10 @@ function Shelves({ books, query }) {
   const header = (
     <View style={styles.header}>
       <CatalogNotice />
-      {query ? null : <ContinueReading />}
+      {query || isLow ? null : <ContinueReading />}
       {traditions.length > 1 ? (
         <ChipGroup
+          fill
           label={t('library.tradition')}
           value={tradition}
           onChange={setTradition}
@@ -44,7 +45,7 @@ function Shelves({ books, query }) {
   );
 
   function showAll() {
-    setSection('all');
+    onSection('all');
     setTradition(ANY);
   }
   const empty = (
@@ -61,19 +62,14 @@ function Shelves({ books, query }) {
   );
 
   return (
-    <>
-      <View style={column}>
-        <SectionTabs current={section} onChange={setSection} />
-      </View>
-      <Pager
-        pages={SECTIONS}
-        current={section}
-        onChange={setSection}
-        renderPage={(page) => (
-          <BookList books={booksInSection(shown, page)} header={header} empty={empty} />
-        )}
-      />
-    </>
+    <Pager
+      pages={SECTIONS}
+      current={section}
+      onChange={onSection}
+      renderPage={(page) => (
+        <BookList books={booksInSection(shown, page)} header={header} empty={empty} />
+      )}
+    />
   );
 }
 

@@ -1,13 +1,13 @@
 import { useT } from '../../i18n';
 import { AlertScheduler } from '../../services/alertScheduler';
-import Hint from '../prayer/Hint';
-import StepIntro from './StepIntro';
+import Hint from '../Hint';
+import Step from './Step';
 
 export default function AlertsStep() {
   const t = useT();
   return (
     <>
-      <StepIntro
+      <Step
         icon="notifications-outline"
         title={t('onboarding.alerts')}
         message={t('onboarding.alerts.why')}

@@ -1,24 +1,19 @@
 import { useT } from '../../i18n';
-import { LANGUAGES, useSettings } from '../../store/settings';
+import { useSettings } from '../../store/settings';
 import Card from '../Card';
 import SectionTitle from '../SectionTitle';
+import SettingChoice from '../settings/SettingChoice';
 import SwitchRow from '../SwitchRow';
-import SettingChoices from './SettingChoices';
-import StepIntro from './StepIntro';
+import Step from './Step';
 
 export default function LanguageStep() {
   const t = useT();
   const translationLang = useSettings((state) => state.translationLang);
   const uiLang = useSettings((state) => state.uiLang);
   return (
-    <>
-      <StepIntro icon="book-outline" title={t('app.name')} message={t('onboarding.welcome')} />
-      <SectionTitle>{t('onboarding.language')}</SectionTitle>
-      <SettingChoices
-        setting="translationLang"
-        label={t('onboarding.language')}
-        options={LANGUAGES.map((value) => ({ value, title: t(`language.${value}`) }))}
-      />
+    <Step icon="book-outline" title={t('app.name')} message={t('onboarding.welcome')}>
+      <SectionTitle>{t('settings.translationLang')}</SectionTitle>
+      <SettingChoice cards name="translationLang" />
       {translationLang === 'ur' || uiLang === 'ur' ? (
         <Card flush>
           <SwitchRow
@@ -29,6 +24,6 @@ export default function LanguageStep() {
           />
         </Card>
       ) : null}
-    </>
+    </Step>
   );
 }

@@ -4,7 +4,7 @@ import { useLocation } from '../../store/location';
 import Card from '../Card';
 import PlaceButtons from '../prayer/PlaceButtons';
 import PlaceRow from '../prayer/PlaceRow';
-import StepIntro from './StepIntro';
+import Step from './Step';
 
 /** Moves on by itself once a place is set, in either way. */
 export default function LocationStep({ onNext }) {
@@ -14,18 +14,13 @@ export default function LocationStep({ onNext }) {
   useEffect(() => useLocation.subscribe((state) => state.place && onNext()), [onNext]);
 
   return (
-    <>
-      <StepIntro
-        icon="location-outline"
-        title={t('onboarding.location')}
-        message={t('location.why')}
-      />
+    <Step icon="location-outline" title={t('onboarding.location')} message={t('location.why')}>
       {place ? (
         <Card flush>
           <PlaceRow place={place} />
         </Card>
       ) : null}
       <PlaceButtons />
-    </>
+    </Step>
   );
 }

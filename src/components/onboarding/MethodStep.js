@@ -4,7 +4,7 @@ import { usePrayerSettings } from '../../store/prayerSettings';
 import { useZone } from '../../store/today';
 import { placeLabel } from '../../utils/location/place';
 import MethodPicker from '../prayer/MethodPicker';
-import StepIntro from './StepIntro';
+import Step from './Step';
 
 export default function MethodStep() {
   const t = useT();
@@ -13,17 +13,13 @@ export default function MethodStep() {
   const method = usePrayerSettings((state) => state.method);
   const asrSchool = usePrayerSettings((state) => state.asrSchool);
   return (
-    <>
-      <StepIntro
-        title={t('prayer.method')}
-        message={t('prayer.method.why', { place: placeLabel(place) })}
-      />
+    <Step title={t('prayer.method')} message={t('prayer.method.why', { place: placeLabel(place) })}>
       <MethodPicker
         method={method}
         asrSchool={asrSchool}
         zone={zone}
         onChange={(changes) => usePrayerSettings.setState(changes)}
       />
-    </>
+    </Step>
   );
 }

@@ -6,6 +6,7 @@ import { useZone } from '../../store/today';
 import { formatCivilDate, formatClock } from '../../utils/time/format';
 import { civilDateIn } from '../../utils/time/zone';
 import Button from '../Button';
+import ControlRow from '../ControlRow';
 import ListRow from '../ListRow';
 import { useAlertRemedy } from './useAlertRemedy';
 
@@ -25,12 +26,9 @@ export default function AlertStatusRow() {
   const remedy = useAlertRemedy();
   const lastAt = useAlerts((state) => state.pending.at(-1)?.at);
   return remedy ? (
-    <ListRow
-      testID="alert-status"
-      icon="notifications-off-outline"
-      title={remedy.message}
-      end={<Button kind="secondary" {...remedy.action} />}
-    />
+    <ControlRow testID="alert-status" icon="notifications-off-outline" title={remedy.message}>
+      <Button kind="secondary" {...remedy.action} />
+    </ControlRow>
   ) : (
     <ListRow
       testID="alert-status"

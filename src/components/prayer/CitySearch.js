@@ -4,16 +4,19 @@ import { useT } from '../../i18n';
 import { searchCities } from '../../services/places';
 import { useSettings } from '../../store/settings';
 import { space } from '../../theme';
+import { useTextWidth } from '../../theme/windowShape';
 import { looksLikeCoordinates } from '../../utils/location/parseCoordinates';
 import { MAX_CITY_QUERY_LENGTH, placeLabel } from '../../utils/location/place';
 import Banner from '../Banner';
 import Button from '../Button';
 import Card from '../Card';
 import ConfirmDialog from '../ConfirmDialog';
+import Hint from '../Hint';
 import ListRow from '../ListRow';
 import Loading from '../Loading';
 import SearchField from '../SearchField';
-import Hint from './Hint';
+
+const FIELD_WIDTH = 150;
 
 /** Searches only on request, so that nothing is sent while the user types. */
 export default function CitySearch({ onChoose }) {
@@ -21,6 +24,7 @@ export default function CitySearch({ onChoose }) {
   const accepted = useSettings((state) => state.onlineCitySearchAccepted);
   const [typed, setTyped] = useState('');
   const [{ phase, places = [] }, setSearch] = useState({ phase: 'idle' });
+  const flexBasis = useTextWidth(FIELD_WIDTH);
   const request = useRef(null);
   const query = typed.trim();
 
@@ -59,7 +63,7 @@ export default function CitySearch({ onChoose }) {
           value={typed}
           onChangeText={setTyped}
           onSubmitEditing={submit}
-          style={styles.field}
+          style={[styles.field, { flexBasis }]}
         />
         <Button kind="secondary" label={t('location.search')} disabled={!query} onPress={submit} />
       </View>
@@ -99,6 +103,6 @@ export default function CitySearch({ onChoose }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: space.sm },
-  field: { flex: 1 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { useT } from '../../i18n';
 import { deviceZone } from '../../services/clock';
 import { zoneMap } from '../../services/places';
 import { space } from '../../theme';
+import { useTextWidth } from '../../theme/windowShape';
 import { AXES } from '../../utils/location/coordinates';
 import {
   MAX_COORDINATE_LENGTH,
@@ -17,6 +18,7 @@ import TextField from '../TextField';
 import ZoneDialog from './ZoneDialog';
 
 const EXAMPLES = { lat: '24.86', lon: '67.00' };
+const FIELD_WIDTH = 110;
 /** The keypads that have both a minus and a point. */
 const KEYPAD = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' });
 
@@ -26,6 +28,7 @@ export default function CoordinatesForm({ typed, onChange, onSubmit }) {
   const [showsErrors, setShowsErrors] = useState(false);
   const [chosenZone, setChosenZone] = useState(null);
   const [isChoosingZone, setChoosingZone] = useState(false);
+  const flexBasis = useTextWidth(FIELD_WIDTH);
   const lonField = useRef(null);
   const { point, errors } = parseCoordinates(typed);
   const proposedZone = point && zoneMap().proposeZone(point, deviceZone());
@@ -64,7 +67,7 @@ export default function CoordinatesForm({ typed, onChange, onSubmit }) {
             onChangeText={(text) => change(axis, text)}
             blurOnSubmit={axis === 'lon'}
             onSubmitEditing={() => enter(axis)}
-            style={styles.field}
+            style={[styles.field, { flexBasis }]}
           />
         ))}
       </View>
@@ -92,7 +95,7 @@ export default function CoordinatesForm({ typed, onChange, onSubmit }) {
 
 const styles = StyleSheet.create({
   form: { gap: space.md },
-  fields: { flexDirection: 'row', gap: space.md },
-  field: { flex: 1 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  field: { flexGrow: 1, flexShrink: 1 },
   zone: { paddingHorizontal: 0, paddingVertical: 0 },
 });

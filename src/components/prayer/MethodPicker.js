@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
+import { useTextWidth } from '../../theme/windowShape';
 import {
   ASR_SCHOOLS,
   chooseMethod,
@@ -9,12 +10,11 @@ import {
   suggestMethod,
 } from '../../utils/prayer/methods';
 import ChipGroup from '../ChipGroup';
+import ChoiceCard from '../ChoiceCard';
+import Hint from '../Hint';
 import SectionTitle from '../SectionTitle';
-import ChoiceCard from './ChoiceCard';
-import Hint from './Hint';
 
 const TRADITIONS = ['shia', 'sunni'];
-/** This grows with the text size, until the second column moves below the first. */
 const COLUMN_WIDTH = 130;
 
 function rulesOf(t, method) {
@@ -27,7 +27,7 @@ function rulesOf(t, method) {
 /** Both traditions' methods side by side, with a suggestion in each for `zone`, and the Asr school. */
 export default function MethodPicker({ method, asrSchool, zone, onChange }) {
   const t = useT();
-  const flexBasis = COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = useTextWidth(COLUMN_WIDTH);
   return (
     <View style={styles.stack}>
       <View role="radiogroup" aria-label={t('prayer.method')} style={styles.columns}>
@@ -39,7 +39,10 @@ export default function MethodPicker({ method, asrSchool, zone, onChange }) {
                 key={id}
                 testID={`method-${id}`}
                 title={t(`prayer.method.${id}`)}
-                badge={zone && id === suggestMethod(tradition, zone) ? t('prayer.suggested') : null}
+                detailTone="goldText"
+                detail={
+                  zone && id === suggestMethod(tradition, zone) ? t('prayer.suggested') : null
+                }
                 selected={id === method}
                 onPress={() => onChange(chooseMethod(id, asrSchool))}
               />
@@ -52,6 +55,7 @@ export default function MethodPicker({ method, asrSchool, zone, onChange }) {
           <Hint>{rulesOf(t, method)}</Hint>
           <SectionTitle>{t('prayer.asrSchool')}</SectionTitle>
           <ChipGroup
+            fill
             label={t('prayer.asrSchool')}
             options={ASR_SCHOOLS.map((value) => ({
               value,

@@ -6,10 +6,10 @@ import { TIME_NAMES } from '../../utils/prayer/names';
 import { MAX_OFFSET_MINUTES } from '../../utils/prayer/times';
 import { formatClock } from '../../utils/time/format';
 import Card from '../Card';
-import ListRow from '../ListRow';
+import ControlRow from '../ControlRow';
+import Hint from '../Hint';
 import SectionTitle from '../SectionTitle';
 import Stepper from '../Stepper';
-import Hint from './Hint';
 
 const signed = (minutes) => (minutes > 0 ? `+${minutes}` : String(minutes).replace('-', '−'));
 
@@ -25,22 +25,21 @@ export default function OffsetSettings({ offsets, inputs, onChange }) {
       <Hint>{t('prayer.offsets.hint')}</Hint>
       <Card flush>
         {TIME_NAMES.map((name) => (
-          <ListRow
+          <ControlRow
             key={name}
             testID={`offset-${name}`}
             title={t(`prayer.time.${name}`)}
             detail={times && formatClock(times[name], inputs.timezone, uses24Hours)}
-            end={
-              <Stepper
-                label={t(`prayer.time.${name}`)}
-                value={offsets[name]}
-                text={signed(offsets[name])}
-                min={-MAX_OFFSET_MINUTES}
-                max={MAX_OFFSET_MINUTES}
-                onChange={(minutes) => onChange({ ...offsets, [name]: minutes })}
-              />
-            }
-          />
+          >
+            <Stepper
+              label={t(`prayer.time.${name}`)}
+              value={offsets[name]}
+              text={signed(offsets[name])}
+              min={-MAX_OFFSET_MINUTES}
+              max={MAX_OFFSET_MINUTES}
+              onChange={(minutes) => onChange({ ...offsets, [name]: minutes })}
+            />
+          </ControlRow>
         ))}
       </Card>
     </>

@@ -4,9 +4,9 @@ import { playVoice, stopVoice, usePlayback } from '../../store/playback';
 import { showToast } from '../../store/toast';
 import { space, TOUCH_TARGET } from '../../theme';
 import { TONE } from '../../utils/prayer/voices';
+import ChoiceCard from '../ChoiceCard';
 import IconButton from '../IconButton';
 import SectionTitle from '../SectionTitle';
-import ChoiceCard from './ChoiceCard';
 
 /** Chooses among `voices` and the ordinary tone, which a null `value` stands for. */
 export default function VoicePicker({ slot, voices, value, onChange }) {

@@ -4,7 +4,7 @@ import { useT } from '../../i18n';
 import { bundledVoices, stopVoice } from '../../store/playback';
 import { soundingVoices, voicesFor } from '../../utils/prayer/voices';
 import Banner from '../Banner';
-import Hint from './Hint';
+import Hint from '../Hint';
 import VoicePicker from './VoicePicker';
 
 const FIELDS = { other: 'voiceId', fajr: 'fajrVoiceId' };

@@ -6,9 +6,9 @@ import { normalize } from '../../utils/text/normalize';
 import { formatZoneOffset } from '../../utils/time/format';
 import { isKnownZone, olderNameOf } from '../../utils/time/zone';
 import Dialog from '../Dialog';
+import Hint from '../Hint';
 import ListRow from '../ListRow';
 import SearchField from '../SearchField';
-import Hint from './Hint';
 
 const MAX_SHOWN = 8;
 

@@ -3,8 +3,8 @@ import { useT } from '../../i18n';
 import AppText from '../AppText';
 import Button from '../Button';
 import Card from '../Card';
+import ControlRow from '../ControlRow';
 import Dialog from '../Dialog';
-import ListRow from '../ListRow';
 import FigureEight from './FigureEight';
 
 const ICONS = { low: 'warning-outline', medium: 'radio-outline', high: 'checkmark-circle-outline' };
@@ -25,15 +25,14 @@ function Calibration({ accuracy }) {
   const dismiss = () => setSheet('dismissed');
   return (
     <Card flush>
-      <ListRow
+      <ControlRow
         testID="qibla-accuracy"
         icon={ICONS[accuracy]}
         tone={accuracy === 'low' ? 'danger' : undefined}
         title={level}
-        end={
-          <Button kind="secondary" label={t('qibla.calibrate')} onPress={() => setSheet('open')} />
-        }
-      />
+      >
+        <Button kind="secondary" label={t('qibla.calibrate')} onPress={() => setSheet('open')} />
+      </ControlRow>
       {sheet === 'open' ? (
         <Dialog
           title={t('qibla.calibration')}

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
-import Banner from '../Banner';
+import EmptyState from '../EmptyState';
+import Hint from '../Hint';
 import Loading from '../Loading';
-import Hint from '../prayer/Hint';
 import Calibration from './Calibration';
 import Dial from './Dial';
 import { useCompass } from './useCompass';
@@ -21,7 +21,7 @@ export default function Compass({ place, bearing, children }) {
       )}
       {children}
       {status === 'absent' ? (
-        <Banner icon="compass-outline" message={t('qibla.noCompass')} />
+        <EmptyState icon="compass-outline" message={t('qibla.noCompass')} />
       ) : null}
       {status === 'sensing' ? (
         <>

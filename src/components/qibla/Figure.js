@@ -1,14 +1,14 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
+import { useTextWidth } from '../../theme/windowShape';
 import AppText from '../AppText';
 import Card from '../Card';
 
-/** This grows with the text size, until the second figure moves below the first. */
 const WIDTH = 136;
 
 /** A number over its meaning. */
 export default function Figure({ value, label, testID }) {
-  const flexBasis = WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = useTextWidth(WIDTH);
   return (
     <Card style={[styles.figure, { flexBasis }]}>
       <AppText testID={testID} variant="display" script="latin" align="center">

@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { space, useColors } from '../../theme';
+import { useTextWidth } from '../../theme/windowShape';
 import { surahName } from '../../utils/quran/names';
 import AppText from '../AppText';
 import Card from '../Card';
 
 const BADGE = 36;
+const NAMES_WIDTH = 100;
 
 export default function SurahRow({ surah, onPress }) {
   const t = useT();
   const language = useLanguage();
   const colors = useColors();
+  const flexBasis = useTextWidth(NAMES_WIDTH);
   return (
     <Card testID={`surah-${surah.number}`} style={styles.card} onPress={onPress}>
       <View style={styles.badge}>
@@ -19,7 +22,7 @@ export default function SurahRow({ surah, onPress }) {
           {surah.number}
         </AppText>
       </View>
-      <View style={styles.names}>
+      <View style={[styles.names, { flexBasis }]}>
         <AppText variant="row" script={language === 'ur' ? 'arabic' : 'latin'}>
           {surahName(surah, language)}
         </AppText>
@@ -28,7 +31,13 @@ export default function SurahRow({ surah, onPress }) {
         </AppText>
       </View>
       {language === 'ur' ? null : (
-        <AppText script="arabic" size={20} tone="accent" maxFontSizeMultiplier={1.2}>
+        <AppText
+          script="arabic"
+          size={20}
+          tone="accent"
+          maxFontSizeMultiplier={1.2}
+          style={styles.arabic}
+        >
           {surah.nameArabic}
         </AppText>
       )}
@@ -37,7 +46,13 @@ export default function SurahRow({ surah, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    paddingVertical: space.md,
+  },
   badge: { width: BADGE, height: BADGE, alignItems: 'center', justifyContent: 'center' },
   diamond: {
     position: 'absolute',
@@ -47,5 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: 5,
     transform: [{ rotate: '45deg' }],
   },
-  names: { flex: 1 },
+  names: { flexGrow: 1 },
+  arabic: { marginStart: 'auto' },
 });

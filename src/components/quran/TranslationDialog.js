@@ -1,16 +1,17 @@
-import { StyleSheet, View } from 'react-native';
 import { TRANSLATIONS } from '../../data/textCredits';
 import { useT } from '../../i18n';
 import { chooseTranslation, useTranslationId } from '../../store/quran';
-import { space } from '../../theme';
-import Card from '../Card';
+import CardGroup from '../CardGroup';
 import Dialog from '../Dialog';
-import Icon from '../Icon';
-import ListRow from '../ListRow';
 
 export default function TranslationDialog({ onClose }) {
   const t = useT();
   const chosenId = useTranslationId();
+  const options = [null, ...Object.keys(TRANSLATIONS)].map((id) => ({
+    value: id,
+    label: t(id ? `quran.translator.${id}` : 'quran.arabicOnly'),
+    detail: id && t(`texts.language.${TRANSLATIONS[id].language}`),
+  }));
 
   function choose(id) {
     chooseTranslation(id);
@@ -23,22 +24,12 @@ export default function TranslationDialog({ onClose }) {
       actions={[{ label: t('common.close'), kind: 'plain', onPress: onClose }]}
       onClose={onClose}
     >
-      <View role="radiogroup" aria-label={t('quran.translation')} style={styles.choices}>
-        {[null, ...Object.keys(TRANSLATIONS)].map((id) => (
-          <Card key={id} flush selected={id === chosenId}>
-            <ListRow
-              role="radio"
-              aria-checked={id === chosenId}
-              title={t(id ? `quran.translator.${id}` : 'quran.arabicOnly')}
-              detail={id && t(`texts.language.${TRANSLATIONS[id].language}`)}
-              end={id === chosenId && <Icon name="checkmark" size={18} tone="accent" />}
-              onPress={() => choose(id)}
-            />
-          </Card>
-        ))}
-      </View>
+      <CardGroup
+        label={t('quran.translation')}
+        options={options}
+        value={chosenId}
+        onChange={choose}
+      />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ choices: { gap: space.sm } });

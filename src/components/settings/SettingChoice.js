@@ -1,38 +1,34 @@
 import { useT } from '../../i18n';
 import { LANGUAGES, THEMES, useSettings } from '../../store/settings';
+import CardGroup from '../CardGroup';
 import ChipGroup from '../ChipGroup';
-import SectionTitle from '../SectionTitle';
 
-const languageOption = (t, value) => ({
-  label: t(`language.${value}`),
-  ...(value === 'ur' && { script: 'urdu', size: 16 }),
-});
-
-const CHOICES = {
-  theme: { values: THEMES, option: (t, value) => ({ label: t(`theme.${value}`) }) },
-  uiLang: { values: LANGUAGES, option: languageOption },
-  translationLang: { values: LANGUAGES, option: languageOption },
+const THEME_ICONS = {
+  system: 'phone-portrait-outline',
+  light: 'sunny-outline',
+  dark: 'moon-outline',
 };
 
-/** The title and chips of one of the app's settings. */
-export default function SettingChoice({ name }) {
+const themes = (t) =>
+  THEMES.map((value) => ({ value, label: t(`theme.${value}`), icon: THEME_ICONS[value] }));
+
+const languages = (t) =>
+  LANGUAGES.map((value) => ({
+    value,
+    label: t(`language.${value}`),
+    script: value === 'ur' ? 'urdu' : 'latin',
+  }));
+
+const OPTIONS = { theme: themes, uiLang: languages, translationLang: languages };
+
+/** Chooses one of the app's settings, by chips or else by `cards`. The caller gives it a title. */
+export default function SettingChoice({ name, cards }) {
   const t = useT();
-  const chosen = useSettings((state) => state[name]);
-  const { values, option } = CHOICES[name];
-  const title = t(`settings.${name}`);
-  return (
-    <>
-      <SectionTitle>{title}</SectionTitle>
-      <ChipGroup
-        label={title}
-        value={chosen}
-        onChange={(value) => useSettings.setState({ [name]: value })}
-        options={values.map((value) => ({
-          value,
-          testID: `${name}-${value}`,
-          ...option(t, value),
-        }))}
-      />
-    </>
-  );
+  const choice = {
+    label: t(`settings.${name}`),
+    options: OPTIONS[name](t).map((option) => ({ ...option, testID: `${name}-${option.value}` })),
+    value: useSettings((state) => state[name]),
+    onChange: (value) => useSettings.setState({ [name]: value }),
+  };
+  return cards ? <CardGroup {...choice} /> : <ChipGroup fill {...choice} />;
 }

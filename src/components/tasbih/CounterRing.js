@@ -1,8 +1,9 @@
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useT } from '../../i18n';
 import { countOne } from '../../store/tasbih';
 import { radius, space, useColors } from '../../theme';
+import { useWindowShape } from '../../theme/windowShape';
 import { counterName } from '../../utils/tasbih/counter';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -10,8 +11,6 @@ import Icon from '../Icon';
 const SIZE = 220;
 const STROKE = 10;
 const HALO = 20;
-/** In a wide window lower than this, the name and the hint stand beside the ring. */
-const STACKED_HEIGHT = 500;
 const TRACK = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE) / 2, strokeWidth: STROKE };
 const CIRCUMFERENCE = 2 * Math.PI * TRACK.r;
 
@@ -23,8 +22,7 @@ export default function CounterRing({ counter }) {
   const reached = count >= target;
   const tone = reached ? 'goldText' : 'accent';
   const halo = { backgroundColor: reached ? colors.goldFill : colors.selected };
-  const { width, height } = useWindowDimensions();
-  const isLow = height < STACKED_HEIGHT && width > STACKED_HEIGHT;
+  const { isLow } = useWindowShape();
   const caption = isLow ? styles.beside : styles.stacked;
   return (
     <Pressable
@@ -35,7 +33,13 @@ export default function CounterRing({ counter }) {
     >
       {({ pressed }) => (
         <>
-          <AppText variant="title" size={22} align="center" style={caption}>
+          <AppText
+            variant="title"
+            size={22}
+            align="center"
+            maxFontSizeMultiplier={1.5}
+            style={caption}
+          >
             {counterName(t, counter)}
           </AppText>
           <View style={[styles.halo, halo, pressed && styles.pressed]}>

@@ -13,7 +13,7 @@ export default {
   'book.language.fa': 'Persian',
   'book.language.ur': 'Urdu',
   'book.licence': 'Licence',
-  'book.pages': '{count} pages',
+  'book.pages': '{count}\u00a0pages',
   'book.pages.one': '1 page',
   'book.unknown': 'This book is not in the library.',
   'book.volume': 'Volume {number}',

@@ -97,12 +97,10 @@ export default {
   'onboarding.alerts.why':
     'Hear the azan at each of the five prayers. You can turn any of them off on Home.',
   'onboarding.continue': 'Continue',
-  'onboarding.language': 'Language for translations',
   'onboarding.location': 'Your location',
   'onboarding.notNow': 'Not now',
   'onboarding.progress': 'Step {step} of {steps}',
   'onboarding.skip': 'Skip to the library',
-  'onboarding.theme': 'Theme',
   'onboarding.theme.why': 'Choose how the app looks. Books have a night mode of their own.',
   'onboarding.urduInterface': 'Show menus in Urdu too',
   'onboarding.welcome':

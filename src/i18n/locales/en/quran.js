@@ -2,7 +2,7 @@ export default {
   'quran.addBookmark': 'Bookmark ayah {reference}',
   'quran.allSurahs': 'See all surahs',
   'quran.arabicOnly': 'Arabic only',
-  'quran.ayahCount': '{count} ayat',
+  'quran.ayahCount': '{count}\u00a0ayat',
   'quran.continue': 'Continue reading',
   'quran.credit': 'Uthmani text from the Quranic Universal Library.',
   'quran.creditWithTranslation':

@@ -13,7 +13,7 @@ export default {
   'book.language.fa': 'فارسی',
   'book.language.ur': 'اردو',
   'book.licence': 'لائسنس',
-  'book.pages': '{count} صفحات',
+  'book.pages': '{count}\u00a0صفحات',
   'book.pages.one': '1 صفحہ',
   'book.unknown': 'یہ کتاب کتب خانے میں نہیں ہے۔',
   'book.volume': 'جلد {number}',

@@ -97,12 +97,10 @@ export default {
   'onboarding.alerts.why':
     'پانچوں نمازوں کے وقت اذان سنیں۔ آپ ہوم پر کسی بھی الرٹ کو بند کر سکتے ہیں۔',
   'onboarding.continue': 'آگے بڑھیں',
-  'onboarding.language': 'ترجمے کی زبان',
   'onboarding.location': 'آپ کا مقام',
   'onboarding.notNow': 'ابھی نہیں',
   'onboarding.progress': '{steps} میں سے مرحلہ {step}',
   'onboarding.skip': 'سیدھے کتب خانے جائیں',
-  'onboarding.theme': 'تھیم',
   'onboarding.theme.why': 'ایپ کا رنگ چنیں۔ کتابوں کا اپنا الگ نائٹ موڈ ہے۔',
   'onboarding.urduInterface': 'مینو بھی اردو میں دکھائیں',
   'onboarding.welcome':

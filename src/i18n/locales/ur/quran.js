@@ -2,7 +2,7 @@ export default {
   'quran.addBookmark': 'آیت {reference} پر نشان لگائیں',
   'quran.allSurahs': 'تمام سورتیں دیکھیں',
   'quran.arabicOnly': 'صرف عربی',
-  'quran.ayahCount': '{count} آیات',
+  'quran.ayahCount': '{count}\u00a0آیات',
   'quran.continue': 'تلاوت جاری رکھیں',
   'quran.credit': 'عثمانی متن: قرآنک یونیورسل لائبریری۔',
   'quran.creditWithTranslation': 'عثمانی متن: قرآنک یونیورسل لائبریری۔ ترجمہ: {name}۔',

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { column, space, useColors } from '../../theme';
+import { column, space, useColors } from '../theme';
 
 /** A screen's main actions, kept within reach below its scrolling content. */
 export default function Footer({ children }) {

@@ -8,7 +8,7 @@ import DeleteButton from './DeleteButton';
 import { formatSize, joinFacts, titleOf } from './wording';
 
 /** Heads a book's volumes in Downloads. It opens the book, and deletes the whole set. */
-export default function BookHeading({ book, volumes, entries }) {
+export default function StoredBookRow({ book, volumes, entries }) {
   const t = useT();
   const navigation = useNavigation();
   const title = titleOf(book, useLanguage());

@@ -1,19 +1,20 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme';
 import AppText from '../AppText';
-import Rosette from '../home/Rosette';
 import Icon from '../Icon';
 import Ornament from '../Ornament';
+import Panes from '../Panes';
+import Rosette from '../Rosette';
 
 const EMBLEM = 132;
 /** In a lower window, at the usual text size, the rosette would push the step's choices out of view. */
 const ROOMY_HEIGHT = 700;
 
-/** A step's title and reason. An `icon` is set in a rosette above them, where there is room. */
-export default function StepIntro({ icon, title, message }) {
+/** A step's title and reason, then its choices. An `icon` is set in a rosette, where there is room. */
+export default function Step({ icon, title, message, children }) {
   const { height, fontScale } = useWindowDimensions();
   const hasEmblem = icon && height / fontScale >= ROOMY_HEIGHT;
-  return (
+  const intro = (
     <View style={[styles.intro, !icon && styles.bare]}>
       {hasEmblem ? (
         <View style={styles.emblem}>
@@ -21,7 +22,7 @@ export default function StepIntro({ icon, title, message }) {
           <Icon name={icon} size={30} tone="accent" />
         </View>
       ) : null}
-      <AppText role="heading" variant="display" align="center">
+      <AppText role="heading" variant="display" align="center" maxFontSizeMultiplier={1.4}>
         {title}
       </AppText>
       <AppText tone="muted" align="center">
@@ -30,6 +31,7 @@ export default function StepIntro({ icon, title, message }) {
       <Ornament />
     </View>
   );
+  return children ? <Panes first={intro}>{children}</Panes> : intro;
 }
 
 const styles = StyleSheet.create({

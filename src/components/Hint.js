@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
-import AppText from '../AppText';
+import { space } from '../theme';
+import AppText from './AppText';
 
 /** A quiet line that explains the controls beside it. */
 export default function Hint(textProps) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
-import { useColors } from '../../theme';
+import { useColors } from '../theme';
 
 /** The corners of each star meet the notches of the one around it. */
 const HALF_SIDES = [34, 26, 19.9];

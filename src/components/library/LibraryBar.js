@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../i18n';
+import { column, space, useColors } from '../../theme';
+import { useWindowShape } from '../../theme/windowShape';
+import AppText from '../AppText';
+import SearchField from '../SearchField';
+import SectionTabs from './SectionTabs';
+
+/** The search field over the section tabs. In a low window they share one line with the title. */
+export default function LibraryBar({ query, onQuery, section, onSection }) {
+  const t = useT();
+  const colors = useColors();
+  const { isLow } = useWindowShape();
+  return (
+    <View style={[styles.edge, { borderColor: colors.border }]}>
+      <View style={[column, isLow && styles.line]}>
+        {isLow ? (
+          <AppText role="heading" aria-level={1} variant="title" maxFontSizeMultiplier={1.2}>
+            {t('tab.library')}
+          </AppText>
+        ) : null}
+        <SearchField
+          testID="library-search"
+          label={t('library.search')}
+          value={query}
+          onChangeText={onQuery}
+          style={isLow ? styles.searchBeside : styles.search}
+        />
+        <SectionTabs current={section} onChange={onSection} style={isLow && styles.tabsBeside} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  edge: { borderBottomWidth: StyleSheet.hairlineWidth },
+  search: { marginHorizontal: space.lg, marginTop: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  searchBeside: { flexGrow: 1, flexShrink: 1, flexBasis: 260, marginVertical: space.xs },
+  tabsBeside: { flexShrink: 1, flexBasis: 336, alignSelf: 'stretch' },
+});
