@@ -1,17 +1,21 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isRtlLanguage, useLanguage } from '../i18n';
 import { radius, space, useColors } from '../theme';
+import { useWindowShape } from '../theme/windowShape';
 import AppText from './AppText';
 import Button from './Button';
+import DialogBody from './DialogBody';
 import Direction from './Direction';
+import DoubleTapShield from './DoubleTapShield';
 
 const ORIENTATIONS = ['portrait', 'landscape'];
 
-/** A centred dialog, shown while it is mounted. `actions` is a list of `Button` props. */
+/** A centred dialog, shown while it is mounted. `actions`, a list of `Button` props, stay in view. */
 export default function Dialog({ title, message, actions = [], onClose, children }) {
   const colors = useColors();
   const language = useLanguage();
+  const { isLow } = useWindowShape();
   // The keyboard pushes a tall dialog up, which must stop short of the status bar.
   const paddingTop = useSafeAreaInsets().top;
   return (
@@ -27,14 +31,13 @@ export default function Dialog({ title, message, actions = [], onClose, children
         behavior="padding"
         style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop }]}
       >
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Direction
           lang={language}
           rtl={isRtlLanguage(language)}
-          style={[styles.dialog, { backgroundColor: colors.card }]}
+          style={[styles.dialog, isLow && styles.low, { backgroundColor: colors.card }]}
         >
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            <AppText role="heading" variant="title" align="center">
+          <DialogBody>
+            <AppText role="heading" variant="title" align="center" maxFontSizeMultiplier={1.7}>
               {title}
             </AppText>
             {message ? (
@@ -43,13 +46,21 @@ export default function Dialog({ title, message, actions = [], onClose, children
               </AppText>
             ) : null}
             {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} style={styles.action} {...action} />
-              ))}
-            </View>
-          </ScrollView>
+          </DialogBody>
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} style={styles.action} {...action} />
+            ))}
+          </View>
         </Direction>
+        {/* It lies beneath the dialog but follows it, since a browser focuses whatever comes first. */}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={[StyleSheet.absoluteFill, styles.outside]}
+          onPress={onClose}
+        />
+        <DoubleTapShield key={title} />
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -57,8 +68,15 @@ export default function Dialog({ title, message, actions = [], onClose, children
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  dialog: { width: '88%', maxWidth: 420, maxHeight: '86%', borderRadius: radius.dialog },
-  content: { padding: 20, gap: space.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  dialog: { width: '92%', maxWidth: 420, maxHeight: '86%', borderRadius: radius.dialog },
+  low: { maxWidth: 560, maxHeight: '94%' },
+  outside: { zIndex: -1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    padding: 20,
+    paddingTop: space.sm,
+  },
   action: { flexGrow: 1, minWidth: '45%' },
 });
