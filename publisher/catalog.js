@@ -1,11 +1,19 @@
+import { bookSchema, byNumber } from '../src/utils/library/catalog.js';
 import { deleteUnusedFiles, readCatalog, writeCatalog } from './libraryFolder.js';
 import { isQuranFallback, WORKS } from './works.js';
 
 const WORK_ORDER = new Map(WORKS.map((work, at) => [work.id, at]));
 const placeOf = (book) => WORK_ORDER.get(book.id) ?? WORKS.length;
 
-/** Adds books to the catalog or replaces them. The Quran fallback gives way to any other book. */
-export async function addToCatalog(libraryDir, books) {
+/** Those of a book's `facts` that the app reads, and its volumes. */
+export const catalogEntry = (facts, volumes) => ({
+  ...Object.fromEntries(Object.keys(bookSchema.entries).map((field) => [field, facts[field]])),
+  volumes: volumes.toSorted(byNumber),
+});
+
+/** Adds or replaces the book of each outcome that has one. The Quran fallback gives way to others. */
+export async function addToCatalog(libraryDir, outcomes) {
+  const books = outcomes.flatMap((outcome) => outcome.book ?? []);
   if (books.length === 0) return;
   const before = await readCatalog(libraryDir);
   const all = [...new Map([...before, ...books].map((book) => [book.id, book])).values()];

@@ -25,41 +25,42 @@ const OPTIONS = {
 
 function worksNamed(ids) {
   const unknown = ids.find((id) => !WORKS.some((work) => work.id === id));
-  if (unknown)
+  if (unknown) {
     throw new Error(`There is no work "${unknown}". The ids are in publisher/works.json.`);
+  }
   return ids.length > 0 ? WORKS.filter((work) => ids.includes(work.id)) : WORKS;
 }
 
-async function run({ values: { pdfs, check, remove, workers, help }, positionals: ids }) {
-  if (help) return console.log(USAGE);
+function assertUsage({ pdfs, check, remove, workers }, ids) {
   const actions = [pdfs, check, remove].filter((action) => action !== undefined);
-  if (
-    actions.length > 1 ||
-    pdfs === '' ||
-    (pdfs && ids.length > 0) ||
-    (remove && ids.length === 0)
-  ) {
-    throw new Error(USAGE);
-  }
-  if (workers !== undefined && !/^[1-9]\d?$/.test(workers))
+  const hasWrongIds = ids.length > 0 ? pdfs : remove;
+  if (actions.length > 1 || pdfs === '' || hasWrongIds) throw new Error(USAGE);
+  if (workers !== undefined && !/^[1-9]\d?$/.test(workers)) {
     throw new Error('--workers takes a number from 1 to 99.');
+  }
+}
+
+function outcomesOf({ pdfs, check, workers }, ids) {
   const options = {
     libraryDir: libraryDir(),
     workers: workers && Number(workers),
     onOutcome: createProgress(),
   };
+  if (check) return checkLibrary(ids, options);
+  // npm runs a script in the project's root, and leaves the user's own folder in INIT_CWD.
+  if (pdfs) return publishFolders(path.resolve(process.env.INIT_CWD ?? '', pdfs), options);
+  return publishWorks(worksNamed(ids), options);
+}
 
-  if (remove) {
-    await removeFromCatalog(options.libraryDir, ids);
+async function run({ values, positionals: ids }) {
+  if (values.help) return console.log(USAGE);
+  assertUsage(values, ids);
+  if (values.remove) {
+    await removeFromCatalog(libraryDir(), ids);
     return console.log(`Removed ${ids.join(', ')}.`);
   }
-  let outcomes;
-  if (check) outcomes = await checkLibrary(ids, options);
-  // npm runs a script in the project's root, and leaves the user's own folder in INIT_CWD.
-  else if (pdfs)
-    outcomes = await publishFolders(path.resolve(process.env.INIT_CWD ?? '', pdfs), options);
-  else outcomes = await publishWorks(worksNamed(ids), options);
-  if (!printSummary(check ? 'Checked' : 'Published', outcomes)) process.exitCode = 1;
+  const outcomes = await outcomesOf(values, ids);
+  if (!printSummary(values.check ? 'Checked' : 'Published', outcomes)) process.exitCode = 1;
 }
 
 try {

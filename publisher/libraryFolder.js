@@ -1,28 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { sha256Of } from './pinned.js';
+import { sha256Of, writeAtomically } from './files.js';
 
-const BOOK_FIELDS =
-  'id title titleArabic author authorArabic died category tradition language edition credit licence'.split(
-    ' ',
-  );
 const PUBLISHED_NAME = /-\d+\.[0-9a-f]{12}\.(pdf|json)$/;
 
 export const volumeFile = (libraryDir, remoteKey) => path.join(libraryDir, 'volumes', remoteKey);
-
-/** Whoever reads `file` sees the old content or the new, never a part. */
-export async function writeAtomically(file, content) {
-  // The backend serves no file whose name starts with a dot.
-  const partial = path.join(path.dirname(file), `.${randomUUID()}.partial`);
-  await mkdir(path.dirname(file), { recursive: true });
-  try {
-    await writeFile(partial, content, { flush: true });
-    await rename(partial, file);
-  } finally {
-    await rm(partial, { force: true });
-  }
-}
 
 /** A file is named after its content, so no catalog or cache ever points at changed bytes. */
 async function storeFile(libraryDir, volumeId, extension, bytes) {
@@ -45,21 +27,17 @@ export async function storeVolume(libraryDir, { bookId, number, pdf, index }) {
   };
 }
 
-export const catalogEntry = (facts, volumes) => ({
-  ...Object.fromEntries(BOOK_FIELDS.map((field) => [field, facts[field]])),
-  volumes: volumes.toSorted((a, b) => a.number - b.number),
-});
-
 /** The `{ remoteKey, sizeBytes, sha256 }` of every file of a book. */
 export const filesOf = (book) =>
-  book.volumes.flatMap((volume) => [volume, volume.index ?? []].flat());
+  book.volumes.flatMap((volume) => (volume.index ? [volume, volume.index] : [volume]));
 
 /** The books of the library, or none where there is no catalog yet. */
 export async function readCatalog(libraryDir) {
   const file = path.join(libraryDir, 'catalog.json');
   try {
     const books = JSON.parse(await readFile(file, 'utf8'));
-    if (!Array.isArray(books)) throw new Error('it is not a list of books');
+    const isBook = (book) => Array.isArray(book?.volumes);
+    if (!Array.isArray(books) || !books.every(isBook)) throw new Error('it is not a list of books');
     return books;
   } catch (error) {
     if (error.code === 'ENOENT') return [];

@@ -1,15 +1,13 @@
-import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { CACHE_DIR, sourcesDir } from '../scripts/paths.js';
+import { sha256Of, writeAtomically } from './files.js';
 
 const SILENCE_LIMIT_MS = 6000;
 
 export class SourceUnavailableError extends Error {}
-
-export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 /**
  * The bytes of a pinned source `{ file, url, bytes, sha256 }`: from SOURCES_DIR, the cache, or its
@@ -28,10 +26,7 @@ export async function readPinned(source) {
   if (kept && sha256Of(kept) === source.sha256) return kept;
 
   const bytes = verified(source, await download(source));
-  const partial = `${cached}.${randomUUID()}`;
-  await mkdir(path.dirname(cached), { recursive: true });
-  await writeFile(partial, bytes);
-  await rename(partial, cached);
+  await writeAtomically(cached, bytes);
   return bytes;
 }
 

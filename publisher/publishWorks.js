@@ -23,9 +23,6 @@ export async function publishWorks(works, { libraryDir, workers, onOutcome }) {
     await writeReceipt(libraryDir, work, book);
     return { book, unchanged: false };
   });
-  await addToCatalog(
-    libraryDir,
-    outcomes.flatMap((outcome) => outcome.book ?? []),
-  );
+  await addToCatalog(libraryDir, outcomes);
   return outcomes;
 }

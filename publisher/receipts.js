@@ -2,24 +2,30 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { ROOT } from '../scripts/paths.js';
-import { filesOf, volumeFile, writeAtomically } from './libraryFolder.js';
-import { sha256Of } from './pinned.js';
+import { sha256Of, writeAtomically } from './files.js';
+import { filesOf, volumeFile } from './libraryFolder.js';
 
 // A receipt records a finished work, so that a later or an interrupted run need not set it again.
 
 const TOOLS = /typst-ts-node-compiler$|harfbuzzjs$|pdf-lib$|@expo-google-fonts\/|\/quran[^/]*$/;
 
+const CODE_FOLDERS = ['publisher/text', 'publisher/typeset'];
+const CODE_FILES = [
+  'publisher/bundle/quranSource.js',
+  'src/utils/reader/direction.js',
+  'src/utils/text/digits.js',
+];
+
+const readText = (file) => readFileSync(path.join(ROOT, file), 'utf8');
+const filesIn = (folder) =>
+  readdirSync(path.join(ROOT, folder))
+    .sort()
+    .map((name) => path.join(folder, name));
+
 /** Changes with the code, the fonts and the tools that decide the bytes of a volume. */
 function digestTypesetter() {
-  const code = ['text', 'typeset']
-    .map((folder) => path.join(import.meta.dirname, folder))
-    .flatMap((folder) =>
-      readdirSync(folder)
-        .sort()
-        .map((name) => path.join(folder, name)),
-    )
-    .map((file) => readFileSync(file, 'utf8'));
-  const { packages } = JSON.parse(readFileSync(path.join(ROOT, 'package-lock.json'), 'utf8'));
+  const code = [...CODE_FOLDERS.flatMap(filesIn), ...CODE_FILES].map(readText);
+  const { packages } = JSON.parse(readText('package-lock.json'));
   const tools = Object.keys(packages).filter((name) => TOOLS.test(name));
   return sha256Of(JSON.stringify([code, tools.map((name) => packages[name].version)]));
 }

@@ -1,4 +1,5 @@
-import { catalogEntry, storeVolume } from './libraryFolder.js';
+import { catalogEntry } from './catalog.js';
+import { storeVolume } from './libraryFolder.js';
 import { readWork } from './readWork.js';
 import { typesetVolume } from './typeset/volume.js';
 

@@ -3,7 +3,15 @@ import path from 'node:path';
 import { runExpo } from './expo.js';
 import { ROOT, WEB_DIR } from './paths.js';
 
-const INPUT_FILES = ['App.js', 'index.js', 'app.config.js', 'package.json'];
+const INPUT_FILES = [
+  'App.js',
+  'index.js',
+  'app.config.js',
+  'babel.config.cjs',
+  'metro.config.cjs',
+  'package.json',
+  'package-lock.json',
+];
 const INPUT_FOLDERS = ['src', 'public', 'generated'];
 const WORKER = 'sw.js';
 
@@ -38,7 +46,8 @@ async function modifiedAt(file) {
 
 /** The worker is written last, so a build that was interrupted does not count. */
 export async function isWebBuildCurrent() {
-  const inputs = INPUT_FILES.map((name) => path.join(ROOT, name));
+  // A folder's own time tells of a file that was deleted from it.
+  const inputs = [...INPUT_FILES, ...INPUT_FOLDERS].map((name) => path.join(ROOT, name));
   for (const folder of INPUT_FOLDERS) {
     const names = await readdir(path.join(ROOT, folder), { recursive: true });
     inputs.push(...names.map((name) => path.join(ROOT, folder, name)));

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { GENERATED_DIR, ROOT } from '../../scripts/paths.js';
 import { buildPlaceIndex } from '../../server/placeIndex.js';
+import { sha256Of } from '../files.js';
 import { readPlaces } from './geonames.js';
 import { writeGenerated } from './output.js';
 
@@ -21,9 +21,8 @@ const INPUTS = [
 const STAMP = 'geocode/inputs.sha256';
 
 async function inputsStamp() {
-  const hash = createHash('sha256');
-  for (const file of INPUTS) hash.update(await readFile(path.join(ROOT, file)));
-  return hash.digest('hex');
+  const contents = await Promise.all(INPUTS.map((file) => readFile(path.join(ROOT, file))));
+  return sha256Of(Buffer.concat(contents));
 }
 
 const rounded = (degrees) => Number(degrees.toFixed(2));

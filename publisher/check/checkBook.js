@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { parseVolumeIndex } from '../../src/utils/reader/volumeIndex.js';
+import { sha256Of } from '../files.js';
 import { volumeFile } from '../libraryFolder.js';
-import { sha256Of } from '../pinned.js';
 import { readPdf } from '../readPdf.js';
 import { readSources } from '../readWork.js';
 import { PAGE } from '../typeset/styles.js';
@@ -27,15 +27,17 @@ function isSamePage(drawn, text) {
 
 function checkTypesetPdf(drawn, index, name) {
   for (const part of ['labels', 'contents']) {
-    if (!isDeepStrictEqual(drawn[part], index[part]))
+    if (!isDeepStrictEqual(drawn[part], index[part])) {
       throw new Error(`${name} and its index differ in their ${part}`);
+    }
   }
   const at = index.pages.findIndex((text, page) => !isSamePage(drawn.pages[page], text));
   if (at >= 0) throw new Error(`page ${at + 1} of ${name} does not have the text of its index`);
 }
 
 /** The source page, which ends with the licence, is the last before the book's own text. */
-const bodyOf = ({ pages }) => pages.slice(pages.findIndex((text) => text.includes('Licence:')) + 1);
+const bookPagesOf = ({ pages }) =>
+  pages.slice(pages.findIndex((text) => text.includes('Licence:')) + 1);
 
 /**
  * A worker's job: throws unless a book's files match the catalog and, where it was typeset from
@@ -58,6 +60,9 @@ export default async function checkBook({ book, work, libraryDir }) {
 
   const expected = wordsToPublish(work, await readSources(work));
   const inSourceOrder = work.markup?.volumeOrder ?? [...indexes.keys()];
-  checkWords(expected, inSourceOrder.flatMap((number) => bodyOf(indexes.get(number))).join('\n'));
+  checkWords(
+    expected,
+    inSourceOrder.flatMap((number) => bookPagesOf(indexes.get(number))).join('\n'),
+  );
   return expected.length;
 }

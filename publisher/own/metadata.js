@@ -58,8 +58,9 @@ function readFields(bytes) {
   }
   let fields;
   try {
+    const plain = source.replaceAll('\u00a0', ' ').replace(/\r\n?/g, '\n');
     // Every value stays text, so that a title such as 1001 or "No" is not read as something else.
-    fields = parse(source.replaceAll('\u00a0', ' '), { schema: 'failsafe', logLevel: 'error' });
+    fields = parse(plain, { schema: 'failsafe', logLevel: 'error' });
   } catch (error) {
     const cause = error.message.split(/:?\n/)[0];
     throw new Error(`${cause}. Write one "field: value" a line, and quote a value with a colon`);

@@ -1,8 +1,8 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { toLatinDigits } from '../../src/utils/text/digits.js';
-import { addToCatalog } from '../catalog.js';
-import { catalogEntry, readCatalog, storeVolume } from '../libraryFolder.js';
+import { addToCatalog, catalogEntry } from '../catalog.js';
+import { readCatalog, storeVolume } from '../libraryFolder.js';
 import { readPdf } from '../readPdf.js';
 import { QURAN_FALLBACK, WORKS } from '../works.js';
 import { readMetadata } from './metadata.js';
@@ -64,12 +64,14 @@ async function publishFolder(folder, libraryDir, takenIds) {
   const facts = await withFile(folder, names.find(isMetadata), LARGEST.metadata, (bytes) =>
     readMetadata(bytes, path.basename(folder)),
   );
-  if (takenIds.has(facts.id))
+  if (takenIds.has(facts.id)) {
     throw new Error(`another book has the id "${facts.id}"; set "id" in book.yaml`);
+  }
   takenIds.add(facts.id);
 
   const files = numberVolumes(names.filter(isPdf));
-  const [volumes, faults] = [[], []];
+  const volumes = [];
+  const faults = [];
   for (const { name, number } of files) {
     const store = (pdf) =>
       storeVolume(libraryDir, { bookId: facts.id, number, pdf, index: indexOf(pdf) });
@@ -87,6 +89,7 @@ async function publishFolder(folder, libraryDir, takenIds) {
  * catalog. Resolves to an outcome for each: `{ id, book, files }` or `{ id, error }`.
  */
 export async function publishFolders(root, { libraryDir, onOutcome }) {
+  // A damaged catalog should stop the run now, not at its end.
   await readCatalog(libraryDir);
   const takenIds = new Set([...WORKS, ...QURAN_FALLBACK].map((work) => work.id));
   const outcomes = [];
@@ -96,9 +99,6 @@ export async function publishFolders(root, { libraryDir, onOutcome }) {
     outcomes.push({ id: result.book?.id ?? folder, ...result });
     onOutcome?.(outcomes.at(-1), folders.length);
   }
-  await addToCatalog(
-    libraryDir,
-    outcomes.flatMap((outcome) => outcome.book ?? []),
-  );
+  await addToCatalog(libraryDir, outcomes);
   return outcomes;
 }

@@ -1,3 +1,4 @@
+import { byNumber } from '../../src/utils/library/catalog.js';
 import { normalize } from '../../src/utils/text/normalize.js';
 
 /** A larger number in a file's name is a year or a resolution. */
@@ -19,7 +20,5 @@ export function numberVolumes(names) {
   const tellsApart = (numbers) =>
     new Set(numbers).size === names.length && numbers.every((number) => number <= HIGHEST_VOLUME);
   const numbers = lists[0].map((_, place) => lists.map((list) => list[place])).find(tellsApart);
-  return sorted
-    .map((name, at) => ({ name, number: numbers?.[at] ?? at + 1 }))
-    .sort((a, b) => a.number - b.number);
+  return sorted.map((name, at) => ({ name, number: numbers?.[at] ?? at + 1 })).sort(byNumber);
 }

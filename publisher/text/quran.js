@@ -3,8 +3,6 @@ import { plainVolumes } from './plainVolumes.js';
 import { plainBlock, toArabicDigits } from './runs.js';
 
 const TRANSLATION_KINDS = { en: 'english', ur: 'urdu' };
-/** The first surah counts the basmala as an ayah, and the ninth has none. */
-const WITHOUT_OPENING_BASMALA = [1, 9];
 
 const ayahRuns = (text, at) => [
   { style: 'plain', text },
@@ -22,13 +20,12 @@ function ayahBlocks(surah, { language, translation }) {
 /** The volumes of the Quran, alone or with the work's `translation` under each ayah. */
 export async function readQuranVolumes(work) {
   const surahs = await readQuran();
-  const basmala = plainBlock('basmala', surahs[0].arabic[0]);
   const blocks = surahs.flatMap((surah) => {
     const name = `سورة ${surah.nameArabic}`;
     const title = work.language === 'en' ? `${surah.name} (${surah.number})` : name;
     return [
       plainBlock('heading', name, { listings: [{ title, depth: 1 }] }),
-      ...(WITHOUT_OPENING_BASMALA.includes(surah.number) ? [] : [basmala]),
+      ...(surah.basmala ? [plainBlock('basmala', surah.basmala)] : []),
       ...ayahBlocks(surah, work),
     ];
   });

@@ -17,8 +17,9 @@ export function markedVerse(text, prose) {
   const parts = unwrap(text)
     .split('%')
     .map((part) => part.trim());
-  if (parts.length === 2)
+  if (parts.length === 2) {
     return parts.every(fitsVerse) ? couplet(parts) : [prose(parts.join(' ٭ '))];
+  }
   const isEnclosed = (at) => at > 0 && at < parts.length - 1;
   let opens = true;
   return parts.map((part, at) => {

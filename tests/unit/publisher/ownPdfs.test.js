@@ -7,7 +7,7 @@ import { PDFHexString } from 'pdf-lib';
 import { readCatalog, volumeFile } from '../../../publisher/libraryFolder.js';
 import { readMetadata } from '../../../publisher/own/metadata.js';
 import { numberVolumes } from '../../../publisher/own/volumeNumbers.js';
-import { sha256Of } from '../../../publisher/pinned.js';
+import { sha256Of } from '../../../publisher/files.js';
 import { addNavigation } from '../../../publisher/typeset/navigation.js';
 import { ROOT } from '../../../scripts/paths.js';
 import { parseCatalog } from '../../../src/utils/library/catalog.js';
@@ -20,7 +20,7 @@ const facts = (text, folder = 'A Book') => readMetadata(Buffer.from(text), folde
 
 test('metadata is read as people type it', () => {
   const typed =
-    '\ufeffTitle:\u00a01001\r\n\r\nAuthor:  Someone \r\nCategory: Hadith\r\nTradition: SUNNI\r\nLanguage: AR\r\nTitle Arabic: كتاب\r\nDied: ٢٥٦\r\nLicense: CC0\r\nEdition:\r\n';
+    '\ufeffTitle:\u00a01001\r\n\r\nAuthor:  Someone \r\nCategory: Hadith\rTradition: SUNNI\r\nLanguage: AR\r\nTitle Arabic: كتاب\r\nDied: ٢٥٦\r\nLicense: CC0\r\nEdition:\r\n';
   assert.deepEqual(facts(typed, "Ma'ānī_2"), {
     id: 'maani-2',
     title: '1001',

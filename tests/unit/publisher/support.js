@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { sha256Of } from '../../../publisher/pinned.js';
+import { sha256Of } from '../../../publisher/files.js';
 import { listen } from '../../../server/listen.js';
 
 export async function scratchFolder(t) {
