@@ -140,3 +140,21 @@ test('a library that has books is left alone, with nothing fetched', async (t) =
   await start([pinnedWork('other')]);
   assert.deepEqual([await listedIds(), requests, lines], [['first'], ['first.txt'], []]);
 });
+
+test('a partly fetched shelf is completed by a later start, and only once', async (t) => {
+  const { pinnedWork, start, files, lines, listedIds, libraryDir } = await setUp(t);
+  const works = [pinnedWork('first'), pinnedWork('other')];
+  files.delete('other.txt');
+  await start(works);
+  await start(works);
+  assert.deepEqual(await listedIds(), ['first']);
+  assert.match(lines.at(-1), /other is left out until the next start.*status 404/);
+
+  pinnedWork('other');
+  await start(works);
+  assert.deepEqual(await listedIds(), ['first', 'other']);
+
+  await removeFromCatalog(libraryDir, ['other']);
+  await start(works);
+  assert.deepEqual(await listedIds(), ['first']);
+});
