@@ -1,7 +1,8 @@
 import compression from 'compression';
 import express from 'express';
 import path from 'node:path';
-import { geocodeRoute } from './geocode.js';
+import { createGeocodeRoute } from './geocode.js';
+import { readSightings } from './sightings.js';
 
 /** Ranges count the bytes of the file itself, so a ranged answer is never compressed. */
 const compressible = (request, response) =>
@@ -9,7 +10,8 @@ const compressible = (request, response) =>
 
 /** Expo names the files in these folders after their content. */
 const HASHED_FOLDERS = ['_expo', 'assets'];
-const REVALIDATE = { cacheControl: false, headers: { 'Cache-Control': 'no-cache' } };
+const NO_CACHE = { 'Cache-Control': 'no-cache' };
+const REVALIDATE = { cacheControl: false, headers: NO_CACHE };
 
 /** The backend: a library folder, city search and the web build. It keeps no log of requests. */
 export function createApp({ libraryDir, webDir }) {
@@ -25,10 +27,11 @@ export function createApp({ libraryDir, webDir }) {
     response.sendFile('catalog.json', { root: libraryDir, ...REVALIDATE }),
   );
   app.get('/hijri.json', (request, response) =>
-    response.sendFile('hijri.json', { root: libraryDir, ...REVALIDATE }, (error) => {
-      // A library that publishes no sighting has no adjustments.
-      if (error && !response.headersSent) response.json([]);
-    }),
+    readSightings(libraryDir).then(
+      (sightings) => response.set(NO_CACHE).json(sightings),
+      // An app keeps its last good copy, where an empty list would replace it.
+      (error) => response.status(500).json({ error: error.message }),
+    ),
   );
   app.use(
     '/volumes',
@@ -38,7 +41,7 @@ export function createApp({ libraryDir, webDir }) {
       index: false,
     }),
   );
-  app.get('/geocode', geocodeRoute);
+  app.get('/geocode', createGeocodeRoute());
 
   for (const folder of HASHED_FOLDERS) {
     const options = { fallthrough: false, immutable: true, maxAge: '1y' };

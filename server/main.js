@@ -1,12 +1,15 @@
 import { libraryDir, WEB_DIR } from '../scripts/paths.js';
 import { createApp } from './app.js';
 import { listen } from './listen.js';
+import { readSightings } from './sightings.js';
 
 const host = process.env.HOST || '127.0.0.1';
 const port = Number(process.env.PORT || 8080);
 
+await readSightings(libraryDir()).catch((error) => console.warn(error.message));
+
+const app = createApp({ libraryDir: libraryDir(), webDir: WEB_DIR });
 try {
-  const app = createApp({ libraryDir: libraryDir(), webDir: WEB_DIR });
   const { url } = await listen(app, { host, port });
   console.log(`Islamic Prayer Library is at ${url}`);
 } catch (error) {

@@ -77,6 +77,13 @@ test('sighting adjustments are empty until the library publishes some', async ()
   ]);
 });
 
+test('a mistake in the sightings is an error, so that apps keep their last copy', async () => {
+  await writeFile(path.join(dir, 'hijri.json'), '[{"monthKey":"1448-9","offsetDays":1}]');
+  const response = await request('/hijri.json');
+  assert.equal(response.status, 500);
+  assert.match((await response.json()).error, /entry 1, "monthKey"/);
+});
+
 test('nothing outside the served folders is sent, and nothing is logged', async (context) => {
   const logs = ['log', 'warn', 'error'].map((name) => context.mock.method(console, name));
   const addresses = [
