@@ -6,6 +6,7 @@ import { plainVolumes } from './plainVolumes.js';
 import { printedPages } from './printedPages.js';
 import { markQuotations } from './quotations.js';
 import { tidy } from './runs.js';
+import { markTitles } from './unmarkedTitles.js';
 
 /** A letter, a digit or an end of a quotation: what is never dropped. */
 const SUBSTANCE = /[\p{L}\p{N}\ue000\ue001]/u;
@@ -33,7 +34,8 @@ function joinFragments(lines) {
  * printed page, or a chapter where the source marks no pages.
  */
 export function readOpeniti(source, { category, markup = {} }) {
-  const pages = printedPages(markQuotations(bodyOf(source, markup), markup));
+  const body = markTitles(bodyOf(source, markup), markup);
+  const pages = printedPages(markQuotations(body, markup));
   const lines = withoutNoteCalls(pages.map((page) => page.text)).map((text) =>
     joinFragments(
       text
@@ -42,7 +44,7 @@ export function readOpeniti(source, { category, markup = {} }) {
         .filter((line) => line.text || line.kind === 'entry'),
     ),
   );
-  const toBlock = createBlockMaker(lines.flat(), { listsEntries: category === 'rijal' });
+  const toBlock = createBlockMaker(lines.flat(), { category, markup });
   if (pages.length === 1) return plainVolumes(lines[0].map(toBlock));
 
   const volumes = new Map();

@@ -8,8 +8,8 @@ const IN_PARENTHESES = String.raw`\((?= ?\p{L})((?:(?!\n##)[^()]|\([^()]{0,40}\)
 const MARKED = [
   `@QB@${upTo('@')}@QE@`,
   `﴿${upTo('﴿﴾')}﴾`,
-  // Between stars, a heading is only decorated.
-  String.raw`\*(?<!\n###[^\n]{0,200}) ?${IN_PARENTHESES} ?\*`,
+  // Between stars, a heading or the title after "(Chapter)" is only decorated.
+  String.raw`\*(?<!\n###[^\n]{0,200}|\(باب\) ?\*) ?${IN_PARENTHESES} ?\*`,
   String.raw`\^ ?${IN_PARENTHESES} ?\^`,
 ];
 const BRACED = String.raw`\{${upTo('{}')}\}`;

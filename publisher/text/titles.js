@@ -7,7 +7,7 @@ export const CHAPTER_TITLE = /^[^\p{L}\ue000]{0,15}(?:(?:ال)?(?:باب|فصل|
 const SURAH = String.raw`سورة (?:(?!مكية|مدنية|سورة)\p{L}+\)* ){1,2}(?=.{0,40}(?:مكية|مدنية))`;
 const NUMBERED_CHAPTER = String.raw`(?:المجلس|الباب) ال\p{L}+(?: عشر| وال\p{L}+ون)?`;
 const RUN_IN_TITLE = new RegExp(
-  String.raw`^\(*(?:[٠-٩]+\) )?(?:(?<whole>${SURAH}|${NUMBERED_CHAPTER})|(?<chapter>باب )|(?:فصل|احتجاج)(?=[: ]))`,
+  String.raw`^[(\[]*(?:[٠-٩]+[)\]] )?(?:(?<whole>${SURAH}|${NUMBERED_CHAPTER})|(?<chapter>باب\)? |مجلس يوم )|(?:فصل|احتجاج)(?=[: ]))`,
   'u',
 );
 
@@ -17,9 +17,27 @@ export function bareTitle(text) {
   return title.replace(/^\(([^()]*)\)\.?$|^\[([^[\]]*)\]\.?$/, '$1$2');
 }
 
+const LONGEST_UNMARKED_TITLE = 120;
+
 /** Many works leave their chapter titles unmarked, as short paragraphs. */
 export const looksLikeTitle = (text) =>
-  text.length <= 120 && CHAPTER_TITLE.test(text) && !/[،.؟]$|قال|\ue001/.test(text);
+  text.length <= LONGEST_UNMARKED_TITLE &&
+  CHAPTER_TITLE.test(text) &&
+  !/[،.؟]$|قال|\ue001/.test(text);
+
+/** A numbered or bracketed chapter title that the transcriber ran on into its text. */
+export const opensWithChapter = ({ kind, text }) =>
+  text.length > LONGEST_UNMARKED_TITLE &&
+  (kind === 'entry' ? /^\(?باب\)? / : /^\(باب\)? /).test(text);
+
+/** A kitab holds groups of chapters (abwab), which hold the chapters. */
+export function depthByWord(title) {
+  if (/^\P{L}*كتاب /u.test(title)) return 1;
+  return /^\P{L}*أبواب /u.test(title) ? 2 : 3;
+}
+
+/** Such a title as "3 - Chapter" or "Another chapter" does not say what it is about. */
+export const isNameless = (title) => /^\P{L}*(?:باب|فصل)(?: منه)?(?: آخر)?\P{L}*$/u.test(title);
 
 export const openingWords = (text) => text.split(' ', 8).join(' ');
 

@@ -6,6 +6,7 @@ const MARGINS = PAGE.top + PAGE.bottom;
 const PLAIN_HEIGHT = 780;
 const SHORTEST = 600;
 const TALLEST = 1560;
+const HEIGHT_STEP = 10;
 /** A long printed page closes up its lines by one of these, if that saves a page. */
 const SPACINGS = [1, 0.97, 0.94, 0.91, 0.88];
 const WELL_FILLED = 0.6;
@@ -36,7 +37,7 @@ export function pageHeightFor(sheets) {
   const needs = sheets.filter((sheet) => sheet.label).map((sheet) => heightOf(sheet.lines));
   if (needs.length === 0) return PLAIN_HEIGHT;
   let best = { height: SHORTEST, suited: 0 };
-  for (let height = SHORTEST; height <= TALLEST; height += 10) {
+  for (let height = SHORTEST; height <= TALLEST; height += HEIGHT_STEP) {
     const room = roomOn(height);
     const suits = (need) => need >= room * WELL_FILLED && need * SPACINGS.at(-1) <= room;
     const suited = needs.filter(suits).length;
@@ -61,11 +62,24 @@ function fillPages(lines, room) {
   return pages;
 }
 
+/** As many pages as `fillPages` needs, evenly filled, so that the last is not nearly empty. */
+function fillEvenly(lines, room) {
+  const filled = fillPages(lines, room);
+  if (filled.length === 1) return filled;
+  for (let share = heightOf(lines) / filled.length; share < room; share += HEIGHT_STEP) {
+    const pages = fillPages(lines, share);
+    if (pages.length === filled.length) return pages;
+  }
+  return filled;
+}
+
 /** Divides the lines of a sheet into pages `{ label, continued, spacing, lines }`. */
 export function paginate({ label, lines }, pageHeight) {
   const room = roomOn(pageHeight);
-  const { spacing, pages } = (label ? SPACINGS : [1])
-    .map((tried) => ({ spacing: tried, pages: fillPages(lines, room / tried) }))
-    .reduce((best, other) => (other.pages.length < best.pages.length ? other : best));
+  const countAt = (spacing) => fillPages(lines, room / spacing).length;
+  const spacing = label
+    ? SPACINGS.reduce((best, other) => (countAt(other) < countAt(best) ? other : best))
+    : 1;
+  const pages = (label ? fillEvenly : fillPages)(lines, room / spacing);
   return pages.map((own, at) => ({ label, continued: at > 0, spacing, lines: own }));
 }

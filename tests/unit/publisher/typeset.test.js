@@ -38,6 +38,18 @@ test('each printed page starts a page, and a long one continues under its number
   ]);
 });
 
+test('a long printed page is shared evenly between its pages', async () => {
+  const { index } = await typeset(BODY);
+  const [first, second] = index.pages.slice(-2).map((text) => text.length);
+  assert.ok(Math.abs(first - second) < first / 4, `${first} and ${second} characters`);
+});
+
+test('a volume keeps the height that its work gives it', async () => {
+  const [volume] = readOpeniti(markdown(BODY), work);
+  const { pdf } = await typesetVolume({ ...work, pageHeights: { 1: 1230 } }, volume, 1);
+  assert.equal((await PDFDocument.load(pdf)).getPage(0).getHeight(), 1230);
+});
+
 test('the PDF carries the labels, outline, title and direction, on pages of one size', async () => {
   const { pdf, index } = await typeset(BODY);
   const { labels, contents } = readPdf(Buffer.from(pdf));
