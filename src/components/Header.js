@@ -3,14 +3,14 @@ import { space, TOUCH_TARGET } from '../theme';
 import AppText from './AppText';
 
 /** A centred title over an optional position line, with round buttons at the sides. */
-export default function Header({ title, subtitle, start, end }) {
+export default function Header({ title, subtitle, level = 1, start, end }) {
   return (
     <View style={styles.header}>
       <View style={styles.side}>{start}</View>
       <View style={styles.middle}>
         <AppText
           role="heading"
-          aria-level={1}
+          aria-level={level}
           variant={subtitle ? 'row' : 'title'}
           align="center"
           numberOfLines={2}

@@ -7,7 +7,8 @@ export default function Loading() {
   const colors = useColors();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      // On phones this component does not read aria-label.
+      accessibilityLabel={t('common.loading')}
       color={colors.accent}
       style={styles.loading}
     />

@@ -7,7 +7,8 @@ export default function SwitchRow({ value, onChange, testID, ...rowProps }) {
   const toggle = (
     <Switch
       testID={testID}
-      aria-label={rowProps.title}
+      // On phones this component does not read aria-label.
+      accessibilityLabel={rowProps.title}
       hitSlop={12}
       value={value}
       onValueChange={onChange}

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import ChipGroup from '../components/ChipGroup';
 import DuaCategory from '../components/duas/DuaCategory';
 import PendingContent from '../components/PendingContent';
@@ -16,11 +16,6 @@ export default function DuasScreen() {
   const t = useT();
   const [category, setCategory] = useState(CATEGORIES[0]);
   const { data: index, retry } = useContent(loadDuaIndex);
-
-  // The next screen's code is run while the user chooses, and not after the tap.
-  useEffect(() => {
-    if (index) require('./DuaReaderScreen');
-  }, [index]);
 
   const flexBasis = useTextWidth(CHIP_WIDTH);
   const options = [...CATEGORIES, FAVORITES].map((value) => ({

@@ -1,12 +1,12 @@
 import { useDeferredValue, useState } from 'react';
-import EmptyState from '../components/EmptyState';
+import CatalogUnavailable from '../components/library/CatalogUnavailable';
 import LibraryBar from '../components/library/LibraryBar';
 import Shelves from '../components/library/Shelves';
 import Loading from '../components/Loading';
 import Screen from '../components/Screen';
 import { useT } from '../i18n';
 import { useBooks } from '../store/books';
-import { refreshCatalog, useCatalog } from '../store/catalog';
+import { useCatalog } from '../store/catalog';
 import { useWindowShape } from '../theme/windowShape';
 
 export default function LibraryScreen() {
@@ -29,11 +29,7 @@ export default function LibraryScreen() {
       ) : status === 'loading' ? (
         <Loading />
       ) : (
-        <EmptyState
-          icon="cloud-offline-outline"
-          message={t(status === 'ready' ? 'library.empty' : 'catalog.unavailable')}
-          action={{ label: t('common.retry'), onPress: refreshCatalog }}
-        />
+        <CatalogUnavailable isEmpty={status === 'ready'} />
       )}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { FlatList } from 'react-native';
 import Card from '../components/Card';
 import ListRow from '../components/ListRow';
@@ -35,11 +34,6 @@ export default function QuranScreen({ navigation }) {
   const t = useT();
   const { data: surahs, retry } = useContent(loadSurahList);
   const open = (place) => navigation.navigate('Surah', place);
-
-  // The next screen's code is run while the user chooses, and not after the tap.
-  useEffect(() => {
-    if (surahs) require('./SurahScreen');
-  }, [surahs]);
 
   // With no ayah in its address, a surah reopens where it was left, also after a browser's reload.
   function openFromStart(surah) {

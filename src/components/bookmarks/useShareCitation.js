@@ -4,11 +4,11 @@ import { shareText } from '../../services/sharing';
 import { showToast } from '../../store/toast';
 import AppText from '../AppText';
 import Dialog from '../Dialog';
-import { titleOf } from '../downloads/wording';
+import { authorOf, titleOf } from '../downloads/wording';
 
 function citationOf(t, language, { book, volume, page, label }) {
   return [
-    (language === 'ur' && book.authorArabic) || book.author,
+    authorOf(book, language),
     titleOf(book, language),
     book.edition,
     t('bookmarks.citation.volume', { number: volume.number }),

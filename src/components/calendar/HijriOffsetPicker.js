@@ -3,10 +3,9 @@ import { useT } from '../../i18n';
 import { useHijriOffset } from '../../store/hijri';
 import { space } from '../../theme';
 import { OFFSETS } from '../../utils/hijri/adjust';
+import { signed } from '../../utils/text/digits';
 import AppText from '../AppText';
 import ChipGroup from '../ChipGroup';
-
-const signed = (days) => (days > 0 ? `+${days}` : String(days).replace('-', '−'));
 
 /** The offset's chips over a line that explains the choice. The caller gives it a title. */
 export default function HijriOffsetPicker() {

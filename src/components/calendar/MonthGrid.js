@@ -23,6 +23,7 @@ export default function MonthGrid({ days, today, onPrevious, onNext, onOpenDay }
   return (
     <Card style={[styles.card, isNarrow && styles.narrow]}>
       <Header
+        level={2}
         title={formatHijriMonth(t, days[0].hijriDate)}
         subtitle={formatCivilMonths(t, days[0].civilDate, days.at(-1).civilDate)}
         start={arrow('chevron-back', 'calendar.previous', onPrevious)}

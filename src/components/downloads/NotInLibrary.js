@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useT } from '../../i18n';
 import { useBooksLoading } from '../../store/books';
-import { refreshCatalog, useCatalog } from '../../store/catalog';
+import { useCatalog } from '../../store/catalog';
 import EmptyState from '../EmptyState';
+import CatalogUnavailable from '../library/CatalogUnavailable';
 import Loading from '../Loading';
 
 /** Stands in for a book or volume that is not known: still loading, out of reach, or `message`. */
@@ -12,16 +13,7 @@ export default function NotInLibrary({ message }) {
   const loading = useBooksLoading();
   const unavailable = useCatalog((catalog) => catalog.status === 'unavailable');
   if (loading) return <Loading />;
-  if (unavailable) {
-    return (
-      <EmptyState
-        testID="catalog-unavailable"
-        icon="cloud-offline-outline"
-        message={t('catalog.unavailable')}
-        action={{ label: t('common.retry'), onPress: refreshCatalog }}
-      />
-    );
-  }
+  if (unavailable) return <CatalogUnavailable />;
   const openLibrary = () => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });
   return (
     <EmptyState

@@ -27,3 +27,5 @@ export function languageName(t, language) {
 
 /** A book's title in the interface's script, where the catalog has it. */
 export const titleOf = (book, language) => (language === 'ur' && book.titleArabic) || book.title;
+
+export const authorOf = (book, language) => (language === 'ur' && book.authorArabic) || book.author;

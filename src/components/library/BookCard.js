@@ -5,13 +5,13 @@ import { useShelf } from '../../store/shelf';
 import { radius, space, useColors } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
-import { joinFacts } from '../downloads/wording';
+import { authorOf, joinFacts } from '../downloads/wording';
 import Icon from '../Icon';
 
 function BookCard({ book, onOpen }) {
   const t = useT();
   const colors = useColors();
-  const author = (useLanguage() === 'ur' && book.authorArabic) || book.author;
+  const author = authorOf(book, useLanguage());
   const total = book.volumes.length;
   const stored = useShelf((shelf) => book.volumes.filter(({ id }) => shelf[id]).length);
   const facts = [

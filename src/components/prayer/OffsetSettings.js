@@ -4,14 +4,13 @@ import { useToday } from '../../store/today';
 import { prayerDay } from '../../utils/prayer/days';
 import { TIME_NAMES } from '../../utils/prayer/names';
 import { MAX_OFFSET_MINUTES } from '../../utils/prayer/times';
+import { signed } from '../../utils/text/digits';
 import { formatClock } from '../../utils/time/format';
 import Card from '../Card';
 import ControlRow from '../ControlRow';
 import Hint from '../Hint';
 import SectionTitle from '../SectionTitle';
 import Stepper from '../Stepper';
-
-const signed = (minutes) => (minutes > 0 ? `+${minutes}` : String(minutes).replace('-', '−'));
 
 /** A stepper for each time. With `inputs`, each also shows what it makes of today's time. */
 export default function OffsetSettings({ offsets, inputs, onChange }) {

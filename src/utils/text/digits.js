@@ -15,3 +15,6 @@ export function parseWholeNumber(typed) {
   const isWhole = /^(\d{1,15}|[1-9]\d{0,2}([,\u066c]\d{3}){1,4})$/.test(text);
   return isWhole ? Number(text.replace(/\D/g, '')) : null;
 }
+
+/** A number with its sign, as in +2, 0 and −2. */
+export const signed = (number) => (number > 0 ? `+${number}` : String(number).replace('-', '−'));

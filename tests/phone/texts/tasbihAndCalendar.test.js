@@ -48,6 +48,13 @@ describe('the tasbih', () => {
     expect(pulses('strong')).toBe(2);
   });
 
+  test('the vibration switch has a name that a phone reads aloud', async () => {
+    await launchApp('/tasbih');
+    expect((await screen.findByRole('switch')).props.accessibilityLabel).toBe(
+      'Vibrate on each tap',
+    );
+  });
+
   test('each tap is saved, and undoing a reset keeps the taps made since', async () => {
     await launchApp('/tasbih');
     for (const count of [1, 2, 3]) {

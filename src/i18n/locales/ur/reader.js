@@ -47,7 +47,7 @@ export default {
   'reader.numbering.remove': 'نمبر ہٹا دیں',
   'reader.page': 'صفحہ {page}',
   'reader.pageAndPrinted': 'صفحہ {page}، مطبوعہ {label}',
-  'reader.pageOf': '{pageCount} میں سے صفحہ {page}',
+  'reader.pageOf': 'صفحہ {page} از {pageCount}',
   'reader.paper': 'کاغذ',
   'reader.paper.night': 'رات',
   'reader.paper.sepia': 'بادامی',
@@ -66,7 +66,7 @@ export default {
   'reader.title': 'مطالعہ',
   'reader.unknownVolume': 'کتب خانے میں ایسی کوئی جلد نہیں۔',
   'reader.unread': 'نئی',
-  'reader.volumeAndPageOf': 'جلد {number}، {pageCount} میں سے صفحہ {page}',
+  'reader.volumeAndPageOf': 'جلد {number} · صفحہ {page} از {pageCount}',
   'reader.volumeShort': 'جلد {number}',
   'reader.volumes': 'جلدیں',
 };
