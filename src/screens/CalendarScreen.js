@@ -18,7 +18,8 @@ import { daysOfMonth } from '../utils/hijri/month';
 export default function CalendarScreen({ navigation }) {
   const t = useT();
   const calendar = useHijriCalendar();
-  const { civilDate, hijriCivilDate } = useToday();
+  const today = useToday();
+  const { hijriCivilDate } = today;
   const [browsedIndex, setBrowsedIndex] = useState(null);
   const index = browsedIndex ?? nearestMonthIndex(calendar, hijriCivilDate);
   const days = daysOfMonth(calendar, index);
@@ -28,7 +29,7 @@ export default function CalendarScreen({ navigation }) {
   const grid = (
     <MonthGrid
       days={days}
-      today={civilDate}
+      today={today}
       onPrevious={isFirst ? undefined : () => setBrowsedIndex(index - 1)}
       onNext={isLast ? undefined : () => setBrowsedIndex(index + 1)}
       onOpenDay={openDay}

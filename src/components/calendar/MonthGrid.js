@@ -50,7 +50,8 @@ export default function MonthGrid({ days, today, onPrevious, onNext, onOpenDay }
               <DayCell
                 key={weekday}
                 day={day}
-                isToday={day.civilDate === today}
+                isToday={day.civilDate === today.civilDate}
+                isCurrent={day.civilDate === today.hijriCivilDate}
                 onPress={() => onOpenDay(day.civilDate)}
               />
             ) : (

@@ -149,6 +149,14 @@ describe('the calendar', () => {
     { monthKey: '1448-09', offsetDays: -1, timezones: ['Asia/Karachi'] },
   ]);
 
+  test('after Maghrib on the last day of a month, the new month marks its first day', async () => {
+    now.mockReturnValue(Date.parse('2027-02-07T18:23+05:00'));
+    await launchApp('/calendar');
+    await screen.findByLabelText(/^1 Ramadan 1448 AH.*Began at Maghrib/);
+    press('Previous month');
+    expect(screen.getByLabelText(/^30 Sha.*Today/)).toBeOnTheScreen();
+  });
+
   test('acceptance check 11: an offset of +1 shifts every date, and the marks with them', async () => {
     await launchApp('/calendar');
     await screen.findByText('Ramadan 1448');

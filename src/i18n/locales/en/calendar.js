@@ -16,6 +16,7 @@ export default {
   'calendar.hijriMonth.11': "Dhu al-Qa'da",
   'calendar.hijriMonth.12': 'Dhu al-Hijja',
   'calendar.hijriMonthOfYear': '{month} {year}',
+  'calendar.begun': 'Began at Maghrib',
   'calendar.next': 'Next month',
   'calendar.nightBefore': 'The night begins at Maghrib on the day before.',
   'calendar.noHijriDate': 'Outside the Hijri table',

@@ -16,6 +16,7 @@ export default {
   'calendar.hijriMonth.11': 'ذوالقعدہ',
   'calendar.hijriMonth.12': 'ذوالحجہ',
   'calendar.hijriMonthOfYear': '{month} {year}ھ',
+  'calendar.begun': 'مغرب سے شروع ہو چکی ہے',
   'calendar.next': 'اگلا مہینہ',
   'calendar.nightBefore': 'یہ رات گزشتہ دن کی مغرب سے شروع ہوتی ہے۔',
   'calendar.noHijriDate': 'ہجری تقویم کی حد سے باہر',
