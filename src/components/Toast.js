@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     alignItems: 'center',
+    alignContent: 'center',
     borderRadius: radius.card,
     backgroundColor: palettes.dark.border,
   },

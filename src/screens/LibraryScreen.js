@@ -13,15 +13,18 @@ export default function LibraryScreen() {
   const t = useT();
   const books = useBooks();
   const status = useCatalog((state) => state.status);
+  // Until the cached catalog is read, the stored books would pass for the whole library.
+  const isReadingCache = useCatalog((state) => state.status === 'loading' && !state.refreshing);
+  const hasList = books.length > 0 && !isReadingCache;
   const [query, setQuery] = useState('');
   const [section, setSection] = useState('all');
   // The field answers each key at once, and the list follows.
   const listedQuery = useDeferredValue(query.trim());
-  const barHasTitle = useWindowShape().isLow && books.length > 0;
+  const barHasTitle = useWindowShape().isLow && hasList;
 
   return (
     <Screen title={barHasTitle ? null : t('tab.library')} scroll={false}>
-      {books.length > 0 ? (
+      {hasList ? (
         <>
           <LibraryBar query={query} onQuery={setQuery} section={section} onSection={setSection} />
           <Shelves books={books} query={listedQuery} section={section} onSection={setSection} />

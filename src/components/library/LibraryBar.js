@@ -36,6 +36,6 @@ const styles = StyleSheet.create({
   edge: { borderBottomWidth: StyleSheet.hairlineWidth },
   search: { marginHorizontal: space.lg, marginTop: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
-  searchBeside: { flexGrow: 1, flexShrink: 1, flexBasis: 260, marginVertical: space.xs },
-  tabsBeside: { flexShrink: 1, flexBasis: 336, alignSelf: 'stretch' },
+  searchBeside: { flex: 1, marginVertical: space.xs },
+  tabsBeside: { flexBasis: 336, maxWidth: '56%', alignSelf: 'stretch' },
 });
