@@ -10,6 +10,7 @@ import { useLanguage, useT } from '../i18n';
 import { loadSurah } from '../services/texts';
 import { numberParam } from '../utils/quran/ayah';
 import { surahName } from '../utils/quran/names';
+import { joinFacts } from '../utils/text/facts';
 
 export default function SurahScreen({ navigation, route: { params } }) {
   const t = useT();
@@ -38,7 +39,10 @@ export default function SurahScreen({ navigation, route: { params } }) {
     <Screen
       scroll={false}
       title={surahName(surah, language)}
-      subtitle={`${t(`quran.${surah.place}`)} · ${t('quran.ayahCount', { count: surah.arabic.length })}`}
+      subtitle={joinFacts([
+        t(`quran.${surah.place}`),
+        t('quran.ayahCount', { count: surah.arabic.length }),
+      ])}
       actions={
         <IconButton
           icon="language-outline"

@@ -3,10 +3,11 @@ import { useT } from '../../i18n';
 import { useProgress } from '../../store/downloads';
 import { space } from '../../theme';
 import { downloadBytes } from '../../utils/downloads/records';
+import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import ProgressBar from '../ProgressBar';
 import { useQueueHold } from './useQueueHold';
-import { formatSize, joinFacts, paceFacts } from './wording';
+import { formatSize, paceFacts } from './wording';
 
 const PHASE_KEYS = { idle: 'download.queued', verifying: 'download.verifying' };
 

@@ -5,13 +5,13 @@ import { cancelDownloads, pauseDownloads, useJobs } from '../../store/downloads'
 import { useShelf } from '../../store/shelf';
 import { column, space, useColors } from '../../theme';
 import { awaitsPdf } from '../../utils/downloads/groups';
+import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import ConfirmDialog from '../ConfirmDialog';
 import IconButton from '../IconButton';
 import QueuePace from './QueuePace';
 import { useDownloadRequest } from './useDownloadRequest';
-import { joinFacts } from './wording';
 
 const idsOf = (jobs) => jobs.map(({ volume }) => volume.id);
 

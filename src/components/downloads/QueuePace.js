@@ -2,9 +2,10 @@ import { StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
 import { useProgress } from '../../store/downloads';
 import { downloadBytes, sumOf } from '../../utils/downloads/records';
+import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import { useQueueHold } from './useQueueHold';
-import { formatSize, joinFacts, paceFacts } from './wording';
+import { formatSize, paceFacts } from './wording';
 
 /** The bytes that the `queued` jobs have to go, their joint speed and the time left. */
 export default function QueuePace({ queued }) {

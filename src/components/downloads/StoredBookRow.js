@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { space } from '../../theme';
 import { storedBytes } from '../../utils/downloads/records';
+import { joinFacts } from '../../utils/text/facts';
 import ListRow from '../ListRow';
 import DeleteButton from './DeleteButton';
-import { formatSize, joinFacts, titleOf } from './wording';
+import { formatSize, titleOf } from './wording';
 
 /** Heads a book's volumes in Downloads. It opens the book, and deletes the whole set. */
 export default function StoredBookRow({ book, volumes, entries }) {

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { radius, space, useColors } from '../../theme';
 import { downloadBytes, sumOf } from '../../utils/downloads/records';
+import { joinFacts } from '../../utils/text/facts';
 import { startsRightToLeft } from '../../utils/text/script';
 import AppText from '../AppText';
 import Card from '../Card';
 import Ornament from '../Ornament';
-import { formatSize, joinFacts, languageName } from './wording';
+import { formatSize, languageName } from './wording';
 
 /** A longer title would fill a phone's screen in display type. */
 const DISPLAY_LETTERS = 40;

@@ -8,6 +8,7 @@ import { space, TOUCH_TARGET } from '../../theme';
 import { useTextWidth } from '../../theme/windowShape';
 import { awaitsPdf } from '../../utils/downloads/groups';
 import { downloadBytes, holdsPdf } from '../../utils/downloads/records';
+import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Card from '../Card';
@@ -15,7 +16,7 @@ import JobControls from './JobControls';
 import { useDownloadRequest } from './useDownloadRequest';
 import VolumeActions from './VolumeActions';
 import VolumeSeal from './VolumeSeal';
-import { formatSize, joinFacts, titleOf } from './wording';
+import { formatSize, titleOf } from './wording';
 
 /** By what Download would do, what a volume that is not in the queue says about itself. */
 const RESTING_KEYS = { start: 'download.notDownloaded', update: 'download.updateAvailable' };

@@ -2,8 +2,6 @@ import { roundDuration, roundSize } from '../../utils/downloads/rounding';
 
 const LANGUAGE_CODES = ['ar', 'en', 'fa', 'ur'];
 
-export const joinFacts = (facts) => facts.filter(Boolean).join(' · ');
-
 export function formatSize(t, bytes) {
   const { unit, value } = roundSize(bytes);
   return t(`size.${unit}`, { value });

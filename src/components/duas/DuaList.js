@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { space, useColors } from '../../theme';
+import { joinFacts } from '../../utils/text/facts';
 import Card from '../Card';
 import ListRow from '../ListRow';
 import FavoriteStar from './FavoriteStar';
@@ -13,7 +14,7 @@ export default function DuaList({ duas }) {
   const navigation = useNavigation();
   const { border } = useColors();
   const detailOf = ({ tradition, urdu }) =>
-    `${t(`tradition.${tradition}`)} · ${t(`duas.languages.${urdu}`)}`;
+    joinFacts([t(`tradition.${tradition}`), t(`duas.languages.${urdu}`)]);
   return (
     <Card flush>
       {duas.map((dua, at) => (

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { useShelf } from '../../store/shelf';
 import { radius, space, useColors } from '../../theme';
+import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import Card from '../Card';
-import { authorOf, joinFacts } from '../downloads/wording';
+import { authorOf } from '../downloads/wording';
 import Icon from '../Icon';
 
 function BookCard({ book, onOpen }) {

@@ -1,5 +1,6 @@
 import { useT } from '../../i18n';
 import { formatCoordinates } from '../../utils/location/coordinates';
+import { joinFacts } from '../../utils/text/facts';
 import ListRow from '../ListRow';
 
 /** A place with its coordinates and zone, or the lack of one. */
@@ -9,7 +10,7 @@ export default function PlaceRow({ place, ...rowProps }) {
     <ListRow
       icon="location-outline"
       title={place ? place.name || t('location.unnamed') : t('location.set')}
-      detail={place && `${formatCoordinates(place)} · ${place.timezone}`}
+      detail={place && joinFacts([formatCoordinates(place), place.timezone])}
       {...rowProps}
     />
   );

@@ -4,6 +4,7 @@ import { playVoice, stopVoice, usePlayback } from '../../store/playback';
 import { showToast } from '../../store/toast';
 import { space, TOUCH_TARGET } from '../../theme';
 import { TONE } from '../../utils/prayer/voices';
+import { joinFacts } from '../../utils/text/facts';
 import ChoiceCard from '../ChoiceCard';
 import IconButton from '../IconButton';
 import SectionTitle from '../SectionTitle';
@@ -28,7 +29,7 @@ export default function VoicePicker({ slot, voices, value, onChange }) {
             <ChoiceCard
               testID={`voice-${slot}-${id}`}
               title={t(`prayer.voice.${id}`)}
-              detail={`${t(`tradition.${tradition}`)} · ${t(`prayer.voice.${id}.credit`)}`}
+              detail={joinFacts([t(`tradition.${tradition}`), t(`prayer.voice.${id}.credit`)])}
               selected={id === value}
               onPress={() => onChange(id)}
               style={styles.choice}

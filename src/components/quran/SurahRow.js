@@ -3,6 +3,7 @@ import { useLanguage, useT } from '../../i18n';
 import { space, useColors } from '../../theme';
 import { useTextWidth } from '../../theme/windowShape';
 import { surahName } from '../../utils/quran/names';
+import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import Card from '../Card';
 
@@ -27,7 +28,7 @@ export default function SurahRow({ surah, onPress }) {
           {surahName(surah, language)}
         </AppText>
         <AppText variant="detail" tone="muted">
-          {`${surah.meaning[language]} · ${t('quran.ayahCount', { count: surah.ayahCount })}`}
+          {joinFacts([surah.meaning[language], t('quran.ayahCount', { count: surah.ayahCount })])}
         </AppText>
       </View>
       {language === 'ur' ? null : (

@@ -1,3 +1,4 @@
+import { joinFacts } from '../text/facts.js';
 import { partsOf } from '../time/civilDate.js';
 
 // In each of these, `t` is the interface's lookup function.
@@ -17,7 +18,7 @@ export const formatHijriMonth = (t, { year, month }) =>
 /** Such as "17 Rabi al-Awwal · Shia tradition". */
 export function formatOccasionDate(t, { hijriMonth, hijriDay, account }) {
   const date = `${hijriDay} ${monthName(t, hijriMonth)}`;
-  return account ? `${date} · ${t(`calendar.account.${account}`)}` : date;
+  return joinFacts([date, account && t(`calendar.account.${account}`)]);
 }
 
 /** Such as "February – March 2027". */

@@ -50,7 +50,7 @@ describe('the tasbih', () => {
 
   test('the vibration switch has a name that a phone reads aloud', async () => {
     await launchApp('/tasbih');
-    expect((await screen.findByRole('switch')).props.accessibilityLabel).toBe(
+    expect((await screen.findByLabelText(/^Vibrate/)).props.accessibilityLabel).toBe(
       'Vibrate on each tap',
     );
   });

@@ -21,7 +21,7 @@ export default {
   'book.volumes': '{count} جلدیں',
   'book.volumes.one': '1 جلد',
   'catalog.unavailable': 'کتب خانے کی فہرست کے لیے ایک بار انٹرنیٹ درکار ہے',
-  'download.all': 'سب ڈاؤن لوڈ کریں · {size}',
+  'download.all': 'سب ڈاؤن لوڈ کریں\u2002·\u2002{size}',
   'download.amount': '{total} میں سے {done}',
   'download.browse': 'کتب خانہ دیکھیں',
   'download.delete': 'حذف کریں: {name}',

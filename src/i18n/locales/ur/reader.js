@@ -66,7 +66,7 @@ export default {
   'reader.title': 'مطالعہ',
   'reader.unknownVolume': 'کتب خانے میں ایسی کوئی جلد نہیں۔',
   'reader.unread': 'نئی',
-  'reader.volumeAndPageOf': 'جلد {number} · صفحہ {page} از {pageCount}',
+  'reader.volumeAndPageOf': 'جلد {number}\u2002·\u2002صفحہ {page} از {pageCount}',
   'reader.volumeShort': 'جلد {number}',
   'reader.volumes': 'جلدیں',
 };
