@@ -54,12 +54,7 @@ export default function Dialog({ title, message, actions = [], onClose, children
           </View>
         </Direction>
         {/* It lies beneath the dialog but follows it, since a browser focuses whatever comes first. */}
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={[StyleSheet.absoluteFill, styles.outside]}
-          onPress={onClose}
-        />
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <DoubleTapShield key={title} />
       </KeyboardAvoidingView>
     </Modal>
@@ -68,9 +63,8 @@ export default function Dialog({ title, message, actions = [], onClose, children
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  dialog: { width: '92%', maxWidth: 420, maxHeight: '86%', borderRadius: radius.dialog },
+  dialog: { zIndex: 1, width: '92%', maxWidth: 420, maxHeight: '86%', borderRadius: radius.dialog },
   low: { maxWidth: 560, maxHeight: '94%' },
-  outside: { zIndex: -1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -12,5 +12,9 @@ export default function DoubleTapShield() {
     return () => clearTimeout(timer);
   }, []);
 
-  return isUp ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return isUp ? (
+    <View collapsable={false} style={[StyleSheet.absoluteFill, styles.shield]} />
+  ) : null;
 }
+
+const styles = StyleSheet.create({ shield: { zIndex: 2 } });
