@@ -1,5 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { Platform, StyleSheet } from 'react-native';
+import { clamp } from '../utils/clamp';
 import { TOUCH_TARGET, useColors } from '../theme';
 import Direction, { useIsRtl } from './Direction';
 import useSliderHold from './useSliderHold';
@@ -36,7 +37,7 @@ export default function Slider({
     accessibilityActions: ACTIONS,
     onAccessibilityAction({ nativeEvent: { actionName } }) {
       const next = value + (actionName === 'increment' ? step : -step);
-      move(Math.max(min, Math.min(max, next)));
+      move(clamp(next, min, max));
     },
   };
   return (

@@ -7,15 +7,16 @@ import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
 import SearchField from '../components/SearchField';
+import useWhileFocused from '../components/useWhileFocused';
 import { useT } from '../i18n';
 import { useBookmarks } from '../store/bookmarks';
 import { column, space } from '../theme';
-import { groupByBook } from '../utils/bookmarks/listing';
+import { bookmarksByBook } from '../utils/bookmarks/listing';
 
 export default function BookmarksScreen({ navigation }) {
   const t = useT();
-  const records = useBookmarks();
-  const groups = useMemo(() => groupByBook(records), [records]);
+  const records = useWhileFocused(useBookmarks);
+  const groups = useMemo(() => bookmarksByBook(records), [records]);
   const [query, setQuery] = useState('');
   const shownQuery = useDeferredValue(query);
   const [isTransferring, setTransferring] = useState(false);

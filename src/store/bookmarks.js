@@ -2,11 +2,11 @@ import {
   changeRecord,
   EMPTY_RECORD,
   newMark,
-  QURAN_ID,
   reconcile,
   recordSchema,
 } from '../utils/bookmarks/record';
 import { withoutVolumes } from '../utils/downloads/records';
+import { QURAN_ID } from '../utils/library/catalog';
 import { useStorageStatus } from './persistence/records';
 import { createPersistedCollection } from './persistence/stores';
 import { say } from './settings';
@@ -74,8 +74,10 @@ export function restoreJustRemoved(volumeId, isHere) {
   return true;
 }
 
-export const useHasBookmarks = () =>
-  useBookmarks((records) => Object.values(records).some(({ marks }) => marks.length > 0));
+export const hasBookmarks = (records = useBookmarks.getState()) =>
+  Object.values(records).some(({ marks }) => marks.length > 0);
+
+export const useHasBookmarks = () => useBookmarks(hasBookmarks);
 
 const isAyah = (surah, ayah) => (mark) => mark.surah === surah && mark.ayah === ayah;
 

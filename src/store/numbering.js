@@ -1,14 +1,13 @@
 import * as v from 'valibot';
+import { wholeNumber } from '../utils/wholeNumber';
 import { createPersistedCollection } from './persistence/stores';
 
 export const MAX_PRINTED = 99_999;
 
-const fromOne = v.pipe(v.number(), v.integer(), v.minValue(1));
-
 /** "This page is printed N", by volume id, for files that bring no printed numbers. */
 const useNumbering = createPersistedCollection({
   name: 'numbering',
-  schema: v.object({ sha256: v.string(), page: fromOne, printed: fromOne }),
+  schema: v.object({ sha256: v.string(), page: wholeNumber(1), printed: wholeNumber(1) }),
 });
 
 /** The volume's `{ page, printed }`, unless it was set for another file. */

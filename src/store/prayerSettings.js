@@ -3,12 +3,11 @@ import * as v from 'valibot';
 import { ASR_SCHOOLS, METHOD_IDS } from '../utils/prayer/methods';
 import { byTimeName, PRAYER_NAMES } from '../utils/prayer/names';
 import { MAX_OFFSET_MINUTES } from '../utils/prayer/times';
+import { wholeNumber } from '../utils/wholeNumber';
 import { useLocation } from './location';
 import { createPersistedStore } from './persistence/stores';
 
 export const MAX_REMINDER_MINUTES = 60;
-
-const minutes = (min, max) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
 /** `method` is null until the user picks one. A null voice follows the method's tradition. */
 export const usePrayerSettings = createPersistedStore({
@@ -16,11 +15,11 @@ export const usePrayerSettings = createPersistedStore({
   schema: v.object({
     method: v.nullable(v.picklist(METHOD_IDS)),
     asrSchool: v.picklist(ASR_SCHOOLS),
-    offsets: v.strictObject(byTimeName(() => minutes(-MAX_OFFSET_MINUTES, MAX_OFFSET_MINUTES))),
+    offsets: v.strictObject(byTimeName(() => wholeNumber(-MAX_OFFSET_MINUTES, MAX_OFFSET_MINUTES))),
     alertsOn: v.object(byTimeName(() => v.boolean())),
     voiceId: v.nullable(v.string()),
     fajrVoiceId: v.nullable(v.string()),
-    reminderMin: minutes(0, MAX_REMINDER_MINUTES),
+    reminderMin: wholeNumber(0, MAX_REMINDER_MINUTES),
   }),
   defaults: {
     method: null,

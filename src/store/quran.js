@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import { TRANSLATIONS } from '../data/textCredits';
+import { wholeNumber } from '../utils/wholeNumber';
 import { createPersistedStore } from './persistence/stores';
 import { useSettings } from './settings';
 
 const translationIn = (language) =>
   v.picklist(Object.keys(TRANSLATIONS).filter((id) => TRANSLATIONS[id].language === language));
-const ordinal = v.pipe(v.number(), v.integer(), v.minValue(1));
 
 /** `translations` holds the choice for each language; Settings holds the language. */
 const useQuranOptions = createPersistedStore({
@@ -19,7 +19,9 @@ const useQuranOptions = createPersistedStore({
 
 export const useQuranPosition = createPersistedStore({
   key: 'quranPosition',
-  schema: v.object({ position: v.nullable(v.object({ surah: ordinal, ayah: ordinal })) }),
+  schema: v.object({
+    position: v.nullable(v.object({ surah: wholeNumber(1), ayah: wholeNumber(1) })),
+  }),
   defaults: { position: null },
 });
 

@@ -1,4 +1,6 @@
 // Trigonometry in degrees.
+import { clamp } from './clamp.js';
+
 const RADIANS = Math.PI / 180;
 
 export const sin = (degrees) => Math.sin(degrees * RADIANS);
@@ -7,7 +9,7 @@ export const tan = (degrees) => Math.tan(degrees * RADIANS);
 export const atan2 = (y, x) => Math.atan2(y, x) / RADIANS;
 
 /** Rounding can carry a sine just past 1. */
-export const asin = (sine) => Math.asin(Math.max(-1, Math.min(1, sine))) / RADIANS;
+export const asin = (sine) => Math.asin(clamp(sine, -1, 1)) / RADIANS;
 
 /** The same direction, from 0 up to 360. */
 export const toBearing = (degrees) => ((degrees % 360) + 360) % 360;

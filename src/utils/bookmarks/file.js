@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { bookSchema, volumeSchema } from '../library/catalog.js';
-import { MAX_NOTE_LENGTH, noteLength, QURAN_ID } from './record.js';
+import { bookSchema, QURAN_ID, volumeSchema } from '../library/catalog.js';
+import { wholeNumber } from '../wholeNumber.js';
+import { MAX_NOTE_LENGTH, noteLength } from './record.js';
 
 const FORMAT = 'islamic-prayer-library/bookmarks';
 const VERSION = 1;
@@ -16,16 +17,15 @@ export class ImportRefusal extends Error {
   }
 }
 
-const upTo = (max) => v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(max));
 const name = v.pipe(v.string(), v.maxLength(200));
 const fitsNote = v.check((note) => noteLength(note) <= MAX_NOTE_LENGTH);
 
 const pageFields = {
-  page: upTo(1e9),
+  page: wholeNumber(1, 1e9),
   label: v.nullish(name, null),
   sha256: volumeSchema.entries.sha256,
 };
-const ayahFields = { surah: upTo(114), ayah: upTo(286), surahName: name };
+const ayahFields = { surah: wholeNumber(1, 114), ayah: wholeNumber(1, 286), surahName: name };
 
 const bookmarksOf = (placeFields) =>
   v.array(

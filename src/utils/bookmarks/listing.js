@@ -1,6 +1,6 @@
+import { QURAN_ID } from '../library/catalog.js';
 import { compileQuery } from '../search/pattern.js';
 import { wordsOf } from '../text/normalize.js';
-import { QURAN_ID } from './record.js';
 
 const positionOf = ({ surah, ayah, page }) => (surah ? surah * 1000 + ayah : page);
 const byPlace = (a, b) => positionOf(a) - positionOf(b) || a.createdAt - b.createdAt;
@@ -9,7 +9,7 @@ const byPlace = (a, b) => positionOf(a) - positionOf(b) || a.createdAt - b.creat
  * The records as books, the one with the newest bookmark first: `{ key, book, parts }`, where a part
  * is a volume's `{ volumeId, volume, marks }`. The Quran has no `book` and its part no `volume`.
  */
-export function groupByBook(records) {
+export function bookmarksByBook(records) {
   const groups = new Map();
   for (const [volumeId, { book, volume, marks }] of Object.entries(records)) {
     if (marks.length === 0) continue;

@@ -1,5 +1,6 @@
+import { QURAN_ID } from '../library/catalog.js';
 import { ImportRefusal } from './file.js';
-import { changeRecord, EMPTY_RECORD, newMark, QURAN_ID } from './record.js';
+import { changeRecord, EMPTY_RECORD, newMark } from './record.js';
 
 /** Android gives the app 6 MB of records in all, and 2 MB for one. */
 const ROOM_MEGABYTES = { all: 4, oneVolume: 1.5 };

@@ -34,9 +34,6 @@ export const recordSchema = v.union([
   v.strictObject(marksOf({ surah: v.number(), ayah: v.number(), surahName: v.string() })),
 ]);
 
-/** The volume id of the ayat's record. No catalog may use it. */
-export const QURAN_ID = 'quran';
-
 export const EMPTY_RECORD = { marks: [], removed: [] };
 
 /** Ids are random, as two tabs cannot share a counter. */

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { clamp } from '../clamp.js';
 import { monthIndex, UMM_AL_QURA } from './convert.js';
 
 export const OFFSETS = [-2, -1, 0, 1, 2];
@@ -21,7 +22,7 @@ export const shiftedCalendar = (offsetDays) => UMM_AL_QURA.map((start) => start 
 function nearestPossible(day, index, fixed) {
   if (!fixed) return day;
   const bounds = [SHORT_MONTH, LONG_MONTH].map((days) => fixed.day + (index - fixed.index) * days);
-  return Math.min(Math.max(day, Math.min(...bounds)), Math.max(...bounds));
+  return clamp(day, Math.min(...bounds), Math.max(...bounds));
 }
 
 /** The month starts that the sightings fix in a zone, in order. */

@@ -1,4 +1,5 @@
 import { HIJRI_OFFSET, MONTH_STARTS } from '@tabby_ai/hijri-converter/dist/_lib/ummalqura.js';
+import { clamp } from '../clamp.js';
 import { isCivilDate, utcDateOf, utcMidnightOf } from '../time/civilDate.js';
 import { DAY_MS } from '../time/units.js';
 
@@ -26,7 +27,7 @@ export function monthAt(index) {
 function indexOfDay(calendar, day) {
   // The mean month finds the place to within one.
   const guess = Math.floor((day - calendar[0]) / MEAN_MONTH_DAYS) + 1;
-  let index = Math.min(Math.max(guess, 0), LAST_MONTH_INDEX);
+  let index = clamp(guess, 0, LAST_MONTH_INDEX);
   while (index > 0 && calendar[index] > day) index--;
   return index;
 }

@@ -1,21 +1,21 @@
 import * as v from 'valibot';
+import { wholeNumber } from '../wholeNumber.js';
 
 export const CATEGORIES = ['tafseer', 'hadith', 'history', 'seerah', 'rijal'];
 export const TRADITIONS = ['shia', 'sunni', 'general'];
 export const MAX_CATALOG_BYTES = 8_000_000;
 
-/** Bookmarks of ayahs are kept under this volume id. */
-const RESERVED_VOLUME_ID = 'quran';
+/** Bookmarks of ayat are kept under this volume id, so no catalog may use it. */
+export const QURAN_ID = 'quran';
 /** Control characters, and halves of surrogate pairs, which no URL can hold. */
 const UNPRINTABLE = /[\0-\x1f\x7f\ud800-\udfff]/u;
 
 const text = (max) => v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(max));
 const keyword = (schema) => v.pipe(v.string(), v.trim(), v.toLowerCase(), schema);
-const wholeNumber = (min) =>
+const count = (min) =>
   v.pipe(
     v.union([v.number(), v.pipe(v.string(), v.digits(), v.transform(Number))]),
-    v.safeInteger(),
-    v.minValue(min),
+    wholeNumber(min),
   );
 const printable = (max) =>
   v.pipe(
@@ -27,21 +27,21 @@ const printable = (max) =>
 /** A bad value in an optional field costs that field, not its book. */
 const extra = (schema) => v.optional(v.fallback(v.optional(schema), undefined));
 
-const id = v.union([printable(200), v.pipe(wholeNumber(0), v.transform(String))]);
+const id = v.union([printable(200), v.pipe(count(0), v.transform(String))]);
 
 const staysInFolder = (remoteKey) =>
   !remoteKey.includes('\\') && remoteKey.split('/').every((part) => !/^\.{0,2}$/.test(part));
 
 const remoteFile = {
   remoteKey: v.pipe(printable(1000), v.check(staysInFolder)),
-  sizeBytes: wholeNumber(1),
+  sizeBytes: count(1),
   sha256: keyword(v.regex(/^[0-9a-f]{64}$/)),
 };
 
 export const volumeSchema = v.object({
-  id: v.pipe(id, v.notValue(RESERVED_VOLUME_ID)),
-  number: wholeNumber(0),
-  pageCount: wholeNumber(0),
+  id: v.pipe(id, v.notValue(QURAN_ID)),
+  number: count(0),
+  pageCount: count(0),
   ...remoteFile,
   index: extra(v.object(remoteFile)),
 });
@@ -56,7 +56,7 @@ export const bookSchema = v.object({
   language: text(100),
   titleArabic: extra(text(1000)),
   authorArabic: extra(text(1000)),
-  died: extra(wholeNumber(1)),
+  died: extra(count(1)),
   edition: extra(text(2000)),
   credit: extra(text(2000)),
   licence: extra(text(2000)),

@@ -1,4 +1,4 @@
-import { consonantsOf, readingsOf, wordsOf } from './spelling.js';
+import { consonantsOf, readingsOf, foldedWordsOf } from './spelling.js';
 
 const TRADITION_WORDS = {
   shia: "shia shi'i shiite shias شيعة شيعي",
@@ -16,9 +16,9 @@ const keysByBook = new WeakMap();
 
 function keysOf(book) {
   if (!keysByBook.has(book)) {
-    const title = wordsOf(`${book.title} ${book.titleArabic ?? ''}`);
+    const title = foldedWordsOf(`${book.title} ${book.titleArabic ?? ''}`);
     const about = [book.author, book.authorArabic, book.category, TRADITION_WORDS[book.tradition]];
-    const all = [...title, ...wordsOf(about.join(' '))];
+    const all = [...title, ...foldedWordsOf(about.join(' '))];
     keysByBook.set(book, {
       title: lineOf(title),
       all: lineOf(all),
@@ -35,7 +35,7 @@ const hasAny = (line, starts) => starts.some((start) => line.includes(` ${start}
  * tradition, with title matches first. Vowels are ignored only if nothing matches with them.
  */
 export function searchBooks(books, query) {
-  const terms = wordsOf(query.replace(ARTICLE_BEGUN, '')).map(readingsOf);
+  const terms = foldedWordsOf(query.replace(ARTICLE_BEGUN, '')).map(readingsOf);
   if (terms.length === 0) return books;
 
   const matchesIn = (key) => (book) => terms.every((term) => hasAny(keysOf(book)[key], term));

@@ -20,7 +20,7 @@ const foldSounds = (word) =>
   SAME_SOUND.reduce((folded, [pattern, sound]) => folded.replace(pattern, sound), word);
 
 /** The words of a title, name or query, without articles and in one spelling. */
-export function wordsOf(text) {
+export function foldedWordsOf(text) {
   return normalize(text)
     .replace(APOSTROPHES, '')
     .replace(ARTICLE, '')

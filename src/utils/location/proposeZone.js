@@ -1,5 +1,6 @@
 import zoneAt from '@photostructure/tz-lookup';
 import { turnBetween } from '../angles.js';
+import { clamp } from '../clamp.js';
 import { isKnownZone, olderNameOf } from '../time/zone.js';
 
 /** The offline map is coarse: a border may lie this many degrees from where it shows one. */
@@ -17,9 +18,7 @@ export function proposeZone({ lat, lon }, fallback) {
  */
 export function zoneOfFix({ lat, lon }, deviceZone) {
   const nearby = AROUND.flatMap((north) =>
-    AROUND.map((east) =>
-      zoneAt(Math.max(-90, Math.min(90, lat + north)), turnBetween(0, lon + east)),
-    ),
+    AROUND.map((east) => zoneAt(clamp(lat + north, -90, 90), turnBetween(0, lon + east))),
   );
   const isNearby = nearby.some((zone) => [zone, olderNameOf(zone)].includes(deviceZone));
   return isNearby ? deviceZone : proposeZone({ lat, lon }, deviceZone);

@@ -1,4 +1,5 @@
-import { clamp, clampZoom } from './limits.js';
+import { clamp } from '../clamp.js';
+import { clampZoom } from './limits.js';
 
 // A camera is `{ page, x, y, zoom }`: `y` is the top of that page in the view, and `x` is how far
 // its middle lies from the view's. Nothing in it depends on the length of the book.

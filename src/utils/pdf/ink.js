@@ -1,5 +1,6 @@
 // PDFium scales a picture pixel by pixel, which is most of the time that a scanned page takes.
 // A black-and-white scan is mostly paper, so this skips the paper and scales only runs of ink.
+import { clamp } from '../clamp.js';
 
 /** Shares of a pixel are whole numbers out of this, which add up faster than fractions. */
 const WHOLE = 1 << 16;
@@ -54,7 +55,7 @@ function placeColumns(width, box, clip) {
   const columns = new Int32Array(width + 1);
   for (let x = 0; x <= width; x++) {
     const left = box.left + (x * (box.right - box.left)) / width;
-    columns[x] = (Math.min(Math.max(left, clip.left), clip.right) - clip.left) * 256;
+    columns[x] = (clamp(left, clip.left, clip.right) - clip.left) * 256;
   }
   return columns;
 }

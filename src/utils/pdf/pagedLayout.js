@@ -1,5 +1,6 @@
+import { clamp } from '../clamp.js';
 import { clampPan, frameOf, pageSize, pan, panLimit, startPan } from './camera.js';
-import { clamp, PAGE_GAP } from './limits.js';
+import { PAGE_GAP } from './limits.js';
 
 /** A drag turns the page past this share of the view's width, or at this speed in points a ms. */
 const TURN_DISTANCE = 0.2;

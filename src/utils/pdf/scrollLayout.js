@@ -1,5 +1,6 @@
+import { clamp } from '../clamp.js';
 import { clampPan, frameOf, pageSize, pan } from './camera.js';
-import { clamp, PAGE_GAP } from './limits.js';
+import { PAGE_GAP } from './limits.js';
 
 /** Keeps lines readable in a wide window. */
 const MAX_PAGE_WIDTH = 900;

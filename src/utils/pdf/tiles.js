@@ -1,5 +1,5 @@
+import { clamp } from '../clamp.js';
 import { fitPage, isVisible } from './camera.js';
-import { clamp } from './limits.js';
 
 // A page is drawn at zoom 1 in bands, about a phone's screen each, so most pages are one band.
 // Where that is not sharp, as when zoomed, small tiles are drawn over the part in view.

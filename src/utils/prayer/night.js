@@ -1,3 +1,4 @@
+import { clamp } from '../clamp.js';
 import { DAY_MS, MINUTE_MS } from '../time/units.js';
 import { solarNoon, sunAt, sunCrossing } from './sun.js';
 
@@ -10,8 +11,7 @@ export const roundToMinute = (instant) => Math.round(instant / MINUTE_MS) * MINU
 
 /** The latitude nearest to `lat` where the sun is down at `midnight` and up at both `noons`. */
 function latitudeWithNight(lat, noons, midnight) {
-  const within = (value, centre, reach) =>
-    Math.max(centre - reach, Math.min(centre + reach, value));
+  const within = (value, centre, reach) => clamp(value, centre - reach, centre + reach);
   const withDays = noons.reduce(
     (value, noon) => within(value, sunAt(noon).declination, 90 - HORIZON - CLEARANCE),
     lat,

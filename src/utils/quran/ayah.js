@@ -1,3 +1,4 @@
+import { clamp } from '../clamp.js';
 import { parseWholeNumber } from '../text/digits.js';
 
 const END_OF_AYAH = '\u06dd';
@@ -15,5 +16,5 @@ export const numberParam = (param) => parseWholeNumber(String(param));
 /** Where a surah opens: at the ayah asked for, or else at the last place read if that is in it. */
 export function openingAyah({ number, arabic }, asked, position) {
   const ayah = asked ?? (position?.surah === number ? position.ayah : 1);
-  return Math.min(Math.max(ayah, 1), arabic.length);
+  return clamp(ayah, 1, arabic.length);
 }

@@ -1,11 +1,10 @@
 import * as v from 'valibot';
-
-const fromOne = v.pipe(v.number(), v.integer(), v.minValue(1));
+import { wholeNumber } from '../wholeNumber.js';
 
 const volumeIndexSchema = v.object({
   version: v.literal(1),
   labels: v.array(v.nullable(v.string())),
-  contents: v.array(v.object({ title: v.string(), page: fromOne, level: fromOne })),
+  contents: v.array(v.object({ title: v.string(), page: wholeNumber(1), level: wholeNumber(1) })),
   pages: v.array(v.string()),
 });
 

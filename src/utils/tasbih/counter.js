@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 import { parseWholeNumber } from '../text/digits.js';
 import { normalize } from '../text/normalize.js';
+import { wholeNumber } from '../wholeNumber.js';
 
 export const LIMITS = { nameLength: 40, target: 100_000, counters: 100 };
-
-const wholeNumber = (min) => v.pipe(v.number(), v.safeInteger(), v.minValue(min));
 
 // Each message is the key of the text that the form shows.
 const nameSchema = v.pipe(
@@ -12,7 +11,7 @@ const nameSchema = v.pipe(
   v.check((name) => normalize(name) !== '', 'tasbih.error.nameEmpty'),
   v.check((name) => [...name].length <= LIMITS.nameLength, 'tasbih.error.nameLong'),
 );
-const targetSchema = v.pipe(wholeNumber(1), v.maxValue(LIMITS.target));
+const targetSchema = wholeNumber(1, LIMITS.target);
 
 export const counterSchema = v.object({
   id: wholeNumber(1),

@@ -1,6 +1,7 @@
+import { clamp } from '../../../utils/clamp';
+
 // The two ways in which a drawing appears on a sheet. Both are placed in shares of the page, so
 // they stretch with it until a sharper drawing comes.
-import { clamp } from '../../../utils/pdf/limits';
 
 /** In points. */
 export const STRIP_HEIGHT = 128;
