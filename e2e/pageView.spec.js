@@ -1,6 +1,6 @@
 import { PNG } from 'pngjs';
-import { linkedPdf } from '../tests/support/pdfs.js';
-import { downloadVolumes } from './support/downloads.js';
+import { linkedPdf, slowPdf } from '../tests/support/pdfs.js';
+import { downloadVolumes, storedFiles } from './support/downloads.js';
 import { expectAt, expectSharp, jumpTo, sheetOf } from './support/pages.js';
 import { expect, seedRecords, test } from './support/test.js';
 import { drag } from './support/touch.js';
@@ -204,4 +204,27 @@ test('a link jumps, a web link asks, and any other action is only a tap', async 
   await expectAt(page, 1);
   await tapQuarter(1);
   await expect(page.getByText('https://example.org/source')).toBeVisible();
+});
+
+test('a book of slow pages gets a second worker, for as long as it is open', async ({
+  page,
+  serve,
+}) => {
+  await open(page, serve, { pdf: await slowPdf() });
+  const engines = () => page.workers().filter((worker) => /\/main-/.test(worker.url())).length;
+  await expect.poll(engines).toBe(2);
+  for (const number of [9, 4]) await jumpTo(page, number);
+  await expectSharp(page, 5);
+  await page.getByTestId('back').last().click();
+  await expect.poll(engines).toBe(1);
+});
+
+test('another tab can delete the book that is open', async ({ page, serve }) => {
+  await open(page, serve);
+  const second = await page.context().newPage();
+  await second.goto(new URL('/downloads', page.url()).href);
+  await second.getByTestId('delete-book-1').click();
+  await second.getByTestId('confirm').click();
+  await expect.poll(() => storedFiles(second)).toEqual({});
+  await expect(page.getByTestId('reader-notice')).toBeVisible();
 });

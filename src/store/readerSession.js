@@ -1,9 +1,11 @@
 import { createStore } from 'zustand';
+import { openPdfAhead } from '../services/pdf/engine';
 import { chapterAt, countedLabels, followPlace, labelAt } from '../utils/reader/place';
 import { parsePage } from '../utils/reader/typedPage';
 import { setPageCount } from './downloads';
 import { numberingOf, saveNumbering } from './numbering';
 import { savePosition, usePositions } from './positions';
+import { useShelf } from './shelf';
 import { loadVolumeIndex } from './volumeIndex';
 
 /** The page to open at: the link's, or else the last one read, which may lie in an earlier file. */
@@ -17,6 +19,11 @@ function startOf(volume, linkedPage) {
     label: isSameFile && page === saved.page ? saved.label : null,
     earlierPlace: saved && !isSameFile && !linked ? saved : null,
   };
+}
+
+export function prepareReading(volumeId, linkedPage) {
+  const { volume, localPath } = useShelf.getState()[volumeId];
+  openPdfAhead(localPath, startOf(volume, linkedPage).page);
 }
 
 /**

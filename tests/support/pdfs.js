@@ -1,5 +1,5 @@
 // Small PDFs that exercise the page view.
-import { PDFDocument, PDFHexString, PDFName, PDFString, StandardFonts } from 'pdf-lib';
+import { grayscale, PDFDocument, PDFHexString, PDFName, PDFString, StandardFonts } from 'pdf-lib';
 import { numberedPdf } from './library.js';
 
 /** A PDF whose security handler accepts no empty password. */
@@ -101,3 +101,13 @@ export async function awkwardPdf(jpeg) {
   }
   return { names: Object.keys(pages), pdf: Buffer.from(await document.save()) };
 }
+
+/** Each page lies under so many clear veils that drawing it takes about a second. */
+export const slowPdf = () =>
+  numberedPdf(12, (document) => {
+    for (const page of document.getPages()) {
+      for (let veil = 0; veil < 400; veil++) {
+        page.drawRectangle({ ...page.getSize(), color: grayscale(1), opacity: 0.005 });
+      }
+    }
+  });

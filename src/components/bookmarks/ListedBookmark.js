@@ -5,12 +5,14 @@ import { useShelf } from '../../store/shelf';
 import { showToast } from '../../store/toast';
 import { loadVolumeIndex } from '../../store/volumeIndex';
 import { followPlace } from '../../utils/reader/place';
+import useOpenReader from '../reader/useOpenReader';
 import BookmarkCard from './BookmarkCard';
 
 /** A bookmark in the list of all books. Its volume may since have been deleted or updated. */
 function ListedBookmark({ volumeId, mark }) {
   const t = useT();
   const navigation = useNavigation();
+  const openReader = useOpenReader();
   const sha256 = useShelf((shelf) => shelf[volumeId]?.volume.sha256);
 
   async function open() {
@@ -19,7 +21,7 @@ function ListedBookmark({ volumeId, mark }) {
     const index = mark.sha256 === sha256 ? null : await loadVolumeIndex(volumeId);
     const { page, fromEarlierFile } = followPlace(mark, { sha256, labels: index?.labels });
     if (fromEarlierFile) showToast(t('bookmarks.earlierFileOpened'));
-    return navigation.navigate('Reader', { volumeId, page });
+    return openReader(volumeId, page);
   }
 
   function detail() {

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
 import { storedBytes } from '../../utils/downloads/records';
 import Button from '../Button';
+import useOpenReader from '../reader/useOpenReader';
 import CancelButton from './CancelButton';
 import DeleteButton from './DeleteButton';
 import DownloadButton from './DownloadButton';
@@ -18,7 +18,7 @@ const OFFLINE_WIDTH = 150;
 /** A volume's buttons. `offer` is what Download would do: 'start', 'update', 'retry' or nothing. */
 export default function VolumeActions({ id, name, entry, job, offer, testIdOf, onDownload }) {
   const t = useT();
-  const navigation = useNavigation();
+  const openReader = useOpenReader();
   const { fontScale } = useWindowDimensions();
   const named = (action) => t('download.named', { action, name });
   return (
@@ -44,7 +44,7 @@ export default function VolumeActions({ id, name, entry, job, offer, testIdOf, o
             label={t('download.read')}
             aria-label={named(t('download.read'))}
             style={styles.button}
-            onPress={() => navigation.navigate('Reader', { volumeId: id })}
+            onPress={() => openReader(id)}
           />
           <DeleteButton
             testID={testIdOf('delete')}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { useVolume } from '../../store/books';
@@ -9,12 +8,13 @@ import { titleOf } from '../downloads/wording';
 import Icon from '../Icon';
 import ProgressBar from '../ProgressBar';
 import useLastRead from './useLastRead';
+import useOpenReader from './useOpenReader';
 
 /** Opens the downloaded volume that was read last. It is null when there is none. */
 export default function ContinueReading({ style }) {
   const t = useT();
   const language = useLanguage();
-  const navigation = useNavigation();
+  const openReader = useOpenReader();
   const lastRead = useLastRead();
   const listing = useVolume(lastRead?.volumeId);
   if (!listing) return null;
@@ -25,7 +25,7 @@ export default function ContinueReading({ style }) {
     <Card
       testID="continue-reading"
       style={[styles.card, style]}
-      onPress={() => navigation.navigate('Reader', { volumeId: volume.id })}
+      onPress={() => openReader(volume.id)}
     >
       <View style={styles.row}>
         <Icon name="book-outline" size={26} tone="accent" />

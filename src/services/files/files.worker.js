@@ -1,6 +1,6 @@
 // Only a worker can append in place: a page's own writes copy the file, and are lost on a kill.
 import { createSHA256 } from 'hash-wasm/dist/sha256.umd.min.js';
-import { fileHandle } from './handles';
+import { fileHandle, openFile } from './handles';
 
 const HASH_BLOCK_BYTES = 1024 * 1024;
 const openFiles = new Map();
@@ -29,9 +29,11 @@ const actions = {
     openFiles.delete(name);
   },
 
+  readText: async (name) => (await openFile(name)).text(),
+
   async sha256(name) {
     const hash = await createSHA256();
-    const file = await (await fileHandle(name)).getFile();
+    const file = await openFile(name);
     const reader = file.stream().getReader({ mode: 'byob' });
     let chunk = await reader.read(new Uint8Array(HASH_BLOCK_BYTES));
     while (!chunk.done) {

@@ -11,3 +11,5 @@ export async function fileHandle(name, options) {
   const { folder, leaf } = await locate(name, options);
   return folder.getFileHandle(leaf, options);
 }
+
+export const openFile = async (name) => (await fileHandle(name)).getFile();

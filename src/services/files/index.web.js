@@ -1,4 +1,5 @@
-import { fileHandle, locate } from './handles';
+import { fileHandle, locate, openFile } from './handles';
+import { afterReaders } from './sharedReading';
 import { askWorker } from './workerClient';
 
 /** Buffers go to the worker and come back to be used again: it would be slow to collect them. */
@@ -8,9 +9,8 @@ function ignoreAbsence(error) {
   if (error.name !== 'NotFoundError') throw error;
 }
 
-const openFile = async (name) => (await fileHandle(name)).getFile();
-
-export const readText = async (name) => (await openFile(name)).text();
+/** Decoding a volume's text would hold up the page for longer than a frame. */
+export const readText = (name) => askWorker('readText', name);
 
 export async function writeText(name, text) {
   const writable = await (await fileHandle(name, { create: true })).createWritable();
@@ -28,12 +28,13 @@ export async function list(folderName) {
 
 export const remove = (name) =>
   locate(name)
-    .then(({ folder, leaf }) => folder.removeEntry(leaf))
+    .then(({ folder, leaf }) => afterReaders(() => folder.removeEntry(leaf)))
     .catch(ignoreAbsence);
 
 export async function move(from, to) {
   const { folder, leaf } = await locate(to, { create: true });
-  await (await fileHandle(from)).move(folder, leaf);
+  const file = await fileHandle(from);
+  await afterReaders(() => file.move(folder, leaf));
   // Asks the browser not to evict the books when its disk runs low.
   navigator.storage.persist();
 }

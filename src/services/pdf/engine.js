@@ -1,2 +1,5 @@
-/** A phone's PDF engine is part of the app, so there is nothing to load ahead. */
+// A phone's PDF engine is part of its view, so nothing can be done ahead.
+
 export function preloadPdfEngine() {}
+
+export function openPdfAhead() {}

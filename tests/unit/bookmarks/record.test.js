@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { groupByBook, listRows } from '../../../src/utils/bookmarks/listing.js';
+import { bookmarksByBook, listRows } from '../../../src/utils/bookmarks/listing.js';
 import { changeRecord, EMPTY_RECORD, reconcile } from '../../../src/utils/bookmarks/record.js';
 import { ayahsRecord, bookmarksRecord, unlistedVolume } from '../../support/bookmarks.js';
 
@@ -54,7 +54,7 @@ const RECORDS = {
 };
 
 const outline = (query) =>
-  listRows(groupByBook(RECORDS), query, (book) => book?.title ?? 'Quran').map(
+  listRows(bookmarksByBook(RECORDS), query, (book) => book?.title ?? 'Quran').map(
     ({ type, title, count, volume, mark }) =>
       ({ book: `${title} (${count})`, volume: `v${volume?.number}` })[type] ??
       mark.page ??

@@ -4,19 +4,19 @@ import { STRIP_HEIGHT, stripRows } from './layers';
 import { createSheet } from './sheet';
 
 /**
- * Keeps sheets for the pages near the view, and fills them. The engine gets one tile at a time, so
- * a jump never waits behind a queue of pages that have left the view.
+ * Keeps sheets for the pages near the view, and fills them. Tiles are never queued, and one that is
+ * out of view takes one lane at most, so a jump does not wait behind pages that it has left.
  */
 export function createPainter(surface, pdf, { onDrawn, onError }) {
   const sheets = new Map();
   const canvases = createCanvasPool();
+  const beingDrawn = new Set();
   let plan = [];
-  let busy = false;
 
   async function draw(tile, density) {
-    busy = true;
+    beingDrawn.add(tile.key);
     const drawing = await pdf.draw(tile, density);
-    busy = false;
+    beingDrawn.delete(tile.key);
     if (plan.some(({ key }) => key === tile.key)) {
       sheets.get(tile.page).add(tile, drawing, { canvases, release: pdf.release, density });
     } else {
@@ -41,8 +41,12 @@ export function createPainter(surface, pdf, { onDrawn, onError }) {
     paint(frames, { currentPage, scene, zooming }) {
       plan = planTiles(frames, currentPage, scene);
       keepSheets(frames);
-      const next = plan.find((tile) => !sheets.get(tile.page).has(tile) && !(zooming && tile.area));
-      if (next && !busy) draw(next, scene.density).catch(onError);
+      for (const tile of plan) {
+        const isHad = sheets.get(tile.page).has(tile) || beingDrawn.has(tile.key);
+        if (isHad || (zooming && tile.area)) continue;
+        if (beingDrawn.size >= (tile.inView ? pdf.lanes() : 1)) break;
+        draw(tile, scene.density).catch(onError);
+      }
 
       for (const frame of frames) {
         const sheet = sheets.get(frame.page);

@@ -20,7 +20,7 @@ const measure = (surface) => ({
 
 /** Shows a book in the element `surface`. `emit` calls one of PdfView's callbacks by name. */
 export function createViewer(surface, { localPath, mode, ...opening }, emit) {
-  const pdf = openDocument(localPath);
+  const pdf = openDocument(localPath, clampPage(opening.initialPage));
   const lifetime = new AbortController();
   const { signal } = lifetime;
   const paged = mode === 'paged';

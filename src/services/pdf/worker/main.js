@@ -1,5 +1,6 @@
 import './importMeta.js';
 import { expose, transfer } from 'comlink';
+import { watchFileWanted } from '../../files/sharedReading.js';
 import { dropSpares, recycle } from './buffers.js';
 import { loadDocument } from './document.js';
 import { drawTile } from './draw.js';
@@ -30,31 +31,40 @@ function explain(error) {
 }
 
 const withDocument = (job) =>
-  inTurn((id, ...args) => {
+  inTurn(async (id, ...args) => {
     const { file, document } = books.get(id);
-    return file.lend(() => job(document, ...args));
+    await file.acquire();
+    return job(document, ...args);
   });
+
+watchFileWanted(inTurn(() => books.forEach(({ file }) => file.release())));
 
 expose({
   start: inTurn(async (wasmUrl) => {
     await loadPdfium(wasmUrl);
     await warmUp(() => callCount > 1);
   }),
-  open: inTurn(async (id, path) => {
+  open: inTurn(async (id, path, page) => {
     const file = await openStoredFile(path);
-    const document = await file.lend(() => loadDocument(file));
+    // Listed first, so that a file that fails to load is still let go.
+    books.set(id, { file });
+    await file.acquire();
+    const document = loadDocument(file);
     books.set(id, { file, document });
+    document.page(page);
     return document.pageCount;
   }),
   draw: withDocument(async (document, tile, density) => {
+    const start = performance.now();
     const drawn = await drawTile(document, tile, density);
+    drawn.milliseconds = performance.now() - start;
     return transfer(drawn, [drawn.buffer ?? drawn.bitmap]);
   }),
   recycle,
   outline: withDocument(readOutline),
   linkAt: withDocument(findLink),
   close: inTurn((id) => {
-    books.get(id)?.document.close();
+    books.get(id)?.document?.close();
     books.get(id)?.file.release();
     books.delete(id);
     dropSpares();

@@ -1,16 +1,12 @@
-/** An open file cannot be deleted, so it is let go soon after the last read. */
-const RELEASE_MS = 200;
+import { fileHandle } from '../../files/handles.js';
+
 /** PDFium parses in reads of 512 bytes, thousands for a long book, and each is a system call. */
 const BLOCK_BYTES = 32 * 1024;
 
 /** Opens a file of the origin-private file system for reading at random. */
 export async function openStoredFile(path) {
-  const names = path.split('/');
-  let folder = await navigator.storage.getDirectory();
-  for (const name of names.slice(0, -1)) folder = await folder.getDirectoryHandle(name);
-  const entry = await folder.getFileHandle(names.at(-1));
+  const entry = await fileHandle(path);
   let access = null;
-  let releaseTimer;
   const block = { bytes: new Uint8Array(BLOCK_BYTES), start: 0, length: 0 };
 
   function read(target, at) {
@@ -27,21 +23,14 @@ export async function openStoredFile(path) {
   }
 
   function release() {
-    clearTimeout(releaseTimer);
     access?.close();
     access = null;
   }
 
   return {
-    /** Runs `job`, during which `size` and `read` work. */
-    async lend(job) {
-      clearTimeout(releaseTimer);
+    /** `size` and `read` work from then until `release`. */
+    async acquire() {
       access ??= await entry.createSyncAccessHandle({ mode: 'read-only' });
-      try {
-        return await job();
-      } finally {
-        releaseTimer = setTimeout(release, RELEASE_MS);
-      }
     },
     size: () => access.getSize(),
     read,
