@@ -1,4 +1,4 @@
-import { Platform, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { useLanguage } from '../i18n';
 import { useColors } from '../theme';
 import { typeStyle } from '../theme/type';
@@ -17,6 +17,19 @@ function textAlignOf(align, layoutIsRtl, textIsRtl) {
   // Phones swap left and right inside a right-to-left layout; browsers do not.
   const swapped = layoutIsRtl && Platform.OS !== 'web';
   return onRight === swapped ? 'left' : 'right';
+}
+
+const looks = new Map();
+
+/** Each look is made once: a style that is built for each text is much of the cost of a list. */
+function lookOf(variant, script, size, color, textAlign) {
+  const key = `${variant} ${script} ${size} ${color} ${textAlign}`;
+  if (!looks.has(key)) {
+    const writingDirection = script === 'latin' ? 'ltr' : 'rtl';
+    const look = { ...typeStyle(variant, script, size), color, textAlign, writingDirection };
+    looks.set(key, StyleSheet.create({ look }).look);
+  }
+  return looks.get(key);
 }
 
 /**
@@ -39,13 +52,10 @@ export default function AppText({
   const layoutIsRtl = useIsRtl();
   const shownScript = script ?? scriptOf(children, language);
   const textIsRtl = shownScript !== 'latin';
-  const look = {
-    color: colors[tone],
-    textAlign: textAlignOf(align, layoutIsRtl, textIsRtl),
-    writingDirection: textIsRtl ? 'rtl' : 'ltr',
-  };
+  const textAlign = textAlignOf(align, layoutIsRtl, textIsRtl);
+  const look = lookOf(variant, shownScript, size, colors[tone], textAlign);
   return (
-    <Text style={[typeStyle(variant, shownScript, size), look, style]} {...textProps}>
+    <Text style={[look, style]} {...textProps}>
       {children}
     </Text>
   );

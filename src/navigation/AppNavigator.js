@@ -5,7 +5,7 @@ import { useEffect, useMemo } from 'react';
 import { useIsRtl } from '../components/Direction';
 import { useT } from '../i18n';
 import { useColors } from '../theme';
-import loadScreensAhead from './loadScreensAhead';
+import { loadScreensAhead } from './ahead';
 import { linking, STACK_ROUTES } from './routes';
 import screenLayout from './screenLayout';
 import Tabs from './Tabs';

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
 import { removeBookmarks } from '../../store/bookmarks';
 import { editNote } from '../../store/noteEditor';
@@ -9,6 +9,8 @@ import IconButton from '../IconButton';
 import Touchable from '../Touchable';
 import usePlaceName from './usePlaceName';
 
+const ACTIONS_WIDTH = 2 * TOUCH_TARGET - space.md;
+
 /** `detail` is the position line, and `children` go above the note. */
 export default function BookmarkCard({ volumeId, mark, detail, onOpen, children }) {
   const t = useT();
@@ -16,14 +18,14 @@ export default function BookmarkCard({ volumeId, mark, detail, onOpen, children 
   return (
     <Card testID="bookmark" flush style={styles.card}>
       <Touchable style={styles.body} onPress={onOpen}>
-        <View style={styles.heading}>
-          <AppText variant="row">{place}</AppText>
-          {detail ? (
-            <AppText variant="detail" tone="muted">
-              {detail}
-            </AppText>
-          ) : null}
-        </View>
+        <AppText variant="row" style={styles.besideActions}>
+          {place}
+        </AppText>
+        {detail ? (
+          <AppText variant="detail" tone="muted" style={styles.detail}>
+            {detail}
+          </AppText>
+        ) : null}
         {children}
         {mark.note ? (
           <AppText tone="accent" align="natural" numberOfLines={8}>
@@ -31,22 +33,22 @@ export default function BookmarkCard({ volumeId, mark, detail, onOpen, children 
           </AppText>
         ) : null}
       </Touchable>
-      <View style={styles.actions}>
-        <IconButton
-          icon={mark.note ? 'create-outline' : 'chatbubble-outline'}
-          size={19}
-          tone="accent"
-          label={t(mark.note ? 'bookmarks.editNote' : 'bookmarks.addNoteTo', { place })}
-          onPress={() => editNote(volumeId, mark.id)}
-        />
-        <IconButton
-          icon="trash-outline"
-          size={19}
-          tone="muted"
-          label={t('bookmarks.remove', { place })}
-          onPress={() => removeBookmarks(volumeId, [mark])}
-        />
-      </View>
+      <IconButton
+        icon={mark.note ? 'create-outline' : 'chatbubble-outline'}
+        size={19}
+        tone="accent"
+        label={t(mark.note ? 'bookmarks.editNote' : 'bookmarks.addNoteTo', { place })}
+        style={styles.edit}
+        onPress={() => editNote(volumeId, mark.id)}
+      />
+      <IconButton
+        icon="trash-outline"
+        size={19}
+        tone="muted"
+        label={t('bookmarks.remove', { place })}
+        style={styles.remove}
+        onPress={() => removeBookmarks(volumeId, [mark])}
+      />
     </Card>
   );
 }
@@ -54,6 +56,8 @@ export default function BookmarkCard({ volumeId, mark, detail, onOpen, children 
 const styles = StyleSheet.create({
   card: { marginBottom: space.sm },
   body: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
-  heading: { paddingEnd: 2 * TOUCH_TARGET - space.md },
-  actions: { position: 'absolute', top: 0, end: 0, flexDirection: 'row' },
+  besideActions: { paddingEnd: ACTIONS_WIDTH },
+  detail: { paddingEnd: ACTIONS_WIDTH, marginTop: -space.xs },
+  edit: { position: 'absolute', top: 0, end: TOUCH_TARGET },
+  remove: { position: 'absolute', top: 0, end: 0 },
 });

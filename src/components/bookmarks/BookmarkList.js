@@ -1,13 +1,13 @@
-import { useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { memo, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { space } from '../../theme';
 import { listRows } from '../../utils/bookmarks/listing';
 import { titleOf } from '../downloads/wording';
 import EmptyState from '../EmptyState';
+import UnevenList from '../UnevenList';
 import BookHeading from './BookHeading';
 import ListedBookmark from './ListedBookmark';
-import { QUICK_FIRST_DRAW } from './listWindow';
 import VolumeHeading from './VolumeHeading';
 
 const ROWS = { book: BookHeading, volume: VolumeHeading, mark: ListedBookmark };
@@ -17,8 +17,8 @@ function renderRow({ item: { type, key, ...props } }) {
   return <Row {...props} />;
 }
 
-/** The bookmarks of `groups` (from `groupByBook`) that match `query`. */
-export default function BookmarkList({ groups, query }) {
+/** The bookmarks of `groups` (from `bookmarksByBook`) that match `query`. */
+function BookmarkList({ groups, query }) {
   const t = useT();
   const language = useLanguage();
   const rows = useMemo(
@@ -30,8 +30,8 @@ export default function BookmarkList({ groups, query }) {
   if (rows.length === 0)
     return <EmptyState icon="search-outline" message={t('bookmarks.noMatch')} />;
   return (
-    <FlatList
-      {...QUICK_FIRST_DRAW}
+    <UnevenList
+      screenful={7}
       key={query}
       data={rows}
       keyExtractor={({ key }) => key}
@@ -42,6 +42,8 @@ export default function BookmarkList({ groups, query }) {
     />
   );
 }
+
+export default memo(BookmarkList);
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },

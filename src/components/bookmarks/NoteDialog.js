@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useT } from '../../i18n';
 import { saveNote } from '../../store/bookmarks';
 import { MAX_NOTE_LENGTH, noteLength } from '../../utils/bookmarks/record';
-import { startsRightToLeft } from '../../utils/text/script';
-import { useIsRtl } from '../Direction';
 import FormDialog from '../FormDialog';
 import TextField from '../TextField';
 import usePlaceName from './usePlaceName';
@@ -11,11 +9,9 @@ import usePlaceName from './usePlaceName';
 export default function NoteDialog({ volumeId, mark, onClose }) {
   const t = useT();
   const nameOf = usePlaceName();
-  const layoutIsRtl = useIsRtl();
   const [note, setNote] = useState(mark.note);
   const length = noteLength(note.trim());
   const excess = length - MAX_NOTE_LENGTH;
-  const textIsRtl = note ? startsRightToLeft(note) : layoutIsRtl;
 
   function save() {
     saveNote(volumeId, mark, note);
@@ -36,7 +32,6 @@ export default function NoteDialog({ volumeId, mark, onClose }) {
         label={t('bookmarks.note')}
         hint={t('bookmarks.noteLength', { length, max: MAX_NOTE_LENGTH })}
         error={excess > 0 && t('bookmarks.noteTooLong', { max: MAX_NOTE_LENGTH, excess })}
-        textAlign={textIsRtl ? 'right' : 'left'}
         value={note}
         onChangeText={setNote}
       />

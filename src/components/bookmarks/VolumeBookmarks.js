@@ -1,11 +1,11 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
 import { chapterAt } from '../../utils/reader/place';
 import AppText, { scriptOf } from '../AppText';
 import EmptyState from '../EmptyState';
+import UnevenList from '../UnevenList';
 import BookmarkCard from './BookmarkCard';
-import { QUICK_FIRST_DRAW } from './listWindow';
 import useVolumeMarks from './useVolumeMarks';
 
 const keyOf = ({ mark }) => String(mark.id);
@@ -44,8 +44,8 @@ export default function VolumeBookmarks({ book, volume, index, onJump }) {
     return <EmptyState icon="bookmark-outline" message={t('bookmarks.empty')} />;
   }
   return (
-    <FlatList
-      {...QUICK_FIRST_DRAW}
+    <UnevenList
+      screenful={7}
       data={placedMarks}
       keyExtractor={keyOf}
       renderItem={renderMark}

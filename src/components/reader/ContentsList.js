@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useT } from '../../i18n';
 import {
@@ -19,7 +19,7 @@ import { useReader } from './session';
 const LEAD_IN = 2;
 
 /** The tree, opened at the current chapter, or with a `query` the entries that match it. */
-export default function ContentsList({ contents, query }) {
+function ContentsList({ contents, query }) {
   const t = useT();
   const { fontScale } = useWindowDimensions();
   const language = useReader((state) => state.stored.book.language);
@@ -51,9 +51,12 @@ export default function ContentsList({ contents, query }) {
   // The middle entry speaks for the book, as front matter is often in another language.
   const rtl = startsRightToLeft(contents[contents.length >> 1].title);
   const showsParents = query !== '' && contents.some(({ level }) => level > 1);
+  const rowHeight = rowHeightOf({ script: tallestScript, showsParents, fontScale });
   const renderItem = (at) => (
     <ContentsRow
+      key={at}
       at={at}
+      height={rowHeight}
       entry={contents[at]}
       parent={showsParents ? contents[ancestorsOf(contents, at)[0]] : undefined}
       depth={query ? 0 : contents[at].level - 1}
@@ -68,12 +71,14 @@ export default function ContentsList({ contents, query }) {
         key={query}
         testID="contents"
         items={entries}
-        rowHeight={rowHeightOf({ script: tallestScript, showsParents, fontScale })}
+        rowHeight={rowHeight}
         firstRow={query ? 0 : firstRow}
         renderItem={renderItem}
       />
     </Direction>
   );
 }
+
+export default memo(ContentsList);
 
 const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -21,51 +21,65 @@ export function rowHeightOf({ script, showsParents, fontScale }) {
   return Math.max(TOUCH_TARGET + space.sm, Math.ceil((title + parent) * fontScale) + 2);
 }
 
-/** `isExpanded` is undefined for an entry that cannot be opened. `parent` says where a match lies. */
-function ContentsRow({ at, entry, parent, depth, isCurrent, isExpanded, onToggle }) {
+/**
+ * `isExpanded` is undefined for an entry that cannot be opened. `parent` says where a match lies.
+ * A plain entry has no wrappers, as the views of one screenful are what opening the list costs.
+ */
+function ContentsRow({ at, entry, parent, depth, height, isCurrent, isExpanded, onToggle }) {
   const t = useT();
   const colors = useColors();
   const session = useSession();
   const { title, page } = entry;
   const label = labelAt(session.getState().labels, page);
+  const opens = isExpanded !== undefined;
   const look = {
+    height,
+    paddingStart: space.lg * (1 + Math.min(depth, MAX_INDENTS)),
     borderColor: colors.border,
     backgroundColor: isCurrent ? colors.selected : undefined,
   };
-  return (
-    <View style={[styles.row, look]}>
-      <Touchable
-        testID={`chapter-${at}`}
-        aria-current={isCurrent ? 'location' : undefined}
-        accessibilityState={{ selected: isCurrent }}
-        style={[styles.entry, { paddingStart: space.lg * (1 + Math.min(depth, MAX_INDENTS)) }]}
-        onPress={() => jumpTo(session, { page, chapter: entry })}
-      >
-        <View style={styles.titles}>
-          <ChapterTitle
-            title={title}
-            tone={isCurrent ? 'accent' : 'text'}
-            numberOfLines={TITLE_LINES}
-          />
-          {parent ? (
-            <ChapterTitle title={parent.title} variant="caption" tone="muted" numberOfLines={1} />
-          ) : null}
+  const heading = (
+    <ChapterTitle
+      title={title}
+      tone={isCurrent ? 'accent' : 'text'}
+      numberOfLines={TITLE_LINES}
+      style={!parent && styles.fill}
+    />
+  );
+  const row = (
+    <Touchable
+      testID={`chapter-${at}`}
+      aria-current={isCurrent ? 'location' : undefined}
+      accessibilityState={{ selected: isCurrent }}
+      style={[styles.row, opens && styles.besideToggle, look]}
+      onPress={() => jumpTo(session, { page, chapter: entry })}
+    >
+      {parent ? (
+        <View style={styles.fill}>
+          {heading}
+          <ChapterTitle title={parent.title} variant="caption" tone="muted" numberOfLines={1} />
         </View>
-        <AppText variant="detail" tone={isCurrent ? 'accent' : 'muted'}>
-          {label ? t('reader.printedShort', { label }) : String(page)}
-        </AppText>
-      </Touchable>
-      {isExpanded === undefined ? null : (
-        <IconButton
-          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-          size={18}
-          tone="muted"
-          label={t('reader.contents.sections', { title })}
-          aria-expanded={isExpanded}
-          style={styles.toggle}
-          onPress={() => onToggle(at)}
-        />
+      ) : (
+        heading
       )}
+      <AppText variant="detail" tone={isCurrent ? 'accent' : 'muted'}>
+        {label ? t('reader.printedShort', { label }) : String(page)}
+      </AppText>
+    </Touchable>
+  );
+  if (!opens) return row;
+  return (
+    <View style={styles.withToggle}>
+      {row}
+      <IconButton
+        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+        size={18}
+        tone="muted"
+        label={t('reader.contents.sections', { title })}
+        aria-expanded={isExpanded}
+        style={styles.toggle}
+        onPress={() => onToggle(at)}
+      />
     </View>
   );
 }
@@ -74,19 +88,14 @@ export default memo(ContentsRow);
 
 const styles = StyleSheet.create({
   row: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  entry: {
-    flex: 1,
-    height: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingEnd: space.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  titles: { flex: 1 },
-  toggle: { marginStart: -space.md },
+  fill: { flex: 1 },
+  besideToggle: { paddingEnd: TOUCH_TARGET },
+  withToggle: { justifyContent: 'center' },
+  toggle: { position: 'absolute', end: 0 },
 });

@@ -1,9 +1,9 @@
 import { startTransition, useLayoutEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 /**
- * A list of `items`, which are their own keys, in rows of one height. It opens at `firstRow` in
- * one render, where FlashList takes over a dozen to measure its way there.
+ * A list of `items` in rows that `renderItem` gives keys and makes `rowHeight` tall. It opens at
+ * `firstRow` in one render, where FlashList takes over a dozen to measure its way there.
  */
 export default function EvenList({ items, rowHeight, firstRow = 0, renderItem, testID }) {
   const scroller = useRef(null);
@@ -13,7 +13,7 @@ export default function EvenList({ items, rowHeight, firstRow = 0, renderItem, t
 
   // Browsers ignore `contentOffset`.
   useLayoutEffect(() => {
-    scroller.current.scrollTo({ ...opening, animated: false });
+    if (opening.y > 0) scroller.current.scrollTo({ ...opening, animated: false });
   }, [opening]);
 
   function follow({ nativeEvent }) {
@@ -31,18 +31,12 @@ export default function EvenList({ items, rowHeight, firstRow = 0, renderItem, t
       ref={scroller}
       testID={testID}
       contentOffset={opening}
-      contentContainerStyle={{ height: items.length * rowHeight }}
+      contentContainerStyle={{ height: items.length * rowHeight, paddingTop: start * rowHeight }}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onScroll={follow}
     >
-      {items.slice(start, start + rowsOnScreen + 2 * spareRows).map((item, at) => (
-        <View key={item} style={[styles.row, { top: (start + at) * rowHeight, height: rowHeight }]}>
-          {renderItem(item)}
-        </View>
-      ))}
+      {items.slice(start, start + rowsOnScreen + 2 * spareRows).map(renderItem)}
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({ row: { position: 'absolute', width: '100%' } });

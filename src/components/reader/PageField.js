@@ -5,6 +5,7 @@ import { jumpTo, jumpToTypedPage } from '../../store/readerJumps';
 import { showToast } from '../../store/toast';
 import { radius, TOUCH_TARGET, useColors } from '../../theme';
 import IconButton from '../IconButton';
+import useInputLook from '../useInputLook';
 import { BAR_TEXT } from './metrics';
 import PageKindSwitch from './PageKindSwitch';
 import { useCountsPrinted, useReader, useSession } from './session';
@@ -18,6 +19,7 @@ export default function PageField() {
   const [typed, setTyped] = useState('');
   const [isFocused, setFocused] = useState(false);
   const input = useRef(null);
+  const inputLook = useInputLook(typed);
 
   function edit(text) {
     setTyped(text);
@@ -57,8 +59,7 @@ export default function PageField() {
         aria-label={t(countsPrinted ? 'reader.goToPrinted' : 'reader.goToPage')}
         aria-invalid={isInvalid}
         placeholder={t('reader.goTo')}
-        placeholderTextColor={colors.muted}
-        keyboardAppearance={colors.isDark ? 'dark' : 'light'}
+        {...inputLook}
         inputMode="numeric"
         enterKeyHint="go"
         autoComplete="off"
@@ -72,7 +73,7 @@ export default function PageField() {
         onBlur={() => setFocused(false)}
         onChangeText={edit}
         onSubmitEditing={submit}
-        style={[styles.input, { color: colors.text }]}
+        style={[inputLook.style, styles.input]}
       />
       {/* A number pad on iOS has no Enter key. */}
       {typed ? (

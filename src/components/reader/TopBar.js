@@ -4,7 +4,7 @@ import { space, useColors } from '../../theme';
 import BackButton from '../BackButton';
 import CitationButton from './CitationButton';
 import CurrentBookmark from './CurrentBookmark';
-import VolumeHeading from './VolumeHeading';
+import ReaderTitle from './ReaderTitle';
 
 export default function TopBar() {
   const colors = useColors();
@@ -19,7 +19,7 @@ export default function TopBar() {
   return (
     <View style={[styles.bar, look]}>
       <BackButton />
-      <VolumeHeading />
+      <ReaderTitle />
       <CitationButton />
       <CurrentBookmark />
     </View>

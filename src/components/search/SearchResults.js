@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
 import { useSearch } from '../../store/search';
 import { space } from '../../theme';
 import EmptyState from '../EmptyState';
+import UnevenList from '../UnevenList';
 import ResultCard from './ResultCard';
 import SearchStatus from './SearchStatus';
 import SkippedVolumes from './SkippedVolumes';
@@ -31,11 +31,12 @@ function NothingFound({ onWiden }) {
 
 function ResultList({ results, language, onJump }) {
   // The drawer reopens at the result that is being read.
-  const [openedAt] = useState(() => useSearch.getState().current ?? undefined);
+  const [openedAt] = useState(() => useSearch.getState().current ?? 0);
   return (
-    <FlashList
+    <UnevenList
+      screenful={4}
       data={results}
-      initialScrollIndex={openedAt}
+      firstIndex={openedAt}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
         <ResultCard result={item} position={index} language={language} onJump={onJump} />

@@ -11,7 +11,7 @@ import { BAR_TEXT } from './metrics';
 import { useReader, useSession, useWholeBook } from './session';
 
 /** The title over the current chapter. In a set, it opens the volume switcher. */
-export default function VolumeHeading() {
+export default function ReaderTitle() {
   const t = useT();
   const language = useLanguage();
   const session = useSession();
