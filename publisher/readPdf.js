@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { loadDocument } from '../src/services/pdf/worker/document.js';
+import { loadDocumentFrom } from '../src/services/pdf/worker/document.js';
 import { readOutline } from '../src/services/pdf/worker/navigation.js';
 import {
   loadPdfium,
@@ -19,10 +19,7 @@ const CAUSES = {
 
 function open(bytes) {
   try {
-    return loadDocument({
-      size: () => bytes.length,
-      read: (target, at) => bytes.copy(target, 0, at),
-    });
+    return loadDocumentFrom(bytes);
   } catch (error) {
     throw new Error(CAUSES[error.message] ?? error.message);
   }

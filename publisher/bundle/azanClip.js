@@ -1,5 +1,6 @@
 import decode from 'audio-decode';
 import wavefile from 'wavefile';
+import { clamp } from '../../src/utils/numbers.js';
 
 /** iOS plays its default tone in place of a sound of 30 s or more. */
 const MAX_SECONDS = 29;
@@ -10,7 +11,7 @@ const FADE_FRAMES = 2;
 const PAUSE_POWER = 10 ** -1.5;
 const MAX_SAMPLE_RATE = 22_050;
 
-const to16Bits = (sample) => Math.round(Math.max(-1, Math.min(1, sample)) * 32_767);
+const to16Bits = (sample) => Math.round(clamp(sample, -1, 1) * 32_767);
 
 const powerOf = (samples) => samples.reduce((sum, sample) => sum + sample ** 2, 0);
 

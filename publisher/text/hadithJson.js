@@ -1,6 +1,7 @@
+import { toArabicDigits } from '../../src/utils/text/digits.js';
 import { plainVolumes } from './plainVolumes.js';
 import { markQuotations } from './quotations.js';
-import { createRunCutter, plainBlock, STAR, tidy, toArabicDigits } from './runs.js';
+import { createRunCutter, plainBlock, STAR, tidy } from './runs.js';
 
 // Direction marks and line breaks, and what is left of lost images and escapes.
 const NOISE = /[\p{C}\ufffc\\v]/gu;

@@ -1,6 +1,7 @@
+import { toArabicDigits } from '../../src/utils/text/digits.js';
 import { readQuran } from '../bundle/quranSource.js';
 import { plainVolumes } from './plainVolumes.js';
-import { plainBlock, toArabicDigits } from './runs.js';
+import { plainBlock } from './runs.js';
 
 const TRANSLATION_KINDS = { en: 'english', ur: 'urdu' };
 

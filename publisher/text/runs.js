@@ -1,3 +1,4 @@
+import { toArabicDigits } from '../../src/utils/text/digits.js';
 import { QUOTE_END, QUOTE_START } from './quotations.js';
 
 export const STAR = '٭';
@@ -5,9 +6,6 @@ export const STAR = '٭';
 const BEFORE_CLOSING = new RegExp(` (?=[،؛:.؟!)\\]»}${QUOTE_END}])`, 'g');
 const AFTER_OPENING = new RegExp(`(?<=[(\\[«{${QUOTE_START}]) `, 'g');
 const STYLE_CHANGE = new RegExp(`([${QUOTE_START}${QUOTE_END}${STAR}])`);
-
-export const toArabicDigits = (text) =>
-  String(text).replace(/\d/g, (digit) => String.fromCharCode(0x660 + Number(digit)));
 
 /** Sets spaces, punctuation and digits as Arabic print does. It changes no letter. */
 export function tidy(text) {

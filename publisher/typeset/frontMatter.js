@@ -1,4 +1,5 @@
-import { plainBlock, toArabicDigits } from '../text/runs.js';
+import { toArabicDigits } from '../../src/utils/text/digits.js';
+import { plainBlock } from '../text/runs.js';
 
 const NOTICES = {
   transcription: {

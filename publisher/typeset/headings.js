@@ -1,4 +1,4 @@
-import { toArabicDigits } from '../text/runs.js';
+import { toArabicDigits } from '../../src/utils/text/digits.js';
 import { isNameless } from '../text/titles.js';
 
 const LONGEST = { runningHead: 44, contentsTitle: 110 };

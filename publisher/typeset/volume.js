@@ -1,6 +1,7 @@
 import { readsRightToLeft } from '../../src/utils/reader/direction.js';
+import { toArabicDigits } from '../../src/utils/text/digits.js';
 import { opensChapter } from '../text/plainVolumes.js';
-import { textOf, toArabicDigits } from '../text/runs.js';
+import { textOf } from '../text/runs.js';
 import { drawPages } from './draw.js';
 import { frontMatter } from './frontMatter.js';
 import { contentsOf, withRunningHeads } from './headings.js';

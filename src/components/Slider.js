@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { Platform, StyleSheet } from 'react-native';
-import { clamp } from '../utils/clamp';
+import { clamp } from '../utils/numbers';
 import { TOUCH_TARGET, useColors } from '../theme';
 import Direction, { useIsRtl } from './Direction';
 import useSliderHold from './useSliderHold';

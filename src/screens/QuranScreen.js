@@ -1,9 +1,9 @@
-import { FlatList } from 'react-native';
 import Card from '../components/Card';
 import ListRow from '../components/ListRow';
 import PendingContent from '../components/PendingContent';
 import SurahRow from '../components/quran/SurahRow';
 import Screen from '../components/Screen';
+import UnevenList from '../components/UnevenList';
 import useContent from '../components/useContent';
 import { useLanguage, useT } from '../i18n';
 import { loadSurahList } from '../services/texts';
@@ -44,8 +44,8 @@ export default function QuranScreen({ navigation }) {
   return (
     <Screen title={t('quran.title')} scroll={false}>
       {surahs ? (
-        <FlatList
-          windowSize={5}
+        <UnevenList
+          screenful={10}
           keyExtractor={({ number }) => String(number)}
           data={surahs}
           contentContainerStyle={listContent}

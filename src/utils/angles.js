@@ -1,5 +1,5 @@
 // Trigonometry in degrees.
-import { clamp } from './clamp.js';
+import { clamp } from './numbers.js';
 
 const RADIANS = Math.PI / 180;
 

@@ -1,7 +1,8 @@
 import { useT } from '../../i18n';
 import { useJobs } from '../../store/downloads';
 import { useShelf } from '../../store/shelf';
-import { downloadBytes, sumOf } from '../../utils/downloads/records';
+import { downloadBytes } from '../../utils/downloads/records';
+import { sumOf } from '../../utils/numbers';
 import Banner from '../Banner';
 import DownloadButton from './DownloadButton';
 import { useDownloadRequest } from './useDownloadRequest';

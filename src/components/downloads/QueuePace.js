@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
 import { useProgress } from '../../store/downloads';
-import { downloadBytes, sumOf } from '../../utils/downloads/records';
+import { downloadBytes } from '../../utils/downloads/records';
+import { sumOf } from '../../utils/numbers';
 import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import { useQueueHold } from './useQueueHold';

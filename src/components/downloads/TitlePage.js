@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { radius, space, useColors } from '../../theme';
-import { downloadBytes, sumOf } from '../../utils/downloads/records';
+import { downloadBytes } from '../../utils/downloads/records';
+import { sumOf } from '../../utils/numbers';
 import { joinFacts } from '../../utils/text/facts';
 import { startsRightToLeft } from '../../utils/text/script';
 import AppText from '../AppText';

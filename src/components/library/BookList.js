@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { listContent, space } from '../../theme';
 import { useWindowShape } from '../../theme/windowShape';
+import UnevenList from '../UnevenList';
 import BookCard from './BookCard';
 
 export default function BookList({ books, header, empty }) {
@@ -16,7 +17,7 @@ export default function BookList({ books, header, empty }) {
   }
 
   return (
-    <FlatList
+    <UnevenList
       // A list cannot change its number of columns.
       key={isWide}
       numColumns={isWide ? 2 : 1}
@@ -25,9 +26,7 @@ export default function BookList({ books, header, empty }) {
       renderItem={renderBook}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      initialNumToRender={6}
-      maxToRenderPerBatch={4}
-      windowSize={7}
+      screenful={6}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listContent}

@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs },
   // Arabic lines carry spare height of their own, and each point of the bar hides a point of the page.
   chapter: { marginTop: -space.xs },
-  number: { flexShrink: 0 },
+  number: { flexShrink: 0, marginStart: space.xs },
   name: { flexShrink: 1 },
 });

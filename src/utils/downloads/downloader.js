@@ -1,8 +1,9 @@
+import { sumOf } from '../numbers.js';
 import { CONNECTION_CAUSES } from './errors.js';
 import { createJobRunner } from './job.js';
 import { partialPath } from './paths.js';
 import { createQueue } from './queue.js';
-import { downloadBytes, holdsAll, holdsPdf, sumOf, withoutVolumes } from './records.js';
+import { downloadBytes, holdsAll, holdsPdf, withoutVolumes } from './records.js';
 import { createShelfKeeper } from './shelfKeeper.js';
 
 const SPARE_BYTES = 50_000_000;

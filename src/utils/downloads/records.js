@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { bookSchema, volumeSchema } from '../library/catalog.js';
+import { sumOf } from '../numbers.js';
 import { CAUSES } from './errors.js';
 import { indexPath, pdfPath } from './paths.js';
 
@@ -43,8 +44,6 @@ export const holdsAll = (entry, volume) =>
   holdsPdf(entry, volume) && (!volume.index || entry.indexPath === indexPath(volume.index));
 
 export const downloadBytes = (volume) => volume.sizeBytes + (volume.index?.sizeBytes ?? 0);
-
-export const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
 
 /** The space that shelf entries take. A file that two volumes share counts once. */
 export function storedBytes(entries) {

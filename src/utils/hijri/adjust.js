@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { clamp } from '../clamp.js';
+import { clamp } from '../numbers.js';
 import { monthIndex, UMM_AL_QURA } from './convert.js';
 
 export const OFFSETS = [-2, -1, 0, 1, 2];

@@ -1,5 +1,5 @@
 import { HIJRI_OFFSET, MONTH_STARTS } from '@tabby_ai/hijri-converter/dist/_lib/ummalqura.js';
-import { clamp } from '../clamp.js';
+import { clamp } from '../numbers.js';
 import { isCivilDate, utcDateOf, utcMidnightOf } from '../time/civilDate.js';
 import { DAY_MS } from '../time/units.js';
 

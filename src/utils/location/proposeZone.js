@@ -1,6 +1,6 @@
 import zoneAt from '@photostructure/tz-lookup';
 import { turnBetween } from '../angles.js';
-import { clamp } from '../clamp.js';
+import { clamp } from '../numbers.js';
 import { isKnownZone, olderNameOf } from '../time/zone.js';
 
 /** The offline map is coarse: a border may lie this many degrees from where it shows one. */

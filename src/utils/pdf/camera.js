@@ -1,4 +1,4 @@
-import { clamp } from '../clamp.js';
+import { clamp } from '../numbers.js';
 import { clampZoom } from './limits.js';
 
 // A camera is `{ page, x, y, zoom }`: `y` is the top of that page in the view, and `x` is how far

@@ -1,6 +1,6 @@
 // PDFium scales a picture pixel by pixel, which is most of the time that a scanned page takes.
 // A black-and-white scan is mostly paper, so this skips the paper and scales only runs of ink.
-import { clamp } from '../clamp.js';
+import { clamp } from '../numbers.js';
 
 /** Shares of a pixel are whole numbers out of this, which add up faster than fractions. */
 const WHOLE = 1 << 16;

@@ -1,4 +1,4 @@
-import { clamp } from '../clamp.js';
+import { clamp } from '../numbers.js';
 
 export const MAX_ZOOM = 4;
 /** Halfway up the range, as react-native-pdf's first double tap is. */

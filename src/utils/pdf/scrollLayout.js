@@ -1,4 +1,4 @@
-import { clamp } from '../clamp.js';
+import { clamp } from '../numbers.js';
 import { clampPan, frameOf, pageSize, pan } from './camera.js';
 import { PAGE_GAP } from './limits.js';
 

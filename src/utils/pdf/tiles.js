@@ -1,4 +1,4 @@
-import { clamp } from '../clamp.js';
+import { clamp } from '../numbers.js';
 import { fitPage, isVisible } from './camera.js';
 
 // A page is drawn at zoom 1 in bands, about a phone's screen each, so most pages are one band.

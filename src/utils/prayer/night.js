@@ -1,4 +1,4 @@
-import { clamp } from '../clamp.js';
+import { clamp } from '../numbers.js';
 import { DAY_MS, MINUTE_MS } from '../time/units.js';
 import { solarNoon, sunAt, sunCrossing } from './sun.js';
 

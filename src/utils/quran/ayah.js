@@ -1,14 +1,11 @@
-import { clamp } from '../clamp.js';
-import { parseWholeNumber } from '../text/digits.js';
+import { clamp } from '../numbers.js';
+import { parseWholeNumber, toArabicDigits } from '../text/digits.js';
 
 const END_OF_AYAH = '\u06dd';
-const ARABIC_ZERO = 0x660;
 
 /** The ayah with its number, which the font draws inside the closing rosette. */
-export function withAyahMark(text, number) {
-  const digits = String(number).replace(/\d/g, (it) => String.fromCharCode(ARABIC_ZERO + +it));
-  return `${text}\u00a0${END_OF_AYAH}${digits}`;
-}
+export const withAyahMark = (text, number) =>
+  `${text}\u00a0${END_OF_AYAH}${toArabicDigits(number)}`;
 
 /** A number from a route, which a link gives as any text. Null if it is not one. */
 export const numberParam = (param) => parseWholeNumber(String(param));

@@ -18,3 +18,6 @@ export function parseWholeNumber(typed) {
 
 /** A number with its sign, as in +2, 0 and −2. */
 export const signed = (number) => (number > 0 ? `+${number}` : String(number).replace('-', '−'));
+
+export const toArabicDigits = (text) =>
+  String(text).replace(/\d/g, (digit) => String.fromCharCode(0x660 + Number(digit)));

@@ -1,4 +1,4 @@
-import { clamp } from '../../../utils/clamp';
+import { clamp } from '../../../utils/numbers';
 
 // The two ways in which a drawing appears on a sheet. Both are placed in shares of the page, so
 // they stretch with it until a sharper drawing comes.

@@ -1,3 +1,4 @@
+import { isVisible } from '../../../utils/pdf/camera';
 import { planTiles } from '../../../utils/pdf/tiles';
 import { createCanvasPool } from './canvasPool';
 import { STRIP_HEIGHT, stripRows } from './layers';
@@ -48,7 +49,9 @@ export function createPainter(surface, pdf, { onDrawn, onError }) {
         draw(tile, scene.density).catch(onError);
       }
 
-      for (const frame of frames) {
+      // A page that leaves the view gives up its canvases before one that enters takes any.
+      const inView = (frame) => isVisible(frame, scene);
+      for (const frame of frames.toSorted((a, b) => inView(a) - inView(b))) {
         const sheet = sheets.get(frame.page);
         sheet.keep(plan.filter((tile) => tile.page === frame.page));
         sheet.place(frame, scene);

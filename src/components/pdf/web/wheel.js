@@ -1,4 +1,4 @@
-import { clamp } from '../../../utils/clamp';
+import { clamp } from '../../../utils/numbers';
 import { pointOf } from './pointers';
 
 /** A trackpad's pinch sends small steps and a mouse's notch a large one, which is capped. */

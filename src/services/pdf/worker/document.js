@@ -78,3 +78,14 @@ export function loadDocument(file) {
     },
   };
 }
+
+/** Loads a PDF whose `bytes` are all in memory. */
+export const loadDocumentFrom = (bytes) =>
+  loadDocument({
+    size: () => bytes.length,
+    read(target, at) {
+      const part = bytes.subarray(at, at + target.length);
+      target.set(part);
+      return part.length;
+    },
+  });

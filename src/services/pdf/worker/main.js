@@ -10,14 +10,13 @@ import { openStoredFile } from './storedFile.js';
 import { warmUp } from './warmUp.js';
 
 const books = new Map();
-let callCount = 0;
+let isBookAskedFor = false;
 let queue = Promise.resolve();
 
 /** Calls run one at a time, in order, so a caller need not wait for one before making the next. */
 const inTurn =
   (job) =>
   (...args) => {
-    callCount += 1;
     const result = queue.then(() => job(...args)).catch(explain);
     queue = result.then(
       () => {},
@@ -39,21 +38,32 @@ const withDocument = (job) =>
 
 watchFileWanted(inTurn(() => books.forEach(({ file }) => file.release())));
 
+const openBook = inTurn(async (id, path, page) => {
+  const file = await openStoredFile(path);
+  // Listed first, so that a file that fails to load is still let go.
+  books.set(id, { file });
+  await file.acquire();
+  const document = loadDocument(file);
+  books.set(id, { file, document });
+  document.page(page);
+  return document.pageCount;
+});
+
+async function practise(sampleUrl) {
+  const sample = new Uint8Array(await (await fetch(sampleUrl)).arrayBuffer());
+  await inTurn(warmUp)(sample, () => isBookAskedFor);
+}
+
 expose({
-  start: inTurn(async (wasmUrl) => {
-    await loadPdfium(wasmUrl);
-    await warmUp(() => callCount > 1);
-  }),
-  open: inTurn(async (id, path, page) => {
-    const file = await openStoredFile(path);
-    // Listed first, so that a file that fails to load is still let go.
-    books.set(id, { file });
-    await file.acquire();
-    const document = loadDocument(file);
-    books.set(id, { file, document });
-    document.page(page);
-    return document.pageCount;
-  }),
+  async start(wasmUrl, sampleUrl) {
+    await inTurn(loadPdfium)(wasmUrl);
+    // Without this, the first page is only slower.
+    practise(sampleUrl).catch(() => {});
+  },
+  open(...args) {
+    isBookAskedFor = true;
+    return openBook(...args);
+  },
   draw: withDocument(async (document, tile, density) => {
     const start = performance.now();
     const drawn = await drawTile(document, tile, density);
