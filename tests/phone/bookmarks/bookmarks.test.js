@@ -70,6 +70,21 @@ test('one Undo restores every bookmark that was removed in a row', async () => {
   await shows('Second');
 });
 
+test('the Bookmarks tab is built out of sight, and catches up when it is opened', async () => {
+  await serveLibrary([SEARCHABLE_BOOK]);
+  const marks = [{ page: 1, note: 'First' }];
+  seedRecords({ 'bookmarks/gone-1': bookmarksRecord(unlistedVolume('gone'), marks) });
+  await launchApp('/library');
+  const hidden = { includeHiddenElements: true };
+  await screen.findByText('First', hidden);
+  expect(screen.queryByText('First')).toBeNull();
+
+  act(() => toggleAyahBookmark({ surah: 2, ayah: 255, surahName: 'Al-Baqarah' }));
+  expect(screen.queryByText('Ayah 2:255', hidden)).toBeNull();
+  await pressId('tab-bookmarks');
+  await shows('Ayah 2:255');
+});
+
 test('after an update a bookmark follows its printed page, or says that it cannot', async () => {
   const volumes = [volumeWithText({}, { frontPages: 6 })];
   const [book] = (await shelveLibrary([{ id: 'wells', volumes }])).catalog;

@@ -3,7 +3,6 @@ import { execFile } from 'node:child_process';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { PDFHexString } from 'pdf-lib';
 import { readCatalog, volumeFile } from '../../../publisher/libraryFolder.js';
 import { readMetadata } from '../../../publisher/own/metadata.js';
 import { numberVolumes } from '../../../publisher/own/volumeNumbers.js';
@@ -12,6 +11,7 @@ import { addNavigation } from '../../../publisher/typeset/navigation.js';
 import { ROOT } from '../../../scripts/paths.js';
 import { parseCatalog } from '../../../src/utils/library/catalog.js';
 import { numberedPdf } from '../../support/library.js';
+import { lockedPdf } from '../../support/pdfs.js';
 import { scratchFolder } from './support.js';
 
 const METADATA =
@@ -112,24 +112,12 @@ test('a folder of PDFs is published unchanged, with its outline, labels and text
   assert.equal((await run('--check')).code, 0);
 });
 
-const lock = ({ context }) => {
-  const key = PDFHexString.of('ab'.repeat(32));
-  context.trailerInfo.Encrypt = context.obj({
-    Filter: 'Standard',
-    V: 1,
-    R: 2,
-    P: -4,
-    O: key,
-    U: key,
-  });
-};
-
 test('each faulty file or folder is named, and the other books are published', async (t) => {
   const pdf = await numberedPdf(2);
   const { root, libraryDir, run } = await setUp(t, {
     'bad/book.yaml': METADATA,
     'bad/1.pdf': pdf.subarray(0, 200),
-    'bad/2.pdf': await numberedPdf(1, lock),
+    'bad/2.pdf': await lockedPdf(),
     'bare/1.pdf': pdf,
     'good/book.yml': METADATA,
     'good/1.pdf': pdf,
