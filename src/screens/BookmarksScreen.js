@@ -1,12 +1,12 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BookmarkList from '../components/bookmarks/BookmarkList';
 import NoteEditor from '../components/bookmarks/NoteEditor';
 import TransferDialog from '../components/bookmarks/TransferDialog';
 import EmptyState from '../components/EmptyState';
+import FilterField from '../components/FilterField';
 import IconButton from '../components/IconButton';
 import Screen from '../components/Screen';
-import SearchField from '../components/SearchField';
 import useWhileFocused from '../components/useWhileFocused';
 import { useT } from '../i18n';
 import { useBookmarks } from '../store/bookmarks';
@@ -18,7 +18,6 @@ export default function BookmarksScreen({ navigation }) {
   const records = useWhileFocused(useBookmarks);
   const groups = useMemo(() => bookmarksByBook(records), [records]);
   const [query, setQuery] = useState('');
-  const shownQuery = useDeferredValue(query);
   const [isTransferring, setTransferring] = useState(false);
 
   const transfer = (
@@ -39,14 +38,14 @@ export default function BookmarksScreen({ navigation }) {
         <EmptyState icon="bookmark-outline" message={t('bookmarks.empty')} action={toLibrary} />
       ) : (
         <View style={styles.content}>
-          <SearchField
+          <FilterField
             testID="bookmarks-search"
             label={t('bookmarks.search')}
-            value={query}
-            onChangeText={setQuery}
+            query={query}
+            onQuery={setQuery}
             style={styles.search}
           />
-          <BookmarkList groups={groups} query={shownQuery} />
+          <BookmarkList groups={groups} query={query} />
         </View>
       )}
       {isTransferring ? <TransferDialog onClose={() => setTransferring(false)} /> : null}

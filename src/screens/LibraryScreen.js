@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import CatalogUnavailable from '../components/library/CatalogUnavailable';
 import LibraryBar from '../components/library/LibraryBar';
 import Shelves from '../components/library/Shelves';
@@ -18,8 +18,6 @@ export default function LibraryScreen() {
   const hasList = books.length > 0 && !isReadingCache;
   const [query, setQuery] = useState('');
   const [section, setSection] = useState('all');
-  // The field answers each key at once, and the list follows.
-  const listedQuery = useDeferredValue(query.trim());
   const barHasTitle = useWindowShape().isLow && hasList;
 
   return (
@@ -27,7 +25,7 @@ export default function LibraryScreen() {
       {hasList ? (
         <>
           <LibraryBar query={query} onQuery={setQuery} section={section} onSection={setSection} />
-          <Shelves books={books} query={listedQuery} section={section} onSection={setSection} />
+          <Shelves books={books} query={query} section={section} onSection={setSection} />
         </>
       ) : status === 'loading' ? (
         <Loading />

@@ -3,7 +3,7 @@ import { useT } from '../../i18n';
 import { column, space, useColors } from '../../theme';
 import { useWindowShape } from '../../theme/windowShape';
 import AppText from '../AppText';
-import SearchField from '../SearchField';
+import FilterField from '../FilterField';
 import SectionTabs from './SectionTabs';
 
 /** The search field over the section tabs. In a low window they share one line with the title. */
@@ -19,11 +19,11 @@ export default function LibraryBar({ query, onQuery, section, onSection }) {
             {t('tab.library')}
           </AppText>
         ) : null}
-        <SearchField
+        <FilterField
           testID="library-search"
           label={t('library.search')}
-          value={query}
-          onChangeText={onQuery}
+          query={query}
+          onQuery={onQuery}
           style={isLow ? styles.searchBeside : styles.search}
         />
         <SectionTabs current={section} onChange={onSection} style={isLow && styles.tabsBeside} />

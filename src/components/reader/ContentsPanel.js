@@ -1,12 +1,12 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { loadIndex } from '../../store/readerSession';
 import { space } from '../../theme';
 import Banner from '../Banner';
 import EmptyState from '../EmptyState';
+import FilterField from '../FilterField';
 import Loading from '../Loading';
-import SearchField from '../SearchField';
 import ContentsList from './ContentsList';
 import { useReader, useSession } from './session';
 
@@ -17,7 +17,6 @@ export default function ContentsPanel() {
   const isLoading = useReader((state) => !state.isLoaded || state.indexStatus === 'pending');
   const hasFailed = useReader((state) => state.indexStatus === 'failed');
   const [query, setQuery] = useState('');
-  const shownQuery = useDeferredValue(query.trim());
   if (isLoading) return <Loading />;
   return (
     <View style={styles.panel}>
@@ -31,14 +30,14 @@ export default function ContentsPanel() {
       ) : null}
       {contents.length > 0 ? (
         <>
-          <SearchField
+          <FilterField
             testID="contents-filter"
             label={t('reader.contents.filter')}
-            value={query}
-            onChangeText={setQuery}
+            query={query}
+            onQuery={setQuery}
             style={styles.inset}
           />
-          <ContentsList contents={contents} query={shownQuery} />
+          <ContentsList contents={contents} query={query} />
         </>
       ) : (
         <EmptyState icon="list-outline" message={t('reader.contents.none')} />
