@@ -1,32 +1,11 @@
 import { prayerRecords } from '../tests/support/prayer.js';
 import { SET } from '../tests/support/readerBooks.js';
 import { settingsRecord } from '../tests/support/records.js';
+import { SCREENS } from '../tests/support/screens.js';
 import { MIXED_BOOKS } from '../tests/support/shelfBooks.js';
 import { accessibilityFaults } from './support/axe.js';
 import { downloadVolumes } from './support/downloads.js';
 import { expect, seedRecords, test } from './support/test.js';
-
-/** Each screen's link, and the test id of something that shows once it has loaded. */
-const SCREENS = {
-  '/': 'countdown',
-  '/library': 'book-kafi',
-  '/book/set': 'read-set-1',
-  '/read/set-1': 'page-indicator',
-  '/bookmarks': 'tab-bookmarks',
-  '/downloads': 'read-set-1',
-  '/settings': 'clear-data',
-  '/credits': 'back',
-  '/prayer-settings': 'back',
-  '/location': 'back',
-  '/qibla': 'back',
-  '/quran': 'surah-1',
-  '/quran/1': 'ayah-1:1',
-  '/duas': 'dua-category-daily',
-  '/duas/quran-guidance': 'dua-line',
-  '/tasbih': 'tasbih-tap',
-  '/calendar': 'back',
-  '/calendar/2027-03-09': 'back',
-};
 
 const SETUPS = {
   'English, light, on a phone': { viewport: { width: 390, height: 844 }, theme: 'light' },

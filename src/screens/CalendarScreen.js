@@ -49,7 +49,6 @@ export default function CalendarScreen({ navigation }) {
     >
       {isFirst || isLast ? <Banner message={t('calendar.range')} /> : null}
       <Panes first={grid}>
-        {' '}
         <MonthOccasions days={days} onOpenDay={openDay} />
         <SectionTitle>{t('calendar.offset')}</SectionTitle>
         <Card>

@@ -1,7 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions, FlatList, StyleSheet } from 'react-native';
+import { translate } from '../../../src/i18n/translate';
 import { prayerRecords } from '../../support/prayer';
+import { SET } from '../../support/readerBooks';
 import { settingsRecord } from '../../support/records';
+import { SCREENS } from '../../support/screens';
 import { MIXED_BOOKS } from '../../support/shelfBooks';
 import { launchApp, seedRecords } from '../support/app';
 import { shelveLibrary } from '../support/shelf';
@@ -48,4 +51,18 @@ test('at 200% type, the tiles take two rows and a stepper leaves the line of its
   const name = within(row).UNSAFE_getByProps({ title: 'Midnight' });
   expect(row).toHaveStyle({ flexWrap: 'wrap' });
   expect(StyleSheet.flatten(name.props.style).flexBasis).toBeGreaterThan(UPRIGHT.width / 2);
+});
+
+describe.each([
+  ['in English', 'en', UPRIGHT, 1],
+  ['in Urdu, sideways, at 200% type', 'ur', SIDEWAYS, 2],
+])('%s', (_, uiLang, size, fontScale) => {
+  test.each(Object.entries(SCREENS))('%s opens', async (link, testID) => {
+    setWindow(size, fontScale);
+    await shelveLibrary([SET, ...MIXED_BOOKS]);
+    seedRecords({ settings: settingsRecord({ uiLang }), ...prayerRecords() });
+    await launchApp(link);
+    expect(await screen.findAllByTestId(testID)).not.toHaveLength(0);
+    expect(screen.queryByText(translate(uiLang, 'failure.screen'))).toBeNull();
+  });
 });

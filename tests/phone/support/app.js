@@ -8,7 +8,8 @@ import { storageDevice } from '../standins/asyncStorage';
 export async function launchApp(link = '/') {
   Linking.getInitialURL.mockResolvedValue(`prayerlibrary://${link.slice(1)}`);
   useStorageStatus.setState({ phase: 'loading' });
-  render(<App />);
+  // A browser draws a string outside a Text, and a phone refuses it.
+  render(<App />, { unstable_validateStringsRenderedWithinText: true });
   await waitFor(() => expect(useStorageStatus.getState().phase).not.toBe('loading'));
   await act(async () => {});
 }

@@ -1,0 +1,21 @@
+/** Each screen's link, and the test id of something that shows once it has loaded. */
+export const SCREENS = {
+  '/': 'countdown',
+  '/library': 'book-kafi',
+  '/book/set': 'read-set-1',
+  '/read/set-1': 'page-indicator',
+  '/bookmarks': 'tab-bookmarks',
+  '/downloads': 'read-set-1',
+  '/settings': 'clear-data',
+  '/credits': 'back',
+  '/prayer-settings': 'back',
+  '/location': 'back',
+  '/qibla': 'back',
+  '/quran': 'surah-1',
+  '/quran/1': 'ayah-1:1',
+  '/duas': 'dua-category-daily',
+  '/duas/quran-guidance': 'dua-line',
+  '/tasbih': 'tasbih-tap',
+  '/calendar': 'back',
+  '/calendar/2027-03-09': 'back',
+};
