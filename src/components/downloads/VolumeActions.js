@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
+import { useTextWidth } from '../../theme/windowShape';
 import { storedBytes } from '../../utils/downloads/records';
 import Button from '../Button';
 import useOpenReader from '../reader/useOpenReader';
@@ -19,7 +20,7 @@ const OFFLINE_WIDTH = 150;
 export default function VolumeActions({ id, name, entry, job, offer, testIdOf, onDownload }) {
   const t = useT();
   const openReader = useOpenReader();
-  const { fontScale } = useWindowDimensions();
+  const maxWidth = useTextWidth(OFFLINE_WIDTH);
   const named = (action) => t('download.named', { action, name });
   return (
     <View style={styles.actions}>
@@ -31,7 +32,7 @@ export default function VolumeActions({ id, name, entry, job, offer, testIdOf, o
           label={t(`download.${offer}`)}
           aria-label={named(t(`download.${offer}`))}
           style={styles.button}
-          offlineStyle={{ maxWidth: OFFLINE_WIDTH * fontScale }}
+          offlineStyle={{ maxWidth }}
           onPress={onDownload}
         />
       ) : null}
