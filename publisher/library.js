@@ -26,7 +26,7 @@ const OPTIONS = {
 function worksNamed(ids) {
   const unknown = ids.find((id) => !WORKS.some((work) => work.id === id));
   if (unknown) {
-    throw new Error(`There is no work "${unknown}". The ids are in publisher/works.json.`);
+    throw new Error(`There is no work "${unknown}". The ids are in publisher/works/.`);
   }
   return ids.length > 0 ? WORKS.filter((work) => ids.includes(work.id)) : WORKS;
 }

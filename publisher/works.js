@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { TRANSLATIONS } from '../src/data/textCredits.js';
+import { CATEGORIES } from '../src/utils/library/catalog.js';
 
 const COLLECTIONS = {
   openiti: {
@@ -14,10 +15,15 @@ const COLLECTIONS = {
   },
 };
 
+const worksIn = (category) =>
+  JSON.parse(readFileSync(new URL(`works/${category}.json`, import.meta.url), 'utf8'));
+
 /** Every work that the publisher typesets, with its pinned source files. */
-export const WORKS = JSON.parse(readFileSync(new URL('works.json', import.meta.url), 'utf8')).map(
-  (work) => ({ language: 'ar', ...COLLECTIONS[work.collection], ...work }),
-);
+export const WORKS = CATEGORIES.flatMap(worksIn).map((work) => ({
+  language: 'ar',
+  ...COLLECTIONS[work.collection],
+  ...work,
+}));
 
 /** A Shia and a Sunni work of each category. They are short ones, since a newcomer waits for them. */
 const STARTER_IDS = [
