@@ -1,13 +1,7 @@
 import { fileURLToPath } from 'node:url';
-import { loadDocumentFrom } from '../src/services/pdf/worker/document.js';
-import { readOutline } from '../src/services/pdf/worker/navigation.js';
-import {
-  loadPdfium,
-  pdfium,
-  readText,
-  view,
-  withMemory,
-} from '../src/services/pdf/worker/pdfium.js';
+import { loadDocumentFrom } from '../src/services/pdfium/document.js';
+import { readOutline } from '../src/services/pdfium/navigation.js';
+import { loadPdfium, pdfium, readText, view, withMemory } from '../src/services/pdfium/pdfium.js';
 
 // The Reader's own engine, so a file that is read here also opens there.
 await loadPdfium(fileURLToPath(import.meta.resolve('@embedpdf/pdfium/pdfium.wasm')));

@@ -1,9 +1,9 @@
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import Colophon from '../components/downloads/Colophon';
+import Colophon from '../components/library/Colophon';
 import DownloadAll from '../components/downloads/DownloadAll';
-import NotInLibrary from '../components/downloads/NotInLibrary';
+import NotInLibrary from '../components/library/NotInLibrary';
 import QueueBar from '../components/downloads/QueueBar';
-import TitlePage from '../components/downloads/TitlePage';
+import TitlePage from '../components/library/TitlePage';
 import VolumeRow from '../components/downloads/VolumeRow';
 import { titleOf } from '../components/downloads/wording';
 import Screen from '../components/Screen';

@@ -6,7 +6,7 @@ import Timetable from '../components/home/Timetable';
 import MethodStep from '../components/onboarding/MethodStep';
 import Panes from '../components/Panes';
 import PlacePrompt from '../components/prayer/PlacePrompt';
-import ContinueReading from '../components/reader/ContinueReading';
+import ContinueReading from '../components/library/ContinueReading';
 import Screen from '../components/Screen';
 import { useT } from '../i18n';
 import { useLocation } from '../store/location';

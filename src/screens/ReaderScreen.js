@@ -1,5 +1,5 @@
 import BookReader from '../components/reader/BookReader';
-import VolumeUnavailable from '../components/reader/VolumeUnavailable';
+import VolumeUnavailable from '../components/reader/volumes/VolumeUnavailable';
 import { usePaper } from '../store/readerPreferences';
 import { useShelf } from '../store/shelf';
 import { palettes, ThemeContext, useColors } from '../theme';

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { mergeBooks, volumesById } from '../utils/downloads/mergeBooks';
+import { mergeBooks, volumesById } from '../utils/library/mergeBooks';
 import { useCatalog } from './catalog';
 import { useShelf } from './shelf';
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { fetchJson } from '../services/backend';
 import * as files from '../services/files';
-import { volumesById } from '../utils/downloads/mergeBooks';
+import { volumesById } from '../utils/library/mergeBooks';
 import { MAX_CATALOG_BYTES, parseCatalog } from '../utils/library/catalog';
 
 const CACHE_FILE = 'catalog.json';

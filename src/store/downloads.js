@@ -4,7 +4,7 @@ import { backendUrl } from '../services/backend';
 import { fetch } from '../services/fetch';
 import * as files from '../services/files';
 import { openChannel } from '../services/tabs';
-import { createDownloader } from '../utils/downloads/downloader';
+import { createDownloader } from '../services/downloads/downloader';
 import { jobSchema } from '../utils/downloads/records';
 import { remotePath } from '../utils/library/catalog';
 import { useCatalog } from './catalog';

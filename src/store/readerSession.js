@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { openPdfAhead } from '../services/pdf/engine';
+import { openPdfAhead } from '../components/pdf/engine';
 import { chapterAt, countedLabels, followPlace, labelAt } from '../utils/reader/place';
 import { parsePage } from '../utils/reader/typedPage';
 import { setPageCount } from './downloads';

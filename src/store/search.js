@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { compileQuery } from '../utils/search/pattern';
-import { searchVolumes } from '../utils/search/searchVolumes';
+import { searchVolumes } from '../services/search/searchVolumes';
 import { useShelf } from './shelf';
 import { loadVolumeIndex } from './volumeIndex';
 

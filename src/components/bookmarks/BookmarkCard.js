@@ -7,7 +7,7 @@ import AppText from '../AppText';
 import Card from '../Card';
 import IconButton from '../IconButton';
 import Touchable from '../Touchable';
-import usePlaceName from './usePlaceName';
+import usePlaceName from '../books/usePlaceName';
 
 const ACTIONS_WIDTH = 2 * TOUCH_TARGET - space.md;
 

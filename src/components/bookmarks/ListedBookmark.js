@@ -5,7 +5,7 @@ import { useShelf } from '../../store/shelf';
 import { showToast } from '../../store/toast';
 import { loadVolumeIndex } from '../../store/volumeIndex';
 import { followPlace } from '../../utils/reader/place';
-import useOpenReader from '../reader/useOpenReader';
+import useOpenReader from '../books/useOpenReader';
 import BookmarkCard from './BookmarkCard';
 
 /** A bookmark in the list of all books. Its volume may since have been deleted or updated. */

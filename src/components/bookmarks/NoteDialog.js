@@ -4,7 +4,7 @@ import { saveNote } from '../../store/bookmarks';
 import { MAX_NOTE_LENGTH, noteLength } from '../../utils/bookmarks/record';
 import FormDialog from '../FormDialog';
 import TextField from '../TextField';
-import usePlaceName from './usePlaceName';
+import usePlaceName from '../books/usePlaceName';
 
 export default function NoteDialog({ volumeId, mark, onClose }) {
   const t = useT();

@@ -4,7 +4,7 @@ import { space } from '../../theme';
 import { useTextWidth } from '../../theme/windowShape';
 import { storedBytes } from '../../utils/downloads/records';
 import Button from '../Button';
-import useOpenReader from '../reader/useOpenReader';
+import useOpenReader from '../books/useOpenReader';
 import CancelButton from './CancelButton';
 import DeleteButton from './DeleteButton';
 import DownloadButton from './DownloadButton';

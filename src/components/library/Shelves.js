@@ -8,7 +8,7 @@ import { booksInSection, inTitleOrder, SECTIONS } from '../../utils/library/sect
 import ChipGroup from '../ChipGroup';
 import EmptyState from '../EmptyState';
 import Pager from '../Pager';
-import ContinueReading from '../reader/ContinueReading';
+import ContinueReading from './ContinueReading';
 import BookList from './BookList';
 import CatalogNotice from './CatalogNotice';
 

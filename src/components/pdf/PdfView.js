@@ -2,7 +2,7 @@ import { useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { PAGE_SURROUND } from '../../theme/papers';
-import { createNativeSession } from './nativeSession';
+import { createNativeSession } from './native/session';
 import Paper from './Paper';
 import { useEmitter } from './useEmitter';
 

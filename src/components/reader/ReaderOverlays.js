@@ -3,11 +3,11 @@ import { useCallback } from 'react';
 import { takeBackButton } from '../../services/backButton';
 import { closeOverlay } from '../../store/readerSession';
 import NoteEditor from '../bookmarks/NoteEditor';
-import PrintedNumberDialog from './PrintedNumberDialog';
-import ReaderDrawer from './ReaderDrawer';
+import PrintedNumberDialog from './bars/PrintedNumberDialog';
+import ReaderDrawer from './drawer/ReaderDrawer';
 import { useReader, useSession } from './session';
-import VolumeSwitcher from './VolumeSwitcher';
-import WebLinkDialog from './WebLinkDialog';
+import VolumeSwitcher from './volumes/VolumeSwitcher';
+import WebLinkDialog from './page/WebLinkDialog';
 
 /** The drawer and the dialogs. The back button closes whatever is open before it leaves the Reader. */
 export default function ReaderOverlays() {

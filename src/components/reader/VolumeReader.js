@@ -5,12 +5,12 @@ import { useStayAwake } from '../../services/keepAwake';
 import { usePaper } from '../../store/readerPreferences';
 import { createSession } from '../../store/readerSession';
 import { PAPERS } from '../../theme/papers';
-import Dimmer from './Dimmer';
-import PageSurface from './PageSurface';
-import ReaderBars from './ReaderBars';
-import ReaderFailure from './ReaderFailure';
+import Dimmer from './display/Dimmer';
+import PageSurface from './page/PageSurface';
+import ReaderBars from './bars/ReaderBars';
+import ReaderFailure from './page/ReaderFailure';
 import ReaderOverlays from './ReaderOverlays';
-import ReaderStatusBar from './ReaderStatusBar';
+import ReaderStatusBar from './bars/ReaderStatusBar';
 import { SessionContext } from './session';
 import useOpening from './useOpening';
 

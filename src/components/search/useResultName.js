@@ -1,5 +1,5 @@
 import { useT } from '../../i18n';
-import usePlaceName from '../bookmarks/usePlaceName';
+import usePlaceName from '../books/usePlaceName';
 
 export default function useResultName() {
   const t = useT();

@@ -1,6 +1,6 @@
 // What a reader does to the native PDF view. Each gesture sends the touches that a phone would.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { LINK_WAIT_MS } from '../../../src/utils/pdf/gestureKeeper';
+import { LINK_WAIT_MS } from '../../../src/components/pdf/native/gestureKeeper';
 import { pdfDevice } from '../standins/reactNativePdf';
 
 export { pdfDevice };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { mergeBooks } from '../../../src/utils/downloads/mergeBooks.js';
+import { mergeBooks } from '../../../src/utils/library/mergeBooks.js';
 import { shelfEntry, shelfEntrySchema } from '../../../src/utils/downloads/records.js';
 import { roundDuration, roundSize } from '../../../src/utils/downloads/rounding.js';
 import { parseCatalog, remotePath } from '../../../src/utils/library/catalog.js';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { drawInk } from '../../../src/utils/pdf/ink.js';
-import { muteExif, pictureKind } from '../../../src/utils/pdf/pictures.js';
+import { drawInk } from '../../../src/components/pdf/web/worker/ink.js';
+import { muteExif, pictureKind } from '../../../src/components/pdf/web/worker/pictures.js';
 
 const SIDE = 24;
 const between = (min, max) => fc.integer({ min, max });

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { isVisible, zoomAbout } from '../../../src/utils/pdf/camera.js';
-import { pagedLayout } from '../../../src/utils/pdf/pagedLayout.js';
-import { scrollLayout } from '../../../src/utils/pdf/scrollLayout.js';
-import { createStage } from '../../../src/utils/pdf/stage.js';
-import { measureTile, planTiles } from '../../../src/utils/pdf/tiles.js';
+import { isVisible, zoomAbout } from '../../../src/components/pdf/web/layout/camera.js';
+import { pagedLayout } from '../../../src/components/pdf/web/layout/pagedLayout.js';
+import { scrollLayout } from '../../../src/components/pdf/web/layout/scrollLayout.js';
+import { createStage } from '../../../src/components/pdf/web/layout/stage.js';
+import { measureTile, planTiles } from '../../../src/components/pdf/web/layout/tiles.js';
 
 const PHONE = { width: 390, height: 844, density: 3 };
 const between = (min, max) => fc.integer({ min, max });

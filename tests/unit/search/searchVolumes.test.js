@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { compileQuery } from '../../../src/utils/search/pattern.js';
-import { searchVolumes } from '../../../src/utils/search/searchVolumes.js';
+import { searchVolumes } from '../../../src/services/search/searchVolumes.js';
 
 const INDEXES = {
   typeset: { labels: [null, '7'], pages: ['باب', 'باب وباب'] },

@@ -1,5 +1,5 @@
-import { frameOf, pan, zoomAbout } from '../../../utils/pdf/camera';
-import { DOUBLE_TAP_ZOOM } from '../../../utils/pdf/limits';
+import { frameOf, pan, zoomAbout } from './layout/camera';
+import { DOUBLE_TAP_ZOOM } from '../limits';
 
 const SLIDE_MS = 220;
 /** A fling loses two thirds of its speed in this time. */

@@ -1,5 +1,5 @@
-import { isVisible } from '../../../utils/pdf/camera';
-import { planTiles } from '../../../utils/pdf/tiles';
+import { isVisible } from './layout/camera';
+import { planTiles } from './layout/tiles';
 import { createCanvasPool } from './canvasPool';
 import { STRIP_HEIGHT, stripRows } from './layers';
 import { createSheet } from './sheet';

@@ -1,4 +1,4 @@
-import { TAP_SLOP } from '../../../utils/pdf/limits';
+import { TAP_SLOP } from '../limits';
 
 const DOUBLE_TAP_MS = 280;
 const DOUBLE_TAP_SLOP = 40;

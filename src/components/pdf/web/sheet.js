@@ -1,5 +1,5 @@
 import { PAPERS } from '../../../theme/papers';
-import { isVisible } from '../../../utils/pdf/camera';
+import { isVisible } from './layout/camera';
 import { createBandLayer, createDetailLayer } from './layers';
 
 /** The element of one page, with its drawings. It is `aria-busy` until it is sharp. */

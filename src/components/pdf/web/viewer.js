@@ -1,9 +1,9 @@
-import { openDocument } from '../../../services/pdf/engine.web';
-import { clampPage } from '../../../utils/pdf/limits';
-import { isWebLink } from '../../../utils/pdf/links';
-import { pagedLayout } from '../../../utils/pdf/pagedLayout';
-import { scrollLayout } from '../../../utils/pdf/scrollLayout';
-import { createStage } from '../../../utils/pdf/stage';
+import { openDocument } from '../engine';
+import { clampPage } from '../limits';
+import { isWebLink } from '../links';
+import { pagedLayout } from './layout/pagedLayout';
+import { scrollLayout } from './layout/scrollLayout';
+import { createStage } from './layout/stage';
 import { watchKeys } from './keys';
 import { createMotion } from './motion';
 import { createPainter } from './painter';

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import FakeTimers from '@sinonjs/fake-timers';
 import { createStore } from 'zustand/vanilla';
-import { createDownloader } from '../../../../src/utils/downloads/downloader.js';
+import { createDownloader } from '../../../../src/services/downloads/downloader.js';
 import { honestAnswer, parseRange } from '../../../support/faultServer.js';
 import { sha256Of } from '../../../support/library.js';
 

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { useLanguage, useT } from '../../i18n';
+import { useVolume } from '../../store/books';
+import { space } from '../../theme';
+import AppText from '../AppText';
+import Card from '../Card';
+import { titleOf } from '../downloads/wording';
+import Icon from '../Icon';
+import ProgressBar from '../ProgressBar';
+import useLastRead from './useLastRead';
+import useOpenReader from '../books/useOpenReader';
+
+/** Opens the downloaded volume that was read last. It is null when there is none. */
+export default function ContinueReading({ style }) {
+  const t = useT();
+  const language = useLanguage();
+  const openReader = useOpenReader();
+  const lastRead = useLastRead();
+  const listing = useVolume(lastRead?.volumeId);
+  if (!listing) return null;
+  const { book, volume } = listing;
+  const { page } = lastRead;
+  const place = { number: volume.number, page, pageCount: Math.max(page, volume.pageCount) };
+  return (
+    <Card
+      testID="continue-reading"
+      style={[styles.card, style]}
+      onPress={() => openReader(volume.id)}
+    >
+      <View style={styles.row}>
+        <Icon name="book-outline" size={26} tone="accent" />
+        <View style={styles.text}>
+          <AppText variant="caption" tone="accent">
+            {t('reader.continue')}
+          </AppText>
+          <AppText variant="row" numberOfLines={2}>
+            {titleOf(book, language)}
+          </AppText>
+          <AppText variant="detail" tone="muted">
+            {t(book.volumes.length > 1 ? 'reader.volumeAndPageOf' : 'reader.pageOf', place)}
+          </AppText>
+        </View>
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      </View>
+      <View aria-hidden>
+        <ProgressBar fraction={page / place.pageCount} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,84 @@
+import { memo, useCallback, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useT } from '../../../i18n';
+import {
+  ancestorsOf,
+  hasChildren,
+  matchingEntries,
+  visibleEntries,
+} from '../../../utils/reader/contentsTree';
+import { startsRightToLeft } from '../../../utils/text/script';
+import { scriptOf } from '../../AppText';
+import Direction from '../../Direction';
+import EmptyState from '../../EmptyState';
+import ContentsRow, { rowHeightOf } from './ContentsRow';
+import EvenList from './EvenList';
+import { useReader } from '../session';
+
+/** Rows shown above the current chapter when the list opens. */
+const LEAD_IN = 2;
+
+/** The tree, opened at the current chapter, or with a `query` the entries that match it. */
+function ContentsList({ contents, query }) {
+  const t = useT();
+  const { fontScale } = useWindowDimensions();
+  const language = useReader((state) => state.stored.book.language);
+  const current = contents.indexOf(useReader((state) => state.chapter));
+  const [expanded, setExpanded] = useState(
+    () => new Set([current, ...ancestorsOf(contents, current)]),
+  );
+  const entries = useMemo(
+    () => (query ? matchingEntries(contents, query) : visibleEntries(contents, expanded)),
+    [contents, query, expanded],
+  );
+  const [firstRow] = useState(() => Math.max(0, entries.indexOf(current) - LEAD_IN));
+  const tallestScript = useMemo(
+    () => scriptOf(contents.find(({ title }) => startsRightToLeft(title))?.title, language),
+    [contents, language],
+  );
+
+  const toggle = useCallback((at) => {
+    setExpanded((before) => {
+      const after = new Set(before);
+      if (!after.delete(at)) after.add(at);
+      return after;
+    });
+  }, []);
+
+  if (entries.length === 0) {
+    return <EmptyState icon="search-outline" message={t('reader.contents.noMatch')} />;
+  }
+  // The middle entry speaks for the book, as front matter is often in another language.
+  const rtl = startsRightToLeft(contents[contents.length >> 1].title);
+  const showsParents = query !== '' && contents.some(({ level }) => level > 1);
+  const rowHeight = rowHeightOf({ script: tallestScript, showsParents, fontScale });
+  const renderItem = (at) => (
+    <ContentsRow
+      key={at}
+      at={at}
+      height={rowHeight}
+      entry={contents[at]}
+      parent={showsParents ? contents[ancestorsOf(contents, at)[0]] : undefined}
+      depth={query ? 0 : contents[at].level - 1}
+      isCurrent={at === current}
+      isExpanded={!query && hasChildren(contents, at) ? expanded.has(at) : undefined}
+      onToggle={toggle}
+    />
+  );
+  return (
+    <Direction rtl={rtl} style={styles.list}>
+      <EvenList
+        key={query}
+        testID="contents"
+        items={entries}
+        rowHeight={rowHeight}
+        firstRow={query ? 0 : firstRow}
+        renderItem={renderItem}
+      />
+    </Direction>
+  );
+}
+
+export default memo(ContentsList);
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,0 +1,23 @@
+import { useT } from '../../../i18n';
+import { jumpTo } from '../../../store/readerJumps';
+import { useShelf } from '../../../store/shelf';
+import Button from '../../Button';
+import VolumeRow from '../../downloads/VolumeRow';
+import { useSession } from '../session';
+
+/** Downloads another volume of the book without leaving the page, and then opens it. */
+export default function VolumeOffer({ book, volume }) {
+  const t = useT();
+  const session = useSession();
+  const isStored = useShelf((shelf) => Boolean(shelf[volume.id]));
+  return isStored ? (
+    <Button
+      testID={`open-${volume.id}`}
+      icon="book-outline"
+      label={t('reader.readVolume', volume)}
+      onPress={() => jumpTo(session, { volumeId: volume.id })}
+    />
+  ) : (
+    <VolumeRow book={book} volume={volume} />
+  );
+}

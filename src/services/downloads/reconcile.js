@@ -1,0 +1,58 @@
+import { readDescription } from './descriptions.js';
+import { BOOKS_FOLDER, indexPath, pdfPath } from '../../utils/downloads/paths.js';
+import { shelfEntry, withoutVolumes } from '../../utils/downloads/records.js';
+
+async function sizesOfBooks(files) {
+  const paths = await files.list(BOOKS_FOLDER);
+  return new Map(await Promise.all(paths.map(async (path) => [path, await files.sizeOf(path)])));
+}
+
+async function describedEntries(files, paths) {
+  const checksums = paths.flatMap((path) => /([0-9a-f]{64})\.pdf$/.exec(path)?.[1] ?? []);
+  return (await Promise.all(checksums.map((sha256) => readDescription(files, { sha256 })))).flat();
+}
+
+/** Entries for the PDFs that have lost both record and description, but that the catalog knows. */
+const catalogEntries = (books, isUnclaimed) =>
+  books.flatMap((book) =>
+    book.volumes
+      .filter((volume) => isUnclaimed(pdfPath(volume)))
+      .map((volume) =>
+        shelfEntry(
+          { book: withoutVolumes(book), volume },
+          { hasIndex: Boolean(volume.index), savedAt: 0 },
+        ),
+      ),
+  );
+
+/**
+ * Works out the shelf from the files, and changes nothing. `found` maps each volume's id to its
+ * entry, `undescribed` lists those without a description, and `replaced` the old entries of updates
+ * that a kill interrupted. Only verified files enter the folder, so their size is check enough.
+ */
+export async function surveyShelf(files, records, catalogBooks) {
+  const sizes = await sizesOfBooks(files);
+  const described = await describedEntries(files, [...sizes.keys()]);
+  const known = [...Object.values(records), ...described];
+  const claimed = new Set(known.map(({ localPath }) => localPath));
+  const adopted = catalogEntries(catalogBooks, (path) => sizes.has(path) && !claimed.has(path));
+  const intact = [...known, ...adopted].filter(
+    ({ localPath, volume }) => sizes.get(localPath) === volume.sizeBytes,
+  );
+
+  const found = new Map();
+  for (const entry of intact) {
+    const { id, index } = entry.volume;
+    if (found.get(id)?.savedAt >= entry.savedAt) continue;
+    const lostIndex = entry.indexPath && sizes.get(indexPath(index)) !== index.sizeBytes;
+    found.set(id, lostIndex ? shelfEntry(entry, { savedAt: entry.savedAt }) : entry);
+  }
+
+  const isFound = ({ volume, localPath }) => found.get(volume.id)?.localPath === localPath;
+  const describedIds = new Set(described.filter(isFound).map(({ volume }) => volume.id));
+  return {
+    found,
+    undescribed: [...found.values()].filter(({ volume }) => !describedIds.has(volume.id)),
+    replaced: intact.filter((entry) => !isFound(entry) && !adopted.includes(entry)),
+  };
+}

@@ -1,0 +1,107 @@
+import { writeDescription } from './descriptions.js';
+import {
+  BOOKS_FOLDER,
+  descriptionPath,
+  indexPath,
+  partialPath,
+  pdfPath,
+} from '../../utils/downloads/paths.js';
+import { surveyShelf } from './reconcile.js';
+import { holdsPdf, shelfEntry } from '../../utils/downloads/records.js';
+
+/**
+ * Changes the `shelf` records and their files together, one change at a time, and in an order that
+ * `reconcile` can complete after a kill at any step.
+ */
+export function createShelfKeeper({ files, shelf }) {
+  let latest = Promise.resolve();
+  const inTurn =
+    (change) =>
+    (...values) => {
+      const result = latest.then(() => change(...values));
+      latest = result.catch(() => {});
+      return result;
+    };
+
+  const entries = () => Object.values(shelf.getState());
+  const othersThan = ({ volume }) => entries().filter((other) => other.volume.id !== volume.id);
+  const sharing = (entry, among) => among.filter((other) => other.localPath === entry.localPath);
+  const isMissing = async (path) => (await files.sizeOf(path)) === undefined;
+  const describe = (entry) =>
+    writeDescription(files, [...sharing(entry, othersThan(entry)), entry]);
+
+  /** Removes the files of `entry` that none of `keepers` uses. */
+  async function release(entry, keepers) {
+    const sharers = sharing(entry, keepers);
+    // A full disk fails this write, so it comes before anything is removed.
+    if (sharers.length > 0) await writeDescription(files, sharers);
+    if (entry.indexPath && !keepers.some((other) => other.indexPath === entry.indexPath)) {
+      await files.remove(entry.indexPath);
+    }
+    if (sharers.length > 0) return;
+    await files.remove(entry.localPath);
+    await files.remove(descriptionPath(entry.volume));
+  }
+
+  /** Moves verified partial files into place. `pdf` and `index` are each 'partial' or 'stored'. */
+  async function shelve(job, { pdf, index, isWanted }) {
+    if (!isWanted()) return;
+    const previous = shelf.getState()[job.volume.id];
+    const samePdf = holdsPdf(previous, job.volume);
+    if (samePdf && !index) return;
+    const volume = samePdf ? { ...previous.volume, index: job.volume.index } : job.volume;
+    // Later than the entry that it replaces, even if the clock has been set back.
+    const savedAt = Math.max(Date.now(), (previous?.savedAt ?? 0) + 1);
+    const entry = shelfEntry({ book: job.book, volume }, { hasIndex: Boolean(index), savedAt });
+    // A file that was in place may have gone since. The job then stays queued, and fetches it.
+    if (pdf === 'stored' && (await isMissing(entry.localPath))) {
+      if (samePdf) shelf.put(volume.id, undefined);
+      return;
+    }
+    if (index === 'stored' && (await isMissing(entry.indexPath))) return;
+
+    await describe(entry);
+    if (pdf === 'partial') await files.move(partialPath(volume), pdfPath(volume));
+    if (index === 'partial') await files.move(partialPath(volume.index), indexPath(volume.index));
+    shelf.put(volume.id, entry);
+    if (previous) await release(previous, entries());
+  }
+
+  async function remove(volumeId) {
+    const entry = shelf.getState()[volumeId];
+    if (!entry) return;
+    await release(entry, othersThan(entry));
+    shelf.put(volumeId, undefined);
+  }
+
+  async function removeAll() {
+    for (const { volume } of entries()) await remove(volume.id);
+    for (const path of await files.list(BOOKS_FOLDER)) await files.remove(path);
+  }
+
+  async function setPageCount(volumeId, pageCount) {
+    const entry = shelf.getState()[volumeId];
+    if (!entry || entry.volume.pageCount === pageCount) return;
+    shelf.put(volumeId, { ...entry, volume: { ...entry.volume, pageCount } });
+  }
+
+  async function reconcile(catalogBooks) {
+    const records = shelf.getState();
+    const { found, undescribed, replaced } = await surveyShelf(files, records, catalogBooks);
+    for (const id of new Set([...Object.keys(records), ...found.keys()])) {
+      // Another tab may have changed a record while the files were being read.
+      const isCurrent = shelf.getState()[id] === records[id];
+      if (isCurrent && found.get(id) !== records[id]) shelf.put(id, found.get(id));
+    }
+    for (const entry of replaced) await release(entry, entries());
+    for (const entry of undescribed) await describe(entry);
+  }
+
+  return {
+    shelve: inTurn(shelve),
+    remove: inTurn(remove),
+    removeAll: inTurn(removeAll),
+    setPageCount: inTurn(setPageCount),
+    reconcile: inTurn(reconcile),
+  };
+}
