@@ -5,7 +5,7 @@ import NotInLibrary from '../components/library/NotInLibrary';
 import QueueBar from '../components/downloads/QueueBar';
 import TitlePage from '../components/library/TitlePage';
 import VolumeRow from '../components/downloads/VolumeRow';
-import { titleOf } from '../components/downloads/wording';
+import { titleOf } from '../components/books/naming';
 import Screen from '../components/Screen';
 import { useLanguage, useT } from '../i18n';
 import { useBook } from '../store/books';

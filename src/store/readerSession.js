@@ -1,5 +1,4 @@
 import { createStore } from 'zustand';
-import { openPdfAhead } from '../components/pdf/engine';
 import { chapterAt, countedLabels, followPlace, labelAt } from '../utils/reader/place';
 import { parsePage } from '../utils/reader/typedPage';
 import { setPageCount } from './downloads';
@@ -21,9 +20,10 @@ function startOf(volume, linkedPage) {
   };
 }
 
-export function prepareReading(volumeId, linkedPage) {
+/** The file and the page that the Reader will open a downloaded volume at. */
+export function openingOf(volumeId, linkedPage) {
   const { volume, localPath } = useShelf.getState()[volumeId];
-  openPdfAhead(localPath, startOf(volume, linkedPage).page);
+  return { localPath, page: startOf(volume, linkedPage).page };
 }
 
 /**

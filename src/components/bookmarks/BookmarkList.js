@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { space } from '../../theme';
 import { listRows } from '../../utils/bookmarks/listing';
-import { titleOf } from '../downloads/wording';
+import { titleOf } from '../books/naming';
 import EmptyState from '../EmptyState';
 import UnevenList from '../UnevenList';
 import BookHeading from './BookHeading';

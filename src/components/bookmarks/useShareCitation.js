@@ -4,7 +4,7 @@ import { shareText } from '../../services/sharing';
 import { showToast } from '../../store/toast';
 import AppText from '../AppText';
 import Dialog from '../Dialog';
-import { authorOf, titleOf } from '../downloads/wording';
+import { authorOf, titleOf } from '../books/naming';
 
 function citationOf(t, language, { book, volume, page, label }) {
   return [

@@ -4,7 +4,7 @@ import { deleteVolumes } from '../../store/downloads';
 import { showToast } from '../../store/toast';
 import ConfirmDialog from '../ConfirmDialog';
 import IconButton from '../IconButton';
-import { formatSize } from './wording';
+import { formatSize } from '../books/sizes';
 
 /** Deletes volumes after asking. `name` says which, and `bytes` is the space that they take. */
 export default function DeleteButton({ volumeIds, name, bytes, testID }) {

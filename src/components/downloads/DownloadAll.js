@@ -6,7 +6,7 @@ import { sumOf } from '../../utils/numbers';
 import Banner from '../Banner';
 import DownloadButton from './DownloadButton';
 import { useDownloadRequest } from './useDownloadRequest';
-import { formatSize } from './wording';
+import { formatSize } from '../books/sizes';
 
 /** Queues the volumes of a set that are neither stored nor already in the queue. */
 export default function DownloadAll({ book }) {

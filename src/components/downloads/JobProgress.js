@@ -7,7 +7,7 @@ import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import ProgressBar from '../ProgressBar';
 import { useQueueHold } from './useQueueHold';
-import { formatSize, paceFacts } from './wording';
+import { formatSize, paceFacts } from '../books/sizes';
 
 const PHASE_KEYS = { idle: 'download.queued', verifying: 'download.verifying' };
 

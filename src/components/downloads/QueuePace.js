@@ -6,7 +6,7 @@ import { sumOf } from '../../utils/numbers';
 import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import { useQueueHold } from './useQueueHold';
-import { formatSize, paceFacts } from './wording';
+import { formatSize, paceFacts } from '../books/sizes';
 
 /** The bytes that the `queued` jobs have to go, their joint speed and the time left. */
 export default function QueuePace({ queued }) {

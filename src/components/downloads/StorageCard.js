@@ -4,7 +4,7 @@ import { storedBytes } from '../../utils/downloads/records';
 import Card from '../Card';
 import ListRow from '../ListRow';
 import WifiOnlyRow from './WifiOnlyRow';
-import { formatSize } from './wording';
+import { formatSize } from '../books/sizes';
 
 export default function StorageCard() {
   const t = useT();

@@ -6,7 +6,8 @@ import { storedBytes } from '../../utils/downloads/records';
 import { joinFacts } from '../../utils/text/facts';
 import ListRow from '../ListRow';
 import DeleteButton from './DeleteButton';
-import { formatSize, titleOf } from './wording';
+import { titleOf } from '../books/naming';
+import { formatSize } from '../books/sizes';
 
 /** Heads a book's volumes in Downloads. It opens the book, and deletes the whole set. */
 export default function StoredBookRow({ book, volumes, entries }) {

@@ -16,7 +16,8 @@ import JobControls from './JobControls';
 import { useDownloadRequest } from './useDownloadRequest';
 import VolumeActions from './VolumeActions';
 import VolumeSeal from './VolumeSeal';
-import { formatSize, titleOf } from './wording';
+import { titleOf } from '../books/naming';
+import { formatSize } from '../books/sizes';
 
 /** By what Download would do, what a volume that is not in the queue says about itself. */
 const RESTING_KEYS = { start: 'download.notDownloaded', update: 'download.updateAvailable' };

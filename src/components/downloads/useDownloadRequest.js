@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useT } from '../../i18n';
 import { downloadVolumes } from '../../store/downloads';
-import { formatSize } from './wording';
+import { formatSize } from '../books/sizes';
 
 /** Gives `request([{ book, volume }])`, and the `refusal` to show if it was turned down. */
 export function useDownloadRequest() {

@@ -6,7 +6,7 @@ import { radius, space, useColors } from '../../theme';
 import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import Card from '../Card';
-import { authorOf } from '../downloads/wording';
+import { authorOf } from '../books/naming';
 import Icon from '../Icon';
 
 function BookCard({ book, onOpen }) {

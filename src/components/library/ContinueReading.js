@@ -4,7 +4,7 @@ import { useVolume } from '../../store/books';
 import { space } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
-import { titleOf } from '../downloads/wording';
+import { titleOf } from '../books/naming';
 import Icon from '../Icon';
 import ProgressBar from '../ProgressBar';
 import useLastRead from './useLastRead';

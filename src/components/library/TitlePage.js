@@ -8,7 +8,8 @@ import { startsRightToLeft } from '../../utils/text/script';
 import AppText from '../AppText';
 import Card from '../Card';
 import Ornament from '../Ornament';
-import { formatSize, languageName } from '../downloads/wording';
+import { languageName } from '../books/naming';
+import { formatSize } from '../books/sizes';
 
 /** A longer title would fill a phone's screen in display type. */
 const DISPLAY_LETTERS = 40;

@@ -20,6 +20,6 @@ export function openDocument(localPath, page) {
 }
 
 /** Has the worker read a file and find a page while the Reader's screen is being built. */
-export function openPdfAhead(localPath, page) {
+export function openPdfAhead({ localPath, page }) {
   openedAhead = openDocument(localPath, page);
 }

@@ -3,7 +3,7 @@ import { useLanguage, useT } from '../../../i18n';
 import { openOverlay } from '../../../store/readerSession';
 import { space, TOUCH_TARGET } from '../../../theme';
 import AppText from '../../AppText';
-import { titleOf } from '../../downloads/wording';
+import { titleOf } from '../../books/naming';
 import Icon from '../../Icon';
 import Touchable from '../../Touchable';
 import ChapterTitle from '../ChapterTitle';

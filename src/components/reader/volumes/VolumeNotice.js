@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../../i18n';
 import VolumeRow from '../../downloads/VolumeRow';
-import { titleOf } from '../../downloads/wording';
+import { titleOf } from '../../books/naming';
 import EmptyState from '../../EmptyState';
 import Screen from '../../Screen';
 
