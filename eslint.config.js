@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import subjectsRule from './scripts/subjectsRule.js';
 
 /** Imports run one way: a folder may not import from the folders listed for it. */
 const LAYERS_ABOVE = {
@@ -22,6 +23,29 @@ const zones = [
   { target: './src', from: ['./server', './publisher', './scripts', './tests', './e2e'] },
 ];
 
+// Node and browsers have these, so no test would notice that a phone lacks them.
+const NOT_IN_HERMES = 'Hermes, which runs this on phones, lacks it.';
+const METHODS_NOT_IN_HERMES =
+  'toSorted|union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom|toArray|toBase64|toHex';
+const STATICS_NOT_IN_HERMES = {
+  Array: ['fromAsync'],
+  Intl: ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
+  Iterator: ['from'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+const ITERATOR = `CallExpression[callee.property.name=/^(keys|values|entries|matchAll)$/]:not([callee.object.name='Object'])`;
+const hermesGaps = [
+  `CallExpression[callee.property.name=/^(${METHODS_NOT_IN_HERMES})$/][callee.object.name!='v']`,
+  `MemberExpression[property.name!='next'] > ${ITERATOR}.object`,
+  ...Object.entries(STATICS_NOT_IN_HERMES).map(
+    ([object, names]) =>
+      `MemberExpression[object.name='${object}'][property.name=/^(${names.join('|')})$/]`,
+  ),
+].map((selector) => ({ selector, message: NOT_IN_HERMES }));
+
 export default defineConfig([
   globalIgnores(['{.cache,.expo,android,ios,dist,generated,library,test-results}/']),
   expo,
@@ -38,8 +62,19 @@ export default defineConfig([
     },
   },
   {
+    files: ['src/**'],
+    plugins: { local: { rules: { 'one-way-subjects': subjectsRule } } },
+    rules: { 'local/one-way-subjects': 'error' },
+  },
+  {
+    files: ['App.js', 'src/**'],
+    ignores: ['**/*.web.js', '**/web/**'],
+    rules: { 'no-restricted-syntax': ['error', ...hermesGaps] },
+  },
+  {
     files: ['src/utils/**'],
     rules: {
+      'no-restricted-globals': ['error', 'setTimeout', 'setInterval', 'fetch', 'window'],
       // Plain Node imports these modules too, so they name extensions and touch no device.
       'import/extensions': ['error', 'ignorePackages'],
       'no-restricted-imports': [
