@@ -9,7 +9,6 @@ import Toast from './src/components/Toast';
 import { isRtlLanguage, LanguageContext } from './src/i18n';
 import AppNavigator from './src/navigation/AppNavigator';
 import FailureScreen from './src/screens/FailureScreen';
-import { preloadPdfEngine } from './src/components/pdf/engine';
 import { startCalendar } from './src/store/hijri';
 import { loadStores, useStorageStatus } from './src/store/persistence/records';
 import { useSettings } from './src/store/settings';
@@ -32,7 +31,6 @@ export default function App() {
 
   useEffect(() => {
     if (phase !== 'ready') return undefined;
-    preloadPdfEngine();
     const stops = [startLibrary(), startPrayer(), startCalendar()];
     return () => stops.forEach((stop) => stop());
   }, [phase]);

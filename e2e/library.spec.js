@@ -44,3 +44,14 @@ test('a first run with no catalog says that it needs a connection', async ({ pag
   await page.goto(`${url}/library`);
   await expect(page.getByText('Library catalog needs a connection once')).toBeVisible();
 });
+
+test('the PDF engine starts only when a book is a tap away', async ({ page, serve }) => {
+  const { url } = await serve([{ id: 'book', volumes: [{ pageCount: 3 }] }]);
+  const engineFiles = [];
+  page.on('request', (request) => request.url().endsWith('.wasm') && engineFiles.push(request));
+  await page.goto(`${url}/library`, { waitUntil: 'networkidle' });
+  expect(engineFiles).toHaveLength(0);
+
+  await page.getByTestId('book-book').click();
+  await expect.poll(() => engineFiles.length).toBe(1);
+});

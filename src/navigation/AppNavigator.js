@@ -1,11 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useIsRtl } from '../components/Direction';
 import { useT } from '../i18n';
 import { useColors } from '../theme';
-import { loadScreensAhead } from './ahead';
 import { linking, STACK_ROUTES } from './routes';
 import screenLayout from './screenLayout';
 import Tabs from './Tabs';
@@ -26,8 +25,6 @@ export default function AppNavigator() {
       colors: { primary: accent, background, card, text, border, notification: danger },
     };
   }, [colors]);
-
-  useEffect(() => loadScreensAhead(), []);
 
   return (
     <NavigationContainer

@@ -1,5 +1,5 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
@@ -9,7 +9,6 @@ import { space } from '../theme';
 import { useWindowShape } from '../theme/windowShape';
 import { TAB_ROUTES } from './routes';
 import screenLayout from './screenLayout';
-import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = { en: 56, ur: 66 };
@@ -17,7 +16,11 @@ const LOW_BAR_HEIGHT = 45;
 
 const toneOf = (focused) => (focused ? 'accent' : 'muted');
 
-const tabBar = (props) => <TabBar {...props} />;
+const tabBar = (props) => (
+  <View role="navigation">
+    <BottomTabBar {...props} />
+  </View>
+);
 
 export default function Tabs() {
   const t = useT();

@@ -1,20 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { useVolume } from '../../store/books';
+import { usePositions } from '../../store/positions';
+import { useShelf } from '../../store/shelf';
 import { space } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
 import { titleOf } from '../books/naming';
 import Icon from '../Icon';
 import ProgressBar from '../ProgressBar';
-import useLastRead from './useLastRead';
 import useOpenReader from '../books/useOpenReader';
+import useWhileFocused from '../useWhileFocused';
+
+/** The `{ volumeId, page }` last read in a downloaded volume, or undefined. */
+function useLastRead() {
+  const shelf = useShelf();
+  const positions = useWhileFocused(usePositions);
+  const [volumeId] = Object.keys(positions)
+    .filter((id) => shelf[id])
+    .sort((a, b) => positions[b].updatedAt - positions[a].updatedAt);
+  return volumeId && { volumeId, page: positions[volumeId].page };
+}
 
 /** Opens the downloaded volume that was read last. It is null when there is none. */
 export default function ContinueReading({ style }) {
   const t = useT();
   const language = useLanguage();
-  const openReader = useOpenReader();
+  const openReader = useOpenReader({ isAside: true });
   const lastRead = useLastRead();
   const listing = useVolume(lastRead?.volumeId);
   if (!listing) return null;

@@ -4,7 +4,7 @@ import { startWorker } from './web/workerClient';
 let worker = null;
 let openedAhead = null;
 
-/** Starts PDFium's worker, so that the first book opens at once, even if the network has gone. */
+/** Starts PDFium's worker, if it is not running. */
 export function preloadPdfEngine() {
   if (!worker || worker.isStopped()) worker = startWorker();
 }

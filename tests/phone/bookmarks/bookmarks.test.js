@@ -70,14 +70,17 @@ test('one Undo restores every bookmark that was removed in a row', async () => {
   await shows('Second');
 });
 
-test('the Bookmarks tab is built out of sight, and catches up when it is opened', async () => {
+test('the Bookmarks tab does no work out of sight, and catches up when it is opened', async () => {
   await serveLibrary([SEARCHABLE_BOOK]);
   const marks = [{ page: 1, note: 'First' }];
   seedRecords({ 'bookmarks/gone-1': bookmarksRecord(unlistedVolume('gone'), marks) });
   await launchApp('/library');
   const hidden = { includeHiddenElements: true };
-  await screen.findByText('First', hidden);
-  expect(screen.queryByText('First')).toBeNull();
+  await screen.findByTestId('library-search');
+  expect(screen.queryByText('First', hidden)).toBeNull();
+  await pressId('tab-bookmarks');
+  await shows('First');
+  await pressId('tab-library');
 
   act(() => toggleAyahBookmark({ surah: 2, ayah: 255, surahName: 'Al-Baqarah' }));
   expect(screen.queryByText('Ayah 2:255', hidden)).toBeNull();

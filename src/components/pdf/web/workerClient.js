@@ -1,11 +1,10 @@
 import wasmAsset from '@embedpdf/pdfium/pdfium.wasm';
 import { transfer, wrap } from 'comlink';
 import { Asset } from 'expo-asset';
-import sampleAsset from '../../../../generated/sample.pdf';
 
 let lastDocumentId = 0;
 
-const urlOf = (asset) => new URL(Asset.fromModule(asset).uri, window.location.href).href;
+const WASM_URL = new URL(Asset.fromModule(wasmAsset).uri, window.location.href).href;
 
 /** Starts PDFium in a worker of the browser. Once it `isStopped`, every call rejects. */
 export function startWorker() {
@@ -43,7 +42,7 @@ export function startWorker() {
   }
 
   worker.addEventListener('error', stop);
-  call('start', urlOf(wasmAsset), urlOf(sampleAsset)).catch(stop);
+  call('start', WASM_URL).catch(stop);
   return {
     newDocument,
     recycle: (buffer) => call('recycle', transfer(buffer, [buffer])).catch(() => {}),

@@ -7,10 +7,8 @@ import { drawTile } from './draw.js';
 import { findLink, readOutline } from '../../../../services/pdfium/navigation.js';
 import { loadPdfium } from '../../../../services/pdfium/pdfium.js';
 import { openStoredFile } from './storedFile.js';
-import { warmUp } from './warmUp.js';
 
 const books = new Map();
-let isBookAskedFor = false;
 let queue = Promise.resolve();
 
 /** Calls run one at a time, in order, so a caller need not wait for one before making the next. */
@@ -49,21 +47,9 @@ const openBook = inTurn(async (id, path, page) => {
   return document.pageCount;
 });
 
-async function practise(sampleUrl) {
-  const sample = new Uint8Array(await (await fetch(sampleUrl)).arrayBuffer());
-  await inTurn(warmUp)(sample, () => isBookAskedFor);
-}
-
 expose({
-  async start(wasmUrl, sampleUrl) {
-    await inTurn(loadPdfium)(wasmUrl);
-    // Without this, the first page is only slower.
-    practise(sampleUrl).catch(() => {});
-  },
-  open(...args) {
-    isBookAskedFor = true;
-    return openBook(...args);
-  },
+  start: inTurn(loadPdfium),
+  open: openBook,
   draw: withDocument(async (document, tile, density) => {
     const start = performance.now();
     const drawn = await drawTile(document, tile, density);
