@@ -32,15 +32,15 @@ export function registerOwner(owner) {
   if (isReady()) loadOwner(owner);
 }
 
-function loadOwner({ owns, schema, onLoad }) {
-  const entries = [...rows.keys()].filter(owns).map((key) => [key, readRecord(key, schema)]);
-  onLoad(entries.filter(([, data]) => data !== undefined));
+function loadOwner(owner) {
+  const entries = [...rows.keys()].filter(owner.owns).map((key) => [key, readRecord(key, owner)]);
+  owner.onLoad(entries.filter(([, data]) => data !== undefined));
 }
 
-function readRecord(key, schema) {
+function readRecord(key, { schema, defaults }) {
   const text = rows.get(key);
   if (text === undefined) return undefined;
-  const data = decodeRecord(schema, text);
+  const data = decodeRecord(schema, text, defaults);
   if (data === undefined && !hasCopy(key)) {
     awaitingCopy.add(key);
     // A failure shows, and the copy is tried again, when something is next saved under this key.
@@ -137,5 +137,5 @@ watchRowChanges((key, text) => {
   if (!isReady()) return;
   rememberRow(key, text);
   const owner = owners.find(({ owns }) => owns(key));
-  if (owner && !unsaved.has(key)) owner.onChange(key, readRecord(key, owner.schema));
+  if (owner && !unsaved.has(key)) owner.onChange(key, readRecord(key, owner));
 });

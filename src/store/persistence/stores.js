@@ -19,9 +19,10 @@ export function createPersistedStore({ key, schema, defaults }) {
   const restore = saveChanges(store, (state) => saveRecord(key, schema, state));
   registerOwner({
     schema,
+    defaults,
     owns: (other) => other === key,
-    onLoad: (entries) => restore({ ...defaults, ...entries[0]?.[1] }),
-    onChange: (_, data) => restore({ ...defaults, ...data }),
+    onLoad: (entries) => restore(entries[0]?.[1] ?? defaults),
+    onChange: (_, data) => restore(data ?? defaults),
   });
   return store;
 }
@@ -29,9 +30,9 @@ export function createPersistedStore({ key, schema, defaults }) {
 /**
  * A zustand store of `{ [id]: data }` that keeps one record for each id, so that a write costs
  * one entry and damage costs one entry. Change it with `store.put(id, data)`, where undefined
- * removes the entry.
+ * removes the entry. `defaults` supplies the fields that an older entry lacks.
  */
-export function createPersistedCollection({ name, schema }) {
+export function createPersistedCollection({ name, schema, defaults }) {
   const prefix = `${name}/`;
   const idOf = (key) => key.slice(prefix.length);
   // Ids come from catalogs and imported files, so `constructor` must be an id like any other.
@@ -51,6 +52,7 @@ export function createPersistedCollection({ name, schema }) {
   };
   registerOwner({
     schema,
+    defaults,
     owns: (key) => key.startsWith(prefix),
     onLoad: (entries) =>
       store.setState(
