@@ -1,55 +1,125 @@
-import { consonantsOf, readingsOf, foldedWordsOf } from './spelling.js';
+import { consonantsOf, foldedWordsOf, readingsOf } from './spelling.js';
 
 const TRADITION_WORDS = {
   shia: "shia shi'i shiite shias شيعة شيعي",
   sunni: 'sunni sunnis sunnite سني',
   general: 'general عام عمومی',
 };
+const CATEGORY_WORDS = {
+  tafseer: 'tafseer commentary تفسير تفاسير',
+  hadith: 'hadith ahadith حديث أحاديث',
+  history: 'history tarikh تاريخ',
+  seerah: 'seerah سيرة سيرت',
+  rijal: 'rijal narrators رجال',
+};
+/** Words of respect, and "book": people add them to any name, so a book need not have them. */
+const COURTESIES = new Set(
+  foldedWordsOf(
+    'imam shaykh sheikh allama hafiz sayyid hazrat sharif kitab book the of by ' +
+      'امام شيخ علامة حافظ سيد حضرت شريف كتاب',
+  ),
+);
 const MIN_CONSONANTS = 3;
 /** A last word that may be an article, half typed. */
 const ARTICLE_BEGUN = /\s[aا]$/i;
 
-/** Words joined so that ` ${start}` finds the start of any. */
-const lineOf = (words) => ` ${words.join(' ')}`;
+/** How well a typed word matches: as it is spelt, or by its consonants alone. */
+const SPELT = 2;
+const GUESSED = 1;
+
+/** Words joined so that ` ${start}` finds the start of any, or of two that are typed as one. */
+function nameOf(words) {
+  const starts = words.map((word, at) => word + (words[at + 1] ?? ''));
+  return {
+    words,
+    line: ` ${starts.join(' ')}`,
+    consonants: ` ${starts.map(consonantsOf).join(' ')}`,
+  };
+}
 
 const keysByBook = new WeakMap();
 
 function keysOf(book) {
   if (!keysByBook.has(book)) {
-    const title = foldedWordsOf(`${book.title} ${book.titleArabic ?? ''}`);
-    const about = [book.author, book.authorArabic, book.category, TRADITION_WORDS[book.tradition]];
-    const all = [...title, ...foldedWordsOf(about.join(' '))];
+    const wordsIn = (texts) => texts.filter(Boolean).map(foldedWordsOf);
+    const titles = wordsIn([book.title, book.titleArabic]);
+    const otherNames = wordsIn(book.otherNames ?? []);
+    const about = wordsIn([
+      book.author,
+      book.authorArabic,
+      CATEGORY_WORDS[book.category],
+      TRADITION_WORDS[book.tradition],
+    ]);
     keysByBook.set(book, {
-      title: lineOf(title),
-      all: lineOf(all),
-      consonants: lineOf(all.map(consonantsOf)),
+      titles,
+      otherNames,
+      all: nameOf([...titles, ...otherNames, ...about].flat()),
     });
   }
   return keysByBook.get(book);
 }
 
-const hasAny = (line, starts) => starts.some((start) => line.includes(` ${start}`));
+function termOf(word) {
+  const readings = readingsOf(word);
+  const consonants = readings.map(consonantsOf).filter((form) => form.length >= MIN_CONSONANTS);
+  return { readings, consonants, isCourtesy: COURTESIES.has(word) };
+}
+
+function matchOf(term, { line, consonants }) {
+  if (term.readings.some((start) => line.includes(` ${start}`))) return SPELT;
+  return term.consonants.some((start) => consonants.includes(` ${start}`)) ? GUESSED : 0;
+}
+
+const startsWord = (term, word) =>
+  term.readings.some(
+    (start) => word.startsWith(start) || (word.length > 2 && start.includes(word)),
+  ) || term.consonants.some((start) => consonantsOf(word).startsWith(start));
+
+/** From 0 to 1: how much of the name was typed, times how much of what was typed is in it. */
+function fitOf(terms, words) {
+  const typed = words.filter((word) => terms.some((term) => startsWord(term, word))).length;
+  return typed ** 2 / (Math.max(1, words.length) * Math.max(typed, terms.length));
+}
+
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+function keepBest(rows, scoreOf) {
+  const best = rows.reduce((most, row) => Math.max(most, scoreOf(row)), 0);
+  return rows.filter((row) => scoreOf(row) === best);
+}
 
 /**
- * The books in which each word of `query` starts a word of the title, author, category or
- * tradition, with title matches first. Vowels are ignored only if nothing matches with them.
+ * The `{ book, fit, isWhole }` that match the most words of `query`, and at least half of them, best
+ * first. A word may start a word of a book's names, author, category or tradition. `fit` is 1 when
+ * the words are one of its names, and `isWhole` says that none of them was left over.
  */
-export function searchBooks(books, query) {
-  const terms = foldedWordsOf(query.replace(ARTICLE_BEGUN, '')).map(readingsOf);
-  if (terms.length === 0) return books;
+export function matchBooks(books, query) {
+  const terms = foldedWordsOf(query.replace(ARTICLE_BEGUN, '')).map(termOf);
+  if (terms.length === 0) return books.map((book) => ({ book, fit: 0, isWhole: true }));
+  const telling = terms.filter((term) => !term.isCourtesy);
+  const needed = telling.length > 0 ? telling : terms;
 
-  const matchesIn = (key) => (book) => terms.every((term) => hasAny(keysOf(book)[key], term));
-  const found = books.filter(matchesIn('all'));
-  if (found.length > 0) return [...new Set([...found.filter(matchesIn('title')), ...found])];
-
-  const looseTerms = terms.map((term) => ({
-    term,
-    consonants: term.map(consonantsOf).filter((word) => word.length >= MIN_CONSONANTS),
+  const rows = books.map((book) => ({
+    book,
+    matches: needed.map((term) => matchOf(term, keysOf(book).all)),
   }));
-  return books.filter((book) => {
-    const keys = keysOf(book);
-    return looseTerms.every(
-      ({ term, consonants }) => hasAny(keys.all, term) || hasAny(keys.consonants, consonants),
-    );
-  });
+  const holders = needed.map((_, at) => rows.filter(({ matches }) => matches[at]).length);
+  const countOf = ({ matches }) => matches.filter(Boolean).length;
+  const rarityOf = ({ matches }) => sum(matches.map((match, at) => match && 1 / holders[at]));
+  const spellingOf = ({ matches }) => sum(matches);
+  const enough = rows.filter((row) => countOf(row) * 2 >= needed.length);
+
+  const bestFit = (names) =>
+    Math.max(0, ...names.flatMap((words) => [fitOf(terms, words), fitOf(needed, words)]));
+  return [countOf, rarityOf, spellingOf]
+    .reduce(keepBest, enough)
+    .map(({ book, matches }) => {
+      const { titles, otherNames } = keysOf(book);
+      const titleFit = bestFit(titles);
+      const fit = Math.max(titleFit, bestFit(otherNames));
+      return { book, fit, titleFit, isWhole: matches.every(Boolean) };
+    })
+    .sort((a, b) => b.fit - a.fit || b.titleFit - a.titleFit);
 }
+
+export const searchBooks = (books, query) => matchBooks(books, query).map(({ book }) => book);

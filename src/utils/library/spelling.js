@@ -2,7 +2,7 @@ import { normalize } from '../text/normalize.js';
 
 const APOSTROPHES = /['`´‘’ʻʼʾʿء]/g;
 /** The article, also where it takes the next letter's sound (an-Nawawi), and Urdu's joining e. */
-const ARTICLE = /\b(?:[aeu]l|e|[aeu](?:sh|dh|th|[dnrstz])(?=-))\b/g;
+const ARTICLE = /\b(?:[aeu]l|e|[aeu](sh|dh|th|[dnrstz])(?=-| \1))\b/g;
 const ARABIC_ARTICLE = /^ال/;
 
 /** Letters that English, Urdu and Persian habits write differently, in the order to apply them. */
@@ -36,7 +36,17 @@ export const consonantsOf = (word) =>
     .replace(/(?!^)[aiu]/g, '')
     .replace(/([a-z])\1+/g, '$1');
 
-/** A typed word, and what is left of it if an article was joined on: albukhari, nahjul. */
+/** What people join on to a word, and what is left without it. */
+const JOINED = [
+  // An article before it, after it or within it: albukhari, nahjul, riyadus, abdulrazzaq, عبدالرزاق
+  [/^[ai]l(?=...)/, ''],
+  [/(...)(?:[ai]l|u[ldnrst])$/, '$1'],
+  [/(...)(?:[aiu]l|ال)(?=..)/, '$1'],
+  // The ending that is sounded before another word: sirat, سیرت
+  [/(...)at$/, '$1a'],
+  [/(...)ت$/, '$1ه'],
+];
+
 export const readingsOf = (word) => [
-  ...new Set([word, word.replace(/^[ai]l(?=...)/, ''), word.replace(/(...)[aiu]l$/, '$1')]),
+  ...new Set([word, ...JOINED.map(([pattern, rest]) => word.replace(pattern, rest))]),
 ];

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { searchBooks } from '../../../src/utils/library/search.js';
+import { WORKS } from '../../../publisher/works.js';
+import { matchBooks, searchBooks } from '../../../src/utils/library/search.js';
 import { booksInSection, inTitleOrder } from '../../../src/utils/library/sections.js';
 
 const BOOKS = [
@@ -57,6 +58,36 @@ for (const [queries, expected] of CASES) {
     });
   }
 }
+
+const EVERYDAY_NAMES = {
+  'sahih-al-bukhari': ['Imam Bukhari', 'امام بخاری', 'بخاری شریف', 'Sahih Bukhari', 'bukhari'],
+  'sahih-muslim': ['Muslim', 'صحیح مسلم شریف'],
+  'tafsir-al-jalalayn': ['Jalaluddin Suyuti'],
+  'tafsir-abd-al-razzaq': ['عبدالرزاق', 'Abdul Razzaq', 'Abdurrazzaq'],
+  'sirat-ibn-hisham': ['Sirat Ibn Hisham', 'سیرت ابن ہشام'],
+  'usul-al-kafi': ['Kitab al-Kafi'],
+  'sunan-al-nasai': ['Sunan an Nasai'],
+  'riyad-al-salihin': ['Riyadus Salihin'],
+  'jami-al-tirmidhi': ['Sunan al-Tirmidhi', 'جامع الترمذي'],
+};
+const LIBRARY = inTitleOrder(WORKS);
+
+test('the names that people use put their work first', () => {
+  for (const [id, names] of Object.entries(EVERYDAY_NAMES)) {
+    for (const name of names) assert.equal(searchBooks(LIBRARY, name)[0]?.id, id, name);
+  }
+});
+
+test('a category is found by its Arabic or Urdu name', () => {
+  const found = searchBooks(LIBRARY, 'حدیث');
+  for (const book of booksInSection(LIBRARY, 'hadith')) assert.ok(found.includes(book), book.id);
+});
+
+test('a word that no book has leaves the closest books, and a passage leaves none', () => {
+  const [closest] = matchBooks(BOOKS, 'Bukhari Darussalam');
+  assert.deepEqual([closest.book.id, closest.isWhole], ['bukhari', false]);
+  assert.deepEqual(searchBooks(LIBRARY, 'إنما الأعمال بالنيات'), []);
+});
 
 test('a query with no letters, or only the start of an article, hides nothing', () => {
   for (const query of ['', '  ', '-', '.*', 'al', 'al-', 'ال']) {
