@@ -1,6 +1,6 @@
 import BookReader from '../components/reader/BookReader';
 import VolumeUnavailable from '../components/reader/volumes/VolumeUnavailable';
-import { usePaper } from '../store/readerPreferences';
+import { usePaper } from '../store/reader/preferences';
 import { useShelf } from '../store/shelf';
 import { palettes, ThemeContext, useColors } from '../theme';
 

@@ -14,13 +14,16 @@ export const useSearch = create(() => ({ bookId: null, query: '', volumeIds: [],
 
 let cancel = () => {};
 
-// Results name pages of a file, so they go when it is deleted or updated.
-useShelf.subscribe((shelf, previous) => {
+/** Results name pages of a file, so they go when it is deleted or updated. */
+function dropOutdated(shelf, previous) {
   const isReplaced = (id) => shelf[id]?.localPath !== previous[id]?.localPath;
   if (!useSearch.getState().volumeIds.some(isReplaced)) return;
   cancel();
   useSearch.setState(useSearch.getInitialState());
-});
+}
+
+/** Keeps the search true to the shelf. Returns a function that stops. */
+export const watchSearchedVolumes = () => useShelf.subscribe(dropOutdated);
 
 /** Searches `volumes` of a book after `delayMs`, in place of any earlier search. */
 export function startSearch({ bookId, query, volumes, delayMs = 0 }) {

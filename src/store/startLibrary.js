@@ -12,6 +12,7 @@ import {
   useQueueConditions,
 } from './downloads';
 import { useNetwork } from './network';
+import { watchSearchedVolumes } from './search';
 
 /** Failures that a catalog newer than ours would explain. */
 const OUTDATED_CAUSES = ['missing', 'checksum', 'incomplete'];
@@ -51,6 +52,7 @@ export function startLibrary() {
     useDownloadSettings.subscribe(applyNetworkRule),
     useJobs.subscribe(onJobsChange),
     useCatalog.subscribe((now, before) => now.books !== before.books && retryIndexes()),
+    watchSearchedVolumes(),
     watchNetwork(useNetwork.setState),
     watchSuspension((suspended) => useQueueConditions.setState({ suspended })),
     watchForeground(catchUp),

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { openingOf } from '../../store/readerSession';
+import { openingOf } from '../../store/reader/session';
 import { openPdfAhead, preloadPdfEngine } from '../pdf/engine';
 
 /**

@@ -1,14 +1,102 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { createVisit } from '../../store/readerJumps';
-import VolumeReader from './VolumeReader';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useT } from '../../i18n';
+import { useStayAwake } from '../../services/keepAwake';
+import { createSitting, followLink } from '../../store/reader/jumps';
+import { usePaper, useReaderLook } from '../../store/reader/preferences';
+import { createSession, followEarlierPlace, loadIndex } from '../../store/reader/session';
+import { showToast } from '../../store/toast';
+import { useColors } from '../../theme';
+import { PAPERS } from '../../theme/papers';
+import ReaderBars from './bars/ReaderBars';
+import PageSurface from './page/PageSurface';
+import ReaderFailure from './page/ReaderFailure';
+import { paletteOn } from './look';
+import ReaderOverlays from './ReaderOverlays';
+import { SessionContext, useReader } from './session';
+
+/** The steps around the first page: find it in an updated file, settle a link, then load the index. */
+function useOpening(session, linkedPage, indexPath) {
+  const t = useT();
+  const navigation = useNavigation();
+  const hasShownPage = useStore(session, (state) => state.hasShownPage);
+  const sayFileChanged = useEffectEvent(() => showToast(t('reader.fileChanged')));
+
+  useEffect(() => {
+    if (!session.getState().earlierPlace) return;
+    followEarlierPlace(session).then(({ fromEarlierFile }) => fromEarlierFile && sayFileChanged());
+  }, [session]);
+
+  useEffect(() => {
+    if (!hasShownPage || linkedPage === undefined) return;
+    followLink(session, linkedPage);
+    // The address loses its page, so that a reload comes back to the last page read.
+    navigation.setParams({ page: undefined });
+  }, [session, navigation, hasShownPage, linkedPage]);
+
+  // An index downloads after its PDF, so it can arrive while the volume is being read.
+  useEffect(() => {
+    if (hasShownPage && indexPath) loadIndex(session);
+  }, [session, hasShownPage, indexPath]);
+}
+
+/** Darkens the whole Reader, below what the phone's own brightness allows. */
+function Dimmer() {
+  const brightness = useReaderLook((look) => look.brightness);
+  if (brightness === 100) return null;
+  const backgroundColor = `rgba(0, 0, 0, ${(100 - brightness) / 100})`;
+  return (
+    <View testID="dimmer" style={[StyleSheet.absoluteFill, styles.dimmer, { backgroundColor }]} />
+  );
+}
+
+/** Suits what lies behind it: the top bar, or else the paper. Hiding it would resize the page. */
+function ReaderStatusBar() {
+  const barColors = useColors();
+  const paperColors = paletteOn(usePaper());
+  const barsShown = useReader((state) => state.barsShown);
+  const { isDark } = barsShown ? barColors : paperColors;
+  return useIsFocused() ? <StatusBar style={isDark ? 'light' : 'dark'} /> : null;
+}
+
+function VolumeReader({ stored, linkedPage, sitting }) {
+  const [session] = useState(() => createSession({ stored, linkedPage, sitting }));
+  const failure = useStore(session, (state) => state.failure);
+  const isPlaceKnown = useStore(session, (state) => state.earlierPlace === null);
+  const backgroundColor = PAPERS[usePaper()].color;
+  useOpening(session, linkedPage, stored.indexPath);
+  useStayAwake(!failure);
+  return (
+    <SessionContext value={session}>
+      {failure ? (
+        <ReaderFailure />
+      ) : (
+        <View role="main" style={[styles.reader, { backgroundColor }]}>
+          {isPlaceKnown ? <PageSurface /> : null}
+          <ReaderBars />
+          <ReaderOverlays />
+          <Dimmer />
+        </View>
+      )}
+      <ReaderStatusBar />
+    </SessionContext>
+  );
+}
 
 /** Keeps the history of jumps while one volume of a book replaces another. */
 export default function BookReader({ stored, linkedPage }) {
   const navigation = useNavigation();
-  const [visit] = useState(() =>
-    createVisit({ volume: stored.volume, linkedPage, openVolume: navigation.setParams }),
+  const [sitting] = useState(() =>
+    createSitting({ volume: stored.volume, linkedPage, openVolume: navigation.setParams }),
   );
   const file = `${stored.volume.id} ${stored.localPath}`;
-  return <VolumeReader key={file} stored={stored} linkedPage={linkedPage} visit={visit} />;
+  return <VolumeReader key={file} stored={stored} linkedPage={linkedPage} sitting={sitting} />;
 }
+
+const styles = StyleSheet.create({
+  dimmer: { pointerEvents: 'none' },
+  reader: { flex: 1, overflow: 'hidden' },
+});

@@ -1,13 +1,37 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { Linking } from 'react-native';
+import { useT } from '../../i18n';
 import { takeBackButton } from '../../services/backButton';
-import { closeOverlay } from '../../store/readerSession';
+import { askAboutLink, closeOverlay } from '../../store/reader/session';
+import { showToast } from '../../store/toast';
+import AppText from '../AppText';
 import NoteEditor from '../bookmarks/NoteEditor';
+import ConfirmDialog from '../ConfirmDialog';
 import PrintedNumberDialog from './bars/PrintedNumberDialog';
 import ReaderDrawer from './drawer/ReaderDrawer';
 import { useReader, useSession } from './session';
 import VolumeSwitcher from './volumes/VolumeSwitcher';
-import WebLinkDialog from './page/WebLinkDialog';
+
+function WebLinkDialog() {
+  const t = useT();
+  const session = useSession();
+  const url = useReader((state) => state.webLink);
+  if (!url) return null;
+  return (
+    <ConfirmDialog
+      title={t('reader.link.title')}
+      message={t('reader.link.message')}
+      confirmLabel={t('reader.link.open')}
+      onConfirm={() => Linking.openURL(url).catch(() => showToast(t('reader.link.failed')))}
+      onClose={() => askAboutLink(session, null)}
+    >
+      <AppText variant="label" script="latin" align="center" selectable>
+        {url}
+      </AppText>
+    </ConfirmDialog>
+  );
+}
 
 /** The drawer and the dialogs. The back button closes whatever is open before it leaves the Reader. */
 export default function ReaderOverlays() {

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useVolume } from '../../store/books';
-import { mayHaveLabels } from '../../store/readerSession';
+import { mayHaveLabels } from '../../store/reader/session';
 
 export const SessionContext = createContext(null);
 
@@ -10,9 +10,9 @@ export const useSession = () => use(SessionContext);
 
 export const useReader = (selector) => useStore(useSession(), selector);
 
-export const useVisit = (selector) =>
+export const useSitting = (selector) =>
   useStore(
-    useReader((state) => state.visit),
+    useReader((state) => state.sitting),
     selector,
   );
 
@@ -21,6 +21,6 @@ export const useWholeBook = () => useVolume(useReader((state) => state.stored.vo
 
 /** Whether the page field means printed pages. The choice lapses in a volume that has none. */
 export function useCountsPrinted() {
-  const isChosen = useVisit((visit) => visit.countsPrinted);
+  const isChosen = useSitting((sitting) => sitting.countsPrinted);
   return useReader(mayHaveLabels) && isChosen;
 }

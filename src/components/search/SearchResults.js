@@ -1,13 +1,72 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { memo, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
-import { useSearch } from '../../store/search';
-import { space } from '../../theme';
+import { openResult, stopSearch, useSearch } from '../../store/search';
+import { space, TOUCH_TARGET } from '../../theme';
+import AppText from '../AppText';
+import Banner from '../Banner';
+import usePlaceName from '../books/usePlaceName';
+import Button from '../Button';
+import Card from '../Card';
 import EmptyState from '../EmptyState';
+import ProgressBar from '../ProgressBar';
 import UnevenList from '../UnevenList';
-import ResultCard from './ResultCard';
-import SearchStatus from './SearchStatus';
-import SkippedVolumes from './SkippedVolumes';
+import Snippet from './Snippet';
+
+const ResultCard = memo(function ResultCard({ result, position, language, onJump }) {
+  const nameOf = usePlaceName();
+  const t = useT();
+  const isCurrent = useSearch((state) => state.current === position);
+  function open() {
+    Keyboard.dismiss();
+    onJump(openResult(position));
+  }
+  return (
+    <Card testID="search-result" selected={isCurrent} style={styles.card} onPress={open}>
+      <AppText variant="label" tone="accent">
+        {t('search.place', { number: result.volumeNumber, place: nameOf(result) })}
+      </AppText>
+      <Snippet result={result} language={language} />
+    </Card>
+  );
+});
+
+function SearchStatus({ onRestart }) {
+  const t = useT();
+  const status = useSearch((state) => state.status);
+  const fraction = useSearch((state) => state.fraction);
+  const count = useSearch((state) => state.results.length);
+  const action = {
+    searching: { label: t('search.stop'), onPress: stopSearch },
+    stopped: { label: t('search.restart'), onPress: onRestart },
+  }[status];
+  return (
+    <View testID={`search-${status}`} style={styles.status}>
+      <View style={styles.progress}>
+        <AppText role="status" variant="detail" tone="muted">
+          {t(`search.${status}`, { count })}
+        </AppText>
+        {status === 'searching' ? (
+          <ProgressBar fraction={fraction} label={t('search.searching')} />
+        ) : null}
+      </View>
+      {action ? <Button kind="plain" {...action} /> : null}
+    </View>
+  );
+}
+
+/** Names the volumes that a search could not look in, so that "not found" is never misread. */
+function SkippedVolumes() {
+  const t = useT();
+  const skipped = useSearch((state) => state.skipped);
+  return [...new Set(skipped.map(({ problem }) => problem))].map((problem) => {
+    const numbers = skipped.filter((s) => s.problem === problem).map((s) => s.volumeNumber);
+    const values = { count: numbers.length, numbers: numbers.join(t('search.listSeparator')) };
+    return (
+      <Banner key={problem} message={t(`search.skipped.${problem}`, values)} style={styles.note} />
+    );
+  });
+}
 
 const keyOf = ({ volumeId, page }) => `${volumeId}/${page}`;
 
@@ -64,6 +123,15 @@ export default function SearchResults({ language, onJump, onRestart, onWiden }) 
 }
 
 const styles = StyleSheet.create({
+  card: { gap: space.xs, marginBottom: space.sm, padding: space.md },
+  status: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.lg,
+  },
+  progress: { flex: 1, gap: space.xs },
+  note: { marginBottom: space.sm },
   list: { paddingHorizontal: space.md },
   nothing: { flexGrow: 1, padding: space.md },
 });

@@ -1,17 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { useT } from '../../../i18n';
 import { findVolume } from '../../../store/books';
-import { forgetJumps, jumpBack } from '../../../store/readerJumps';
+import { forgetJumps, jumpBack } from '../../../store/reader/jumps';
 import Button from '../../Button';
 import IconButton from '../../IconButton';
 import Floating from '../Floating';
-import { useReader, useSession, useVisit } from '../session';
+import { useReader, useSession, useSitting } from '../session';
 
 export default function BackToPage() {
   const t = useT();
   const session = useSession();
   const volumeId = useReader((state) => state.stored.volume.id);
-  const place = useVisit((visit) => visit.history.at(-1));
+  const place = useSitting((sitting) => sitting.history.at(-1));
   if (!place) return null;
   const label =
     place.volumeId === volumeId

@@ -1,15 +1,50 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../../i18n';
-import { toggleNight, usePaper } from '../../../store/readerPreferences';
-import { openContents, openOverlay, openSearch } from '../../../store/readerSession';
+import { toggleNight, usePaper } from '../../../store/reader/preferences';
+import { openContents, openOverlay, openSearch } from '../../../store/reader/session';
 import { space, TOUCH_TARGET, useColors } from '../../../theme';
+import AppText from '../../AppText';
+import Banner from '../../Banner';
 import IconButton from '../../IconButton';
-import PageError from './PageError';
-import PageField from './PageField';
-import PageIndicator from './PageIndicator';
-import Scrubber from './Scrubber';
+import { BAR_TEXT } from '../look';
 import { useReader, useSession } from '../session';
+import PageField from './PageField';
+import Scrubber from './Scrubber';
+
+function PageError() {
+  const t = useT();
+  const message = useReader(({ pageError }) => pageError && t(pageError.key, pageError.values));
+
+  // Phones do not read out an alert that appears.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return message ? (
+    <Banner testID="page-error" danger message={message} style={styles.error} />
+  ) : null;
+}
+
+function PageIndicator() {
+  const t = useT();
+  const page = useReader((state) => state.page);
+  const pageCount = useReader((state) => state.pageCount);
+  const label = useReader((state) => state.label);
+  return (
+    <View testID="page-indicator" style={styles.indicator}>
+      <AppText variant="label" style={styles.figures} {...BAR_TEXT}>
+        {`${page} / ${pageCount}`}
+      </AppText>
+      {label ? (
+        <AppText variant="caption" tone="muted" style={styles.figures} {...BAR_TEXT}>
+          {` ${t('reader.printed', { label })}`}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
 
 export default function BottomBar() {
   const t = useT();
@@ -72,6 +107,9 @@ export default function BottomBar() {
 }
 
 const styles = StyleSheet.create({
+  error: { marginTop: space.sm, marginHorizontal: space.sm },
+  indicator: { minWidth: 76 },
+  figures: { fontVariant: ['tabular-nums'] },
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   // The two rows become one where the screen is wide, and so perhaps short.
   rows: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: 2 },

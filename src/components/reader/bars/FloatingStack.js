@@ -1,19 +1,38 @@
 import { StyleSheet, View } from 'react-native';
-import { jumpToMatch } from '../../../store/readerJumps';
+import { useT } from '../../../i18n';
+import { jumpToMatch } from '../../../store/reader/jumps';
 import { useToast } from '../../../store/toast';
 import { space, TOUCH_TARGET } from '../../../theme';
-import SearchStepper from './SearchStepper';
-import BackToPage from './BackToPage';
+import { chapterAt, labelAt } from '../../../utils/reader/place';
+import AppText from '../../AppText';
+import ChapterTitle from '../ChapterTitle';
 import DisplayPanel from '../display/DisplayPanel';
-import NextVolumeOffer from '../volumes/NextVolumeOffer';
-import ScrubberPreview from './ScrubberPreview';
-import { useReader, useSession, useVisit } from '../session';
+import Floating from '../Floating';
+import { useReader, useSession, useSitting } from '../session';
+import { NextVolumeOffer } from '../volumes/NextVolume';
+import BackToPage from './BackToPage';
+import SearchStepper from './SearchStepper';
+
+function ScrubberPreview() {
+  const t = useT();
+  const page = useReader((state) => state.scrubbedPage);
+  const label = useReader((state) => labelAt(state.labels, page));
+  const chapter = useReader((state) => chapterAt(state.contents, page));
+  return (
+    <Floating testID="scrubber-preview" style={styles.preview}>
+      {chapter ? <ChapterTitle title={chapter.title} align="center" numberOfLines={2} /> : null}
+      <AppText variant="label" tone="accent" align="center">
+        {t(label ? 'reader.pageAndPrinted' : 'reader.page', { page, label })}
+      </AppText>
+    </Floating>
+  );
+}
 
 /** The space between the bars, where cards stack up from the bottom. */
 export default function FloatingStack() {
   const session = useSession();
   const { book, volume } = useReader((state) => state.stored);
-  const showsMatch = useVisit((visit) => visit.lastMatch?.volumeId === volume.id);
+  const showsMatch = useSitting((sitting) => sitting.lastMatch?.volumeId === volume.id);
   const overlay = useReader((state) => state.overlay);
   const isScrubbing = useReader((state) => state.scrubbedPage !== null);
   const hasToast = useToast((state) => state.toast !== null);
@@ -36,6 +55,7 @@ export default function FloatingStack() {
 }
 
 const styles = StyleSheet.create({
+  preview: { padding: space.md, pointerEvents: 'none' },
   stack: {
     flex: 1,
     width: '100%',

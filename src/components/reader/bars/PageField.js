@@ -1,14 +1,56 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useT } from '../../../i18n';
-import { jumpTo, jumpToTypedPage } from '../../../store/readerJumps';
+import { jumpTo, jumpToTypedPage } from '../../../store/reader/jumps';
+import {
+  clearPageError,
+  countPrinted,
+  mayHaveLabels,
+  openOverlay,
+} from '../../../store/reader/session';
 import { showToast } from '../../../store/toast';
-import { radius, TOUCH_TARGET, useColors } from '../../../theme';
+import { radius, space, TOUCH_TARGET, useColors } from '../../../theme';
+import AppText from '../../AppText';
+import Icon from '../../Icon';
 import IconButton from '../../IconButton';
+import Touchable from '../../Touchable';
 import useInputLook from '../../useInputLook';
-import { BAR_TEXT } from '../metrics';
-import PageKindSwitch from './PageKindSwitch';
+import { BAR_TEXT } from '../look';
 import { useCountsPrinted, useReader, useSession } from '../session';
+
+/** Makes the page field count file pages or printed ones. A file with no printed numbers asks for one. */
+function PageKindSwitch({ onSwitch }) {
+  const t = useT();
+  const colors = useColors();
+  const session = useSession();
+  const countsPrinted = useCountsPrinted();
+
+  function toggle() {
+    if (!mayHaveLabels(session.getState())) {
+      openOverlay(session, 'numbering');
+      return;
+    }
+    countPrinted(session, !countsPrinted);
+    onSwitch();
+  }
+
+  const tone = countsPrinted ? 'onAccent' : 'accent';
+  return (
+    <Touchable
+      testID="printed-toggle"
+      role="switch"
+      aria-checked={countsPrinted}
+      aria-label={t('reader.countPrinted')}
+      style={[styles.kind, { backgroundColor: countsPrinted ? colors.accent : colors.selected }]}
+      onPress={toggle}
+    >
+      <AppText variant="caption" tone={tone} style={styles.label} {...BAR_TEXT}>
+        {t(countsPrinted ? 'reader.kind.printed' : 'reader.kind.file')}
+      </AppText>
+      <Icon name="swap-vertical" size={12} tone={tone} />
+    </Touchable>
+  );
+}
 
 export default function PageField() {
   const t = useT();
@@ -23,7 +65,7 @@ export default function PageField() {
 
   function edit(text) {
     setTyped(text);
-    session.setState({ pageError: null });
+    clearPageError(session);
   }
 
   async function submit() {
@@ -91,6 +133,19 @@ export default function PageField() {
 }
 
 const styles = StyleSheet.create({
+  kind: {
+    height: TOUCH_TARGET,
+    maxWidth: '50%',
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingStart: space.sm,
+    paddingEnd: space.xs,
+    borderTopStartRadius: radius.pill,
+    borderBottomStartRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
   field: {
     flex: 1,
     flexDirection: 'row',

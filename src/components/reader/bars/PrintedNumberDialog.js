@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useT } from '../../../i18n';
 import { MAX_PRINTED } from '../../../store/numbering';
-import { closeOverlay, setPrintedNumber } from '../../../store/readerSession';
+import { closeOverlay, setPrintedNumber } from '../../../store/reader/session';
 import { parsePage } from '../../../utils/reader/typedPage';
 import Dialog from '../../Dialog';
 import TextField from '../../TextField';
@@ -20,7 +20,6 @@ export default function PrintedNumberDialog() {
 
   function finish(printed) {
     setPrintedNumber(session, printed);
-    session.getState().visit.setState({ countsPrinted: Boolean(printed) });
     close();
   }
 

@@ -1,18 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../../i18n';
-import { usePaper } from '../../../store/readerPreferences';
-import { toggleBars } from '../../../store/readerSession';
+import { usePaper } from '../../../store/reader/preferences';
+import { toggleBars } from '../../../store/reader/session';
 import { space, ThemeContext, TOUCH_TARGET } from '../../../theme';
 import { readsRightToLeft } from '../../../utils/reader/direction';
 import AppText from '../../AppText';
 import Direction from '../../Direction';
 import Touchable from '../../Touchable';
 import ChapterTitle from '../ChapterTitle';
-import { HEAD_HEIGHT } from '../metrics';
-import NextVolumeButton from '../volumes/NextVolumeButton';
-import { paletteOn } from '../palette';
+import { HEAD_HEIGHT, paletteOn } from '../look';
 import { useReader, useSession } from '../session';
+import { NextVolumeButton } from '../volumes/NextVolume';
 
 /**
  * The chapter and the page, above the page while the bars are hidden. It is also the way back to

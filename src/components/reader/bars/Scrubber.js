@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useT } from '../../../i18n';
-import { jumpTo } from '../../../store/readerJumps';
+import { jumpTo } from '../../../store/reader/jumps';
+import { scrubTo } from '../../../store/reader/session';
 import { readsRightToLeft } from '../../../utils/reader/direction';
 import Slider from '../../Slider';
 import { useReader, useSession } from '../session';
@@ -13,11 +14,10 @@ export default function Scrubber() {
   const page = useReader((state) => state.page);
   const pageCount = useReader((state) => state.pageCount);
   const shownPage = useReader((state) => state.scrubbedPage) ?? page;
-  const scrubTo = (scrubbedPage) => session.setState({ scrubbedPage });
   if (pageCount <= 1) return null;
 
   function release(target) {
-    scrubTo(null);
+    scrubTo(session, null);
     if (target !== page) jumpTo(session, { page: target });
   }
 
@@ -30,7 +30,7 @@ export default function Scrubber() {
       min={1}
       max={pageCount}
       rtl={rtl}
-      onChange={scrubTo}
+      onChange={(target) => scrubTo(session, target)}
       onCommit={release}
       style={styles.scrubber}
     />

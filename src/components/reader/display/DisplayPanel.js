@@ -1,14 +1,85 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
-import { MODES, setMode, useMode } from '../../../store/readerPreferences';
-import { mayHaveLabels, openOverlay } from '../../../store/readerSession';
-import { space } from '../../../theme';
+import {
+  choosePaper,
+  MIN_BRIGHTNESS,
+  MODES,
+  setBrightness,
+  setMode,
+  useMode,
+  usePaper,
+  useReaderLook,
+} from '../../../store/reader/preferences';
+import { mayHaveLabels, openOverlay } from '../../../store/reader/session';
+import { radius, space, ThemeContext, TOUCH_TARGET, useColors } from '../../../theme';
+import { PAPERS } from '../../../theme/papers';
+import AppText from '../../AppText';
 import ChipGroup from '../../ChipGroup';
+import Icon from '../../Icon';
 import ListRow from '../../ListRow';
-import BrightnessSlider from './BrightnessSlider';
+import Slider from '../../Slider';
+import Touchable from '../../Touchable';
 import Floating from '../Floating';
-import PaperSwatches from './PaperSwatches';
+import { paletteOn } from '../look';
 import { useReader, useSession } from '../session';
+
+function PaperSwatches() {
+  const t = useT();
+  const colors = useColors();
+  const chosen = usePaper();
+  return (
+    <View role="radiogroup" aria-label={t('reader.paper')} style={styles.swatches}>
+      {Object.entries(PAPERS).map(([paper, { color }]) => {
+        const isChosen = paper === chosen;
+        const ring = isChosen
+          ? { borderWidth: 2.5, borderColor: colors.accent }
+          : { borderWidth: 1, borderColor: colors.control };
+        const icon = paper === 'night' ? 'moon' : isChosen && 'checkmark';
+        return (
+          <Touchable
+            key={paper}
+            testID={`paper-${paper}`}
+            role="radio"
+            aria-checked={isChosen}
+            style={styles.choice}
+            onPress={() => choosePaper(paper)}
+          >
+            <View style={[styles.swatch, ring, { backgroundColor: color }]}>
+              <ThemeContext value={paletteOn(paper)}>
+                {icon ? <Icon name={icon} size={18} tone={isChosen ? 'accent' : 'muted'} /> : null}
+              </ThemeContext>
+            </View>
+            <AppText variant="detail" tone={isChosen ? 'accent' : 'muted'} align="center">
+              {t(`reader.paper.${paper}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+function BrightnessSlider() {
+  const t = useT();
+  const brightness = useReaderLook((look) => look.brightness);
+  return (
+    <View style={styles.brightness}>
+      <Icon name="sunny-outline" size={16} tone="muted" />
+      <Slider
+        testID="brightness"
+        label={t('reader.brightness')}
+        valueText={`${brightness}%`}
+        value={brightness}
+        min={MIN_BRIGHTNESS}
+        max={100}
+        step={5}
+        onChange={setBrightness}
+        style={styles.slider}
+      />
+      <Icon name="sunny-outline" size={24} tone="muted" />
+    </View>
+  );
+}
 
 /** Floats above the bottom bar and not in a dialog, so that each choice shows on the page at once. */
 export default function DisplayPanel() {
@@ -48,6 +119,17 @@ export default function DisplayPanel() {
 }
 
 const styles = StyleSheet.create({
+  swatches: { flexDirection: 'row', justifyContent: 'center' },
+  choice: { flex: 1, maxWidth: 96, alignItems: 'center', gap: space.xs },
+  swatch: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  brightness: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  slider: { flex: 1 },
   content: { padding: space.lg, gap: space.sm },
   modes: { justifyContent: 'center' },
   numbering: { paddingHorizontal: 0, marginBottom: -space.sm },

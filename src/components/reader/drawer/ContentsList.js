@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useT } from '../../../i18n';
@@ -12,7 +13,6 @@ import { scriptOf } from '../../AppText';
 import Direction from '../../Direction';
 import EmptyState from '../../EmptyState';
 import ContentsRow, { rowHeightOf } from './ContentsRow';
-import EvenList from './EvenList';
 import { useReader } from '../session';
 
 /** Rows shown above the current chapter when the list opens. */
@@ -52,9 +52,8 @@ function ContentsList({ contents, query }) {
   const rtl = startsRightToLeft(contents[contents.length >> 1].title);
   const showsParents = query !== '' && contents.some(({ level }) => level > 1);
   const rowHeight = rowHeightOf({ script: tallestScript, showsParents, fontScale });
-  const renderItem = (at) => (
+  const renderItem = ({ item: at }) => (
     <ContentsRow
-      key={at}
       at={at}
       height={rowHeight}
       entry={contents[at]}
@@ -67,12 +66,13 @@ function ContentsList({ contents, query }) {
   );
   return (
     <Direction rtl={rtl} style={styles.list}>
-      <EvenList
+      <FlashList
         key={query}
         testID="contents"
-        items={entries}
-        rowHeight={rowHeight}
-        firstRow={query ? 0 : firstRow}
+        data={entries}
+        keyExtractor={String}
+        initialScrollIndex={query ? 0 : firstRow}
+        keyboardShouldPersistTaps="handled"
         renderItem={renderItem}
       />
     </Direction>

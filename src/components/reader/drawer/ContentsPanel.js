@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
-import { loadIndex } from '../../../store/readerSession';
+import { loadIndex } from '../../../store/reader/session';
 import { space } from '../../../theme';
 import Banner from '../../Banner';
 import EmptyState from '../../EmptyState';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
-import { jumpTo } from '../../../store/readerJumps';
+import { jumpTo } from '../../../store/reader/jumps';
 import { space, TOUCH_TARGET, useColors } from '../../../theme';
 import { typeStyle } from '../../../theme/type';
 import { labelAt } from '../../../utils/reader/place';

@@ -8,13 +8,63 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 import { useT } from '../../../i18n';
-import { closeOverlay } from '../../../store/readerSession';
-import { useColors } from '../../../theme';
+import { jumpTo, jumpToMatch } from '../../../store/reader/jumps';
+import { closeOverlay, showDrawerTab } from '../../../store/reader/session';
+import { space, TOUCH_TARGET, useColors } from '../../../theme';
+import VolumeBookmarks from '../../bookmarks/VolumeBookmarks';
 import { useIsRtl } from '../../Direction';
-import DrawerPanel from './DrawerPanel';
-import DrawerTabs from './DrawerTabs';
-import { useSession } from '../session';
+import SearchPanel from '../../search/SearchPanel';
+import Tab from '../../Tab';
+import { BAR_TEXT } from '../look';
+import { useReader, useSession, useSitting } from '../session';
+import ContentsPanel from './ContentsPanel';
+
+const TABS = ['contents', 'bookmarks', 'search'];
+
+function DrawerTabs() {
+  const t = useT();
+  const colors = useColors();
+  const session = useSession();
+  const shownTab = useSitting((state) => state.drawerTab);
+  return (
+    <View role="tablist" style={[styles.tabs, { borderColor: colors.border }]}>
+      {TABS.map((tab) => (
+        <Tab
+          key={tab}
+          testID={`drawer-${tab}`}
+          label={t(`reader.tab.${tab}`)}
+          selected={tab === shownTab}
+          textProps={BAR_TEXT}
+          style={styles.tab}
+          onPress={() => showDrawerTab(session, tab)}
+        />
+      ))}
+    </View>
+  );
+}
+
+function DrawerPanel() {
+  const session = useSession();
+  const tab = useSitting((sitting) => sitting.drawerTab);
+  const { book, volume } = useReader((state) => state.stored);
+  const index = useReader(useShallow(({ labels, contents }) => ({ labels, contents })));
+  if (tab === 'contents') return <ContentsPanel />;
+  if (tab === 'search') {
+    return (
+      <SearchPanel book={book} volume={volume} onJump={(match) => jumpToMatch(session, match)} />
+    );
+  }
+  return (
+    <VolumeBookmarks
+      book={book}
+      volume={volume}
+      index={index}
+      onJump={(page) => jumpTo(session, { page })}
+    />
+  );
+}
 
 const SLIDE = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' };
 const SLIDE_DISTANCE = 48;
@@ -69,6 +119,8 @@ export default function ReaderDrawer() {
 }
 
 const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', borderBottomWidth: StyleSheet.hairlineWidth },
+  tab: { flexShrink: 1, minHeight: TOUCH_TARGET + space.xs, paddingHorizontal: 0 },
   scrim: { flexDirection: 'row' },
   drawer: { width: '82%', maxWidth: 480 },
   fill: { flex: 1 },

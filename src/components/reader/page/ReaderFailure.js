@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useT } from '../../../i18n';
-import { retryOpening } from '../../../store/readerSession';
+import { retryOpening } from '../../../store/reader/session';
 import { useReader, useSession } from '../session';
 import VolumeNotice from '../volumes/VolumeNotice';
 

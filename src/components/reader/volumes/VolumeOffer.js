@@ -1,5 +1,5 @@
 import { useT } from '../../../i18n';
-import { jumpTo } from '../../../store/readerJumps';
+import { jumpTo } from '../../../store/reader/jumps';
 import { useShelf } from '../../../store/shelf';
 import Button from '../../Button';
 import VolumeRow from '../../downloads/VolumeRow';

@@ -1,14 +1,45 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
-import { jumpTo } from '../../../store/readerJumps';
-import { closeOverlay } from '../../../store/readerSession';
+import { usePositions } from '../../../store/positions';
+import { jumpTo } from '../../../store/reader/jumps';
+import { closeOverlay } from '../../../store/reader/session';
 import { useShelf } from '../../../store/shelf';
-import { space } from '../../../theme';
+import { radius, space, useColors } from '../../../theme';
+import AppText from '../../AppText';
 import Dialog from '../../Dialog';
+import VolumeSeal from '../../downloads/VolumeSeal';
+import Icon from '../../Icon';
+import Touchable from '../../Touchable';
+import { BAR_TEXT } from '../look';
 import { useReader, useSession, useWholeBook } from '../session';
 import VolumeOffer from './VolumeOffer';
-import VolumeTile from './VolumeTile';
+
+function VolumeTile({ volume, isStored, isOpen, onPress }) {
+  const t = useT();
+  const colors = useColors();
+  const page = usePositions((positions) => positions[volume.id]?.page);
+  const place = page ? t('reader.page', { page }) : t('reader.unread');
+  return (
+    <Touchable
+      testID={`switch-${volume.id}`}
+      aria-label={`${t('book.volume', volume)}, ${isStored ? place : t('download.notDownloaded')}`}
+      aria-current={isOpen}
+      accessibilityState={{ selected: isOpen }}
+      style={[styles.tile, isOpen && { borderColor: colors.accent }]}
+      onPress={onPress}
+    >
+      <VolumeSeal number={volume.number} stored={isStored} />
+      {isStored ? (
+        <AppText variant="caption" tone={isOpen ? 'accent' : 'muted'} align="center" {...BAR_TEXT}>
+          {place}
+        </AppText>
+      ) : (
+        <Icon name="cloud-download-outline" size={15} tone="muted" />
+      )}
+    </Touchable>
+  );
+}
 
 const COLUMNS = 4;
 
@@ -44,7 +75,6 @@ export default function VolumeSwitcher() {
               volume={volume}
               isStored={Boolean(shelf[volume.id])}
               isOpen={volume.id === openId}
-              style={styles.tile}
               onPress={() => choose(volume.id)}
             />
           ))}
@@ -66,7 +96,15 @@ export default function VolumeSwitcher() {
 }
 
 const styles = StyleSheet.create({
+  tile: {
+    width: `${100 / COLUMNS}%`,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: radius.card,
+  },
   grid: { gap: space.sm, marginHorizontal: -space.md },
   row: { flexDirection: 'row', justifyContent: 'center' },
-  tile: { width: `${100 / COLUMNS}%` },
 });

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand';
-import { chapterAt, countedLabels, followPlace, labelAt } from '../utils/reader/place';
-import { parsePage } from '../utils/reader/typedPage';
-import { setPageCount } from './downloads';
-import { numberingOf, saveNumbering } from './numbering';
-import { savePosition, usePositions } from './positions';
-import { useShelf } from './shelf';
-import { loadVolumeIndex } from './volumeIndex';
+import { chapterAt, countedLabels, followPlace, labelAt } from '../../utils/reader/place';
+import { parsePage } from '../../utils/reader/typedPage';
+import { setPageCount } from '../downloads';
+import { numberingOf, saveNumbering } from '../numbering';
+import { savePosition, usePositions } from '../positions';
+import { useShelf } from '../shelf';
+import { loadVolumeIndex } from '../volumeIndex';
 
 /** The page to open at: the link's, or else the last one read, which may lie in an earlier file. */
 function startOf(volume, linkedPage) {
@@ -30,11 +30,11 @@ export function openingOf(volumeId, linkedPage) {
  * The state of one open volume, whose shelf entry is `stored`. It lives outside React, so that a
  * page turn redraws only the parts that select the page.
  */
-export const createSession = ({ stored, linkedPage, visit }) =>
+export const createSession = ({ stored, linkedPage, sitting }) =>
   createStore(() => ({
     ...startOf(stored.volume, linkedPage),
     stored,
-    visit,
+    sitting,
     /** The `PdfView`, while it is mounted. */
     view: null,
     isLoaded: false,
@@ -107,6 +107,10 @@ export function setDocument(session, { pageCount, outline }) {
   chooseGuides(session);
 }
 
+export const attachView = (session, view) => session.setState({ view });
+
+export const failOpening = (session, failure) => session.setState({ failure });
+
 export const retryOpening = (session) => session.setState({ failure: null });
 
 export async function loadIndex(session) {
@@ -133,19 +137,34 @@ export function setPrintedNumber(session, printed) {
   const { stored, page } = session.getState();
   saveNumbering(stored.volume, printed && { page, printed });
   chooseGuides(session);
+  countPrinted(session, Boolean(printed));
 }
+
+export const countPrinted = (session, countsPrinted) =>
+  session.getState().sitting.setState({ countsPrinted });
+
+export const clearPageError = (session) => session.setState({ pageError: null });
+
+/** Null lets go of the scrubber. */
+export const scrubTo = (session, scrubbedPage) => session.setState({ scrubbedPage });
+
+/** Null withdraws the question. */
+export const askAboutLink = (session, webLink) => session.setState({ webLink });
+
+export const showDrawerTab = (session, drawerTab) =>
+  session.getState().sitting.setState({ drawerTab });
 
 export const openOverlay = (session, overlay) => session.setState({ overlay, pageError: null });
 
 export function openSearch(session) {
-  session.getState().visit.setState({ drawerTab: 'search' });
+  showDrawerTab(session, 'search');
   openOverlay(session, 'drawer');
 }
 
 /** Opens the contents, or the bookmarks if they were showing last. */
 export function openContents(session) {
-  const { visit } = session.getState();
-  if (visit.getState().drawerTab === 'search') visit.setState({ drawerTab: 'contents' });
+  const { sitting } = session.getState();
+  if (sitting.getState().drawerTab === 'search') showDrawerTab(session, 'contents');
   openOverlay(session, 'drawer');
 }
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createPersistedCollection, createPersistedStore } from './persistence/stores';
+import { createPersistedCollection, createPersistedStore } from '../persistence/stores';
 
 export const MODES = ['scroll', 'paged'];
 /** In percent. The dimmest page still shows the way back to a brighter one. */

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
-import { isSamePlace, rememberPlace } from '../utils/reader/history';
-import { findTypedPrintedPages, parsePage, parseLabel } from '../utils/reader/typedPage';
-import { usePositions } from './positions';
-import { loadIndex, setPage } from './readerSession';
+import { isSamePlace, rememberPlace } from '../../utils/reader/history';
+import { findTypedPrintedPages, parsePage, parseLabel } from '../../utils/reader/typedPage';
+import { usePositions } from '../positions';
+import { loadIndex, setPage } from './session';
 
 /** The place that a link draws the reader away from, so that they can go back to it. */
 function placesBeforeLink({ id, sha256, pageCount }, linkedPage) {
@@ -16,7 +16,7 @@ function placesBeforeLink({ id, sha256, pageCount }, linkedPage) {
  * What lasts while the reader moves among the volumes of one book. `history` holds the places that
  * jumps have left, and `openVolume({ volumeId, page })` replaces the open volume.
  */
-export const createVisit = ({ volume, linkedPage, openVolume }) =>
+export const createSitting = ({ volume, linkedPage, openVolume }) =>
   createStore(() => ({
     openVolume,
     history: placesBeforeLink(volume, linkedPage),
@@ -33,14 +33,16 @@ function currentPlace(session) {
 }
 
 function remember(session, place) {
-  session.getState().visit.setState(({ history }) => ({ history: rememberPlace(history, place) }));
+  session
+    .getState()
+    .sitting.setState(({ history }) => ({ history: rememberPlace(history, place) }));
 }
 
 /** Goes to a place without a step in the history. Another volume with no `page` opens where it was left. */
 function showPlace(session, { volumeId, page, chapter }) {
-  const { stored, view, visit, pageCount } = session.getState();
+  const { stored, view, sitting, pageCount } = session.getState();
   if (volumeId && volumeId !== stored.volume.id) {
-    visit.getState().openVolume({ volumeId, page });
+    sitting.getState().openVolume({ volumeId, page });
     return;
   }
   const shownPage = Math.min(page, pageCount);
@@ -81,8 +83,8 @@ export function followLink(session, linkedPage) {
  * that the text can mean, the one that is shown first.
  */
 export async function jumpToTypedPage(session, typed) {
-  const { visit, indexStatus } = session.getState();
-  const { countsPrinted } = visit.getState();
+  const { sitting, indexStatus } = session.getState();
+  const { countsPrinted } = sitting.getState();
   if (countsPrinted && indexStatus === 'pending') await loadIndex(session);
   const { labels, page, pageCount } = session.getState();
   const meansPrinted = countsPrinted && labels !== null;
@@ -97,10 +99,10 @@ export async function jumpToTypedPage(session, typed) {
 
 /** A walk from one search result to the next takes one step of the history, not one each. */
 export function jumpToMatch(session, match) {
-  const { visit } = session.getState();
-  const { lastMatch, isWalking } = visit.getState();
+  const { sitting } = session.getState();
+  const { lastMatch, isWalking } = sitting.getState();
   const go = isWalking && isSamePlace(lastMatch, currentPlace(session)) ? showPlace : jumpTo;
-  visit.setState({ lastMatch: match, isWalking: true });
+  sitting.setState({ lastMatch: match, isWalking: true });
   go(session, match);
 }
 
@@ -108,11 +110,11 @@ export const noteLinkJump = (session, fromPage) =>
   remember(session, { ...currentPlace(session), page: fromPage });
 
 export function jumpBack(session) {
-  const { visit } = session.getState();
-  const { history } = visit.getState();
-  visit.setState({ history: history.slice(0, -1), isWalking: false });
+  const { sitting } = session.getState();
+  const { history } = sitting.getState();
+  sitting.setState({ history: history.slice(0, -1), isWalking: false });
   showPlace(session, history.at(-1));
 }
 
 export const forgetJumps = (session) =>
-  session.getState().visit.setState({ history: [], isWalking: false });
+  session.getState().sitting.setState({ history: [], isWalking: false });
