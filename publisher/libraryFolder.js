@@ -1,8 +1,10 @@
 import { readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { anchorsOf } from '../src/utils/volumeIndex/blocks.js';
+import { encodeIndex, withBlocks } from '../src/utils/volumeIndex/encode.js';
 import { sha256Of, writeAtomically } from './files.js';
 
-const PUBLISHED_NAME = /-\d+\.[0-9a-f]{12}\.(pdf|json)$/;
+const PUBLISHED_NAME = /-\d+\.[0-9a-f]{12}\.(pdf|index|json)$/;
 
 export const volumeFile = (libraryDir, remoteKey) => path.join(libraryDir, 'volumes', remoteKey);
 
@@ -14,7 +16,24 @@ async function storeFile(libraryDir, volumeId, extension, bytes) {
   return { remoteKey, sizeBytes: bytes.length, sha256 };
 }
 
-/** Stores a volume's PDF and index, and resolves to its catalog entry. */
+/** The span of each series of numbers, and of the ayat, that a volume's anchors reach. */
+export function reachOf(anchors) {
+  const spans = new Map();
+  const ayat = [];
+  for (const { type, series, surah, from, to } of anchors) {
+    if (type === 'ayah') ayat.push([surah, from], [surah, to]);
+    if (type !== 'number') continue;
+    const span = spans.get(series) ?? { ...(series && { series }), from, to };
+    spans.set(series, { ...span, from: Math.min(span.from, from), to: Math.max(span.to, to) });
+  }
+  ayat.sort((a, b) => a[0] - b[0] || a[1] - b[1]);
+  return {
+    ...(spans.size > 0 && { numbers: [...spans.values()] }),
+    ...(ayat.length > 0 && { ayat: { from: ayat[0], to: ayat.at(-1) } }),
+  };
+}
+
+/** Stores a volume's PDF and `index` (see `encodeIndex`), and resolves to its catalog entry. */
 export async function storeVolume(libraryDir, { bookId, number, pdf, index }) {
   const id = `${bookId}-${number}`;
   return {
@@ -23,7 +42,8 @@ export async function storeVolume(libraryDir, { bookId, number, pdf, index }) {
     number,
     ...(await storeFile(libraryDir, id, 'pdf', pdf)),
     pageCount: index.pages.length,
-    index: await storeFile(libraryDir, id, 'json', Buffer.from(JSON.stringify(index))),
+    index: await storeFile(libraryDir, id, 'index', encodeIndex(index)),
+    ...reachOf(anchorsOf(withBlocks(index.pages))),
   };
 }
 

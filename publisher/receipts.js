@@ -7,13 +7,16 @@ import { filesOf, volumeFile } from './libraryFolder.js';
 
 // A receipt records a finished work, so that a later or an interrupted run need not set it again.
 
-const TOOLS = /typst-ts-node-compiler$|harfbuzzjs$|pdf-lib$|@expo-google-fonts\/|\/quran[^/]*$/;
+const TOOLS =
+  /typst-ts-node-compiler$|harfbuzzjs$|pdf-lib$|fflate$|@expo-google-fonts\/|\/quran[^/]*$/;
 
-const CODE_FOLDERS = ['publisher/text', 'publisher/typeset'];
+const CODE_FOLDERS = ['publisher/text', 'publisher/typeset', 'src/utils/volumeIndex'];
 const CODE_FILES = [
   'publisher/bundle/quranSource.js',
+  'publisher/libraryFolder.js',
   'src/utils/reader/direction.js',
   'src/utils/text/digits.js',
+  'src/utils/text/normalize.js',
 ];
 
 const readText = (file) => readFileSync(path.join(ROOT, file), 'utf8');

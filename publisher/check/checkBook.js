@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { parseVolumeIndex } from '../../src/utils/reader/volumeIndex.js';
 import { sha256Of } from '../files.js';
 import { volumeFile } from '../libraryFolder.js';
+import { readIndex } from '../readIndex.js';
 import { readPdf } from '../readPdf.js';
 import { readSources } from '../readWork.js';
 import { PAGE } from '../typeset/styles.js';
@@ -48,7 +48,7 @@ export default async function checkBook({ book, work, libraryDir }) {
   for (const volume of book.volumes) {
     const drawn = readPdf(await readVerified(libraryDir, volume), { topMargin: PAGE.top });
     const index = volume.index
-      ? parseVolumeIndex(await readVerified(libraryDir, volume.index))
+      ? await readIndex(await readVerified(libraryDir, volume.index))
       : drawn;
     if ([drawn, index].some(({ pages }) => pages.length !== volume.pageCount)) {
       throw new Error(`${volume.id} does not have ${volume.pageCount} pages`);

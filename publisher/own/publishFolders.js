@@ -50,7 +50,6 @@ const tidyText = (text) =>
 function indexOf(pdf) {
   const { labels, contents, pages } = readPdf(pdf);
   return {
-    version: 1,
     labels: labels.map((label) => label && toLatinDigits(label)),
     contents,
     pages: pages.map(tidyText),

@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 import { compileQuery } from '../utils/search/pattern';
+import { pageText } from '../utils/volumeIndex/blocks';
 import { searchVolumes } from '../services/search/searchVolumes';
 import { useShelf } from './shelf';
-import { loadVolumeIndex } from './volumeIndex';
+import { openVolumeIndex } from './volumeIndex';
 
 const NO_RESULTS = { status: 'idle', results: [], skipped: [], fraction: 0, current: null };
 
@@ -11,6 +12,13 @@ const NO_RESULTS = { status: 'idle', results: [], skipped: [], fraction: 0, curr
  * 'idle', 'searching', 'stopped' or 'done'; `current` is the position of the result that is open.
  */
 export const useSearch = create(() => ({ bookId: null, query: '', volumeIds: [], ...NO_RESULTS }));
+
+async function loadVolumeIndex(volumeId) {
+  const { labels, pageCount, blocksOf } = await openVolumeIndex(volumeId);
+  const pages = [];
+  for (let page = 1; page <= pageCount; page++) pages.push(pageText(await blocksOf(page)));
+  return { labels, pages };
+}
 
 let cancel = () => {};
 

@@ -1,25 +1,25 @@
-import { readText } from '../services/files';
-import { parseVolumeIndex } from '../utils/reader/volumeIndex';
+import { readRanges, readText } from '../services/files';
+import { paced } from '../services/pace';
+import { openIndex, remembering } from '../utils/volumeIndex/open';
 import { useShelf } from './shelf';
 
-/** An index holds a volume's whole text, so only a few stay in memory. */
-const CACHED_INDEXES = 4;
+/** An index of version 1 holds a volume's whole text, so only a few stay open. */
+const KEPT_INDEXES = 4;
 
-/** Promises of indexes by file name, the most recently wanted last. */
-const cache = new Map();
+const openFile = remembering(async (name) => {
+  const index = await openIndex({
+    readRanges: (ranges) => readRanges(name, ranges),
+    readText: () => readText(name),
+    paced,
+  });
+  return { ...index, labels: await index.readLabels() };
+}, KEPT_INDEXES);
 
-/** Resolves to the index of a downloaded volume, or to null if it has none that can be read. */
-export async function loadVolumeIndex(volumeId) {
+/**
+ * Resolves to the index of a downloaded volume, or to null if it has none that can be opened:
+ * `{ version, pageCount, hasText, labels, contents(), blocksOf(page), anchors() }`.
+ */
+export async function openVolumeIndex(volumeId) {
   const name = useShelf.getState()[volumeId]?.indexPath;
-  if (!name) return null;
-  const loading = cache.get(name) ?? readText(name).then(parseVolumeIndex);
-  cache.delete(name);
-  cache.set(name, loading);
-  if (cache.size > CACHED_INDEXES) cache.delete(cache.keys().next().value);
-  try {
-    return await loading;
-  } catch {
-    cache.delete(name);
-    return null;
-  }
+  return name ? openFile(name).catch(() => null) : null;
 }

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useT } from '../../i18n';
 import { useShelf } from '../../store/shelf';
 import { showToast } from '../../store/toast';
-import { loadVolumeIndex } from '../../store/volumeIndex';
+import { openVolumeIndex } from '../../store/volumeIndex';
 import { followPlace } from '../../utils/reader/place';
 import useOpenReader from '../books/useOpenReader';
 import BookmarkCard from './BookmarkCard';
@@ -18,7 +18,7 @@ function ListedBookmark({ volumeId, mark }) {
   async function open() {
     if (mark.surah) return navigation.navigate('Surah', { surah: mark.surah, ayah: mark.ayah });
     if (!sha256) return showToast(t('bookmarks.downloadFirst'));
-    const index = mark.sha256 === sha256 ? null : await loadVolumeIndex(volumeId);
+    const index = mark.sha256 === sha256 ? null : await openVolumeIndex(volumeId);
     const { page, fromEarlierFile } = followPlace(mark, { sha256, labels: index?.labels });
     if (fromEarlierFile) showToast(t('bookmarks.earlierFileOpened'));
     return openReader(volumeId, page);

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useBookmarks } from '../../store/bookmarks';
 import { useShelf } from '../../store/shelf';
-import { loadVolumeIndex } from '../../store/volumeIndex';
+import { openVolumeIndex } from '../../store/volumeIndex';
 import { EMPTY_RECORD } from '../../utils/bookmarks/record';
 import { followPlace } from '../../utils/reader/place';
 
@@ -18,7 +18,7 @@ export default function useVolumeMarks({ id, sha256 }) {
 
   useEffect(() => {
     if (!needsIndex) return;
-    loadVolumeIndex(id).then((index) => setLoaded({ indexPath, labels: index?.labels }));
+    openVolumeIndex(id).then((index) => setLoaded({ indexPath, labels: index?.labels }));
   }, [id, indexPath, needsIndex]);
 
   return useMemo(

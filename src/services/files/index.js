@@ -14,6 +14,19 @@ function withFolder(file) {
 
 export const readText = async (name) => fileAt(name).text();
 
+/** The bytes of each `{ start, end }`, or as many of them as the file has. */
+export async function readRanges(name, ranges) {
+  const handle = fileAt(name).open(FileMode.ReadOnly);
+  try {
+    return ranges.map(({ start, end }) => {
+      handle.offset = start;
+      return handle.readBytes(end - start);
+    });
+  } finally {
+    handle.close();
+  }
+}
+
 /** Replaces a file whole, so that a kill leaves no half of it. */
 export async function writeText(name, text) {
   const draft = `${name}.draft`;

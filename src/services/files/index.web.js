@@ -12,6 +12,15 @@ function ignoreAbsence(error) {
 /** Decoding a volume's text would hold up the page for longer than a frame. */
 export const readText = (name) => askWorker('readText', name);
 
+export async function readRanges(name, ranges) {
+  const file = await openFile(name);
+  return Promise.all(
+    ranges.map(
+      async ({ start, end }) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
+    ),
+  );
+}
+
 export async function writeText(name, text) {
   const writable = await (await fileHandle(name, { create: true })).createWritable();
   await new Blob([text]).stream().pipeTo(writable);

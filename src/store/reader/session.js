@@ -5,7 +5,7 @@ import { setPageCount } from '../downloads';
 import { numberingOf, saveNumbering } from '../numbering';
 import { savePosition, usePositions } from '../positions';
 import { useShelf } from '../shelf';
-import { loadVolumeIndex } from '../volumeIndex';
+import { openVolumeIndex } from '../volumeIndex';
 
 /** The page to open at: the link's, or else the last one read, which may lie in an earlier file. */
 function startOf(volume, linkedPage) {
@@ -114,11 +114,11 @@ export const failOpening = (session, failure) => session.setState({ failure });
 export const retryOpening = (session) => session.setState({ failure: null });
 
 export async function loadIndex(session) {
-  const loaded = await loadVolumeIndex(session.getState().stored.volume.id);
+  const loaded = await openVolumeIndex(session.getState().stored.volume.id);
+  const contents = await loaded?.contents().catch(() => null);
   session.setState({
-    // The text of the pages is left to the cache, which can let go of it.
-    index: loaded && { labels: loaded.labels, contents: loaded.contents },
-    indexStatus: loaded ? 'ready' : 'failed',
+    index: contents ? { labels: loaded.labels, contents } : null,
+    indexStatus: contents ? 'ready' : 'failed',
   });
   chooseGuides(session);
 }
@@ -126,7 +126,7 @@ export async function loadIndex(session) {
 /** Finds the saved place in a file that has been updated since. Resolves to what `followPlace` gives. */
 export async function followEarlierPlace(session) {
   const { stored, earlierPlace } = session.getState();
-  const index = await loadVolumeIndex(stored.volume.id);
+  const index = await openVolumeIndex(stored.volume.id);
   const place = followPlace(earlierPlace, { sha256: stored.volume.sha256, labels: index?.labels });
   session.setState({ page: place.page, earlierPlace: null });
   return place;

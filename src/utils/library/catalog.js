@@ -38,12 +38,18 @@ const remoteFile = {
   sha256: keyword(v.regex(/^[0-9a-f]{64}$/)),
 };
 
+const ayah = v.tuple([count(1), count(1)]);
+
 export const volumeSchema = v.object({
   id: v.pipe(id, v.notValue(QURAN_ID)),
   number: count(0),
   pageCount: count(0),
   ...remoteFile,
   index: extra(v.object(remoteFile)),
+  numbers: extra(
+    v.array(v.object({ series: v.optional(text(100)), from: count(0), to: count(0) })),
+  ),
+  ayat: extra(v.object({ from: ayah, to: ayah })),
 });
 
 /** A book without its volumes. */
@@ -56,6 +62,7 @@ export const bookSchema = v.object({
   language: text(100),
   titleArabic: extra(text(1000)),
   authorArabic: extra(text(1000)),
+  otherNames: extra(v.array(text(1000))),
   died: extra(count(1)),
   edition: extra(text(2000)),
   credit: extra(text(2000)),

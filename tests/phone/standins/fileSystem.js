@@ -109,13 +109,20 @@ export class File extends Entry {
   open(mode = FileMode.ReadWrite) {
     const descriptor = fs.openSync(this.path, 'r+');
     if (mode === FileMode.Truncate) fs.ftruncateSync(descriptor);
-    let offset = mode === FileMode.Append ? this.size : 0;
     disk.openHandles++;
     return {
+      offset: mode === FileMode.Append ? this.size : 0,
+      readBytes(length) {
+        if (mode === FileMode.Append) throw new Error('File opened write-only');
+        const left = Math.max(0, fs.fstatSync(descriptor).size - this.offset);
+        const bytes = new Uint8Array(Math.min(length, left));
+        this.offset += fs.readSync(descriptor, bytes, 0, bytes.length, this.offset);
+        return bytes;
+      },
       writeBytes(bytes) {
         if (mode === FileMode.ReadOnly) throw new Error('File opened read-only');
         claimSpace(bytes.length);
-        offset += fs.writeSync(descriptor, bytes, 0, bytes.length, offset);
+        this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
       },
       close() {
         fs.closeSync(descriptor);

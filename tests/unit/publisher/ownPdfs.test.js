@@ -4,6 +4,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import { readCatalog, volumeFile } from '../../../publisher/libraryFolder.js';
+import { readIndex } from '../../../publisher/readIndex.js';
 import { readMetadata } from '../../../publisher/own/metadata.js';
 import { numberVolumes } from '../../../publisher/own/volumeNumbers.js';
 import { sha256Of } from '../../../publisher/files.js';
@@ -107,8 +108,13 @@ test('a folder of PDFs is published unchanged, with its outline, labels and text
     ],
   );
   assert.equal(volumes[0].sha256, sha256Of(pdf));
-  const index = JSON.parse(await readFile(volumeFile(libraryDir, volumes[0].index.remoteKey)));
-  assert.deepEqual(index, { version: 1, ...navigation, pages: ['Page 1', 'Page 2'] });
+  const { version, labels, contents, pages } = await readIndex(
+    await readFile(volumeFile(libraryDir, volumes[0].index.remoteKey)),
+  );
+  assert.deepEqual(
+    { version, labels, contents, pages },
+    { version: 2, ...navigation, pages: ['Page 1', 'Page 2'] },
+  );
   assert.equal((await run('--check')).code, 0);
 });
 

@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { removeFromCatalog } from '../../../publisher/catalog.js';
 import checkBook from '../../../publisher/check/checkBook.js';
 import { readCatalog, volumeFile } from '../../../publisher/libraryFolder.js';
+import { readIndex } from '../../../publisher/readIndex.js';
 import { publishWorks } from '../../../publisher/publishWorks.js';
 import { publishStarterShelf } from '../../../publisher/starter.js';
 import { runInWorkers } from '../../../publisher/workers.js';
@@ -125,9 +126,9 @@ test('with no sources the shelf is the Quran, until sources can be had', async (
   assert.match(lines[0], /Quran.*status 404/);
   for (const { volumes } of parseCatalog(await readCatalog(libraryDir))) {
     const indexes = await Promise.all(
-      volumes.map(({ index }) => readFile(volumeFile(libraryDir, index.remoteKey))),
+      volumes.map(({ index }) => readFile(volumeFile(libraryDir, index.remoteKey)).then(readIndex)),
     );
-    assert.equal(indexes.flatMap((index) => JSON.parse(index).contents).length, 114);
+    assert.equal(indexes.flatMap((index) => index.contents).length, 114);
   }
 
   await start([pinnedWork('first')]);
