@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { TRANSLATIONS } from '../src/data/textCredits.js';
 import { CATEGORIES } from '../src/utils/library/catalog.js';
 
+const GPL = 'GNU GPL 3 for the repository; none is stated for the text itself';
 const COLLECTIONS = {
   openiti: {
     credit: 'Open Islamicate Texts Initiative (OpenITI)',
@@ -9,9 +10,11 @@ const COLLECTIONS = {
     terms:
       'Give credit, make no commercial use, and share this volume under the same licence: creativecommons.org/licenses/by-nc-sa/4.0',
   },
-  hadithJson: {
-    credit: 'AhmedBaset/hadith-json, from Sunnah.com',
-    licence: 'ISC, as declared in its package.json',
+  sunnahApp: { credit: 'AlfaazPlus/SunnahAppInventory, from Sunnah.com', licence: GPL },
+  thaqalaynHadith: { credit: 'MohammedArab1/ThaqalaynAPI, from thaqalayn.net', licence: GPL },
+  thaqalaynNahj: {
+    credit: 'narmafraz/ThaqalaynDataSources, from thaqalayn.net',
+    licence: 'None is stated',
   },
 };
 

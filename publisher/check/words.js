@@ -1,3 +1,5 @@
+import { sahihText, thaqalaynText } from './numberedSources.js';
+
 // The rules here are written apart from the parser on purpose: they are what it is checked against.
 
 const ARABIC_WORD = /[\u0621-\u065f\u066e-\u06d3]+/g;
@@ -6,10 +8,11 @@ const MARKUP =
 
 const arabicWords = (text) => text.match(ARABIC_WORD) ?? [];
 
-function openitiText([source], { startsAfter = '#META#Header#End#', editorEndsAt }) {
+function openitiText([bytes], { startsAfter = '#META#Header#End#', endsBefore, editorEndsAt }) {
+  const source = bytes.toString();
   let inEditor = false;
   const lines = source
-    .slice(source.indexOf(startsAfter))
+    .slice(source.indexOf(startsAfter), endsBefore && source.indexOf(endsBefore))
     .split('\n')
     .filter((line) => {
       if (line.startsWith('###')) inEditor = line.includes('|EDITOR|');
@@ -20,17 +23,16 @@ function openitiText([source], { startsAfter = '#META#Header#End#', editorEndsAt
   return lines.join(' ').replace(/<a\b[^<>]*>/g, ' ');
 }
 
-const hadithText = (sources) =>
-  sources
-    .map((source) => JSON.parse(source))
-    .flatMap(({ chapter, hadiths }) => [chapter, ...hadiths].map((part) => part.arabic))
-    .join(' ');
+const SOURCE_TEXTS = {
+  openiti: openitiText,
+  sunnahApp: sahihText,
+  thaqalaynHadith: thaqalaynText,
+  thaqalaynNahj: thaqalaynText,
+};
 
 /** The words of a work's source that must be published, in order. */
 export const wordsToPublish = (work, sources) =>
-  arabicWords(
-    work.collection === 'openiti' ? openitiText(sources, work.markup ?? {}) : hadithText(sources),
-  );
+  arabicWords(SOURCE_TEXTS[work.collection](sources, work.markup ?? {}));
 
 /** Throws unless `text` has exactly the `expected` words, in order, and no markup. */
 export function checkWords(expected, text) {

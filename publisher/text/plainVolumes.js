@@ -29,3 +29,16 @@ export function plainVolumes(blocks) {
   }
   return volumes;
 }
+
+/**
+ * Divides chapters `{ id, blocks }` into volumes, of which the second and later open at `ids`. So
+ * the volumes of a published set keep their chapters when its text grows.
+ */
+export function volumesOpeningAt(ids, chapters) {
+  const volumes = [{ number: 1, sheets: [] }];
+  for (const { id, blocks } of chapters) {
+    if (ids.includes(id)) volumes.push({ number: volumes.length + 1, sheets: [] });
+    volumes.at(-1).sheets.push({ label: null, blocks });
+  }
+  return volumes;
+}

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checkWords, wordsToPublish } from '../../../publisher/check/words.js';
-import { readHadithJson } from '../../../publisher/text/hadithJson.js';
 import { readOpeniti } from '../../../publisher/text/openiti.js';
 import { textOf } from '../../../publisher/text/runs.js';
 import { markdown, prose, workNamed } from './support.js';
@@ -126,12 +125,9 @@ test('the contents list biographies, surahs, and titles that run into their para
 });
 
 test('a long work with no printed pages is split between its chapters', () => {
-  const kitab = (title) =>
-    JSON.stringify({
-      chapter: { arabic: title },
-      hadiths: [{ idInBook: 1, arabic: prose(50_000) }],
-    });
-  const volumes = readHadithJson(['أ', 'ب', 'ج', 'د'].map(kitab));
+  const volumes = read(
+    ['أ', 'ب', 'ج', 'د'].map((title) => `### | ${title}\n# ${prose(50_000)}`).join('\n'),
+  );
   const openings = volumes.map(({ sheets }) =>
     sheets.map(({ blocks }) => textOf(blocks[0])).join(''),
   );
