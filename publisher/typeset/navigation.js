@@ -1,4 +1,4 @@
-import { PDFDocument, PDFHexString, PDFName, ReadingDirection } from 'pdf-lib';
+import { PDFDocument, PDFHexString, PDFName, ReadingDirection } from '@cantoo/pdf-lib';
 
 /** A new range starts wherever the labels stop counting up by one. */
 function labelRanges(labels) {

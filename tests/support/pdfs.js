@@ -1,5 +1,12 @@
 // Small PDFs that exercise the page view.
-import { grayscale, PDFDocument, PDFHexString, PDFName, PDFString, StandardFonts } from 'pdf-lib';
+import {
+  grayscale,
+  PDFDocument,
+  PDFHexString,
+  PDFName,
+  PDFString,
+  StandardFonts,
+} from '@cantoo/pdf-lib';
 import { numberedPdf } from './library.js';
 
 /** A PDF whose security handler accepts no empty password. */

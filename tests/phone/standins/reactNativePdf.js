@@ -1,7 +1,7 @@
 // Follows react-native-pdf 7.0.5: index.js, RNPDFPdfView.mm on iOS, and on Android PdfView.java
 // with the AndroidPdfViewer 4.0.1 that it extends.
 import { File } from 'expo-file-system';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { Component } from 'react';
 import { Platform, View } from 'react-native';
 

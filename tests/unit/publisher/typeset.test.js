@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { checkLibrary } from '../../../publisher/check/checkLibrary.js';
 import { checkWords } from '../../../publisher/check/words.js';
 import { publishWorks } from '../../../publisher/publishWorks.js';
