@@ -4,18 +4,18 @@ import Pdf from 'react-native-pdf';
 import { PAGE_SURROUND } from '../../theme/papers';
 import { createNativeSession } from './native/session';
 import Paper from './Paper';
-import { useEmitter } from './useEmitter';
+import { usePageEvents } from './usePageEvents';
 
 /**
  * Shows a stored PDF. `localPath`, `initialPage`, `initialZoom`, `mode` and `rtl` are read once;
  * remount it by `key` to change them. docs/page-view.md describes the interface of both twins.
  */
 export default function PdfView({ ref, paper, ...props }) {
-  const emit = useEmitter(props);
+  const { emit, isOpening } = usePageEvents(props);
   const [{ pdfProps, frameProps, goToPage }] = useState(() => createNativeSession(props, emit));
   useImperativeHandle(ref, () => ({ goToPage }), [goToPage]);
   return (
-    <Paper paper={paper} {...frameProps}>
+    <Paper paper={paper} opening={isOpening} {...frameProps}>
       <Pdf {...pdfProps} style={styles.pdf} />
     </Paper>
   );

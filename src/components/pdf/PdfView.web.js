@@ -1,12 +1,12 @@
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Paper from './Paper';
-import { useEmitter } from './useEmitter';
+import { usePageEvents } from './usePageEvents';
 import { createViewer } from './web/viewer';
 
 /** The browser's twin of PdfView. Pages move and draw outside React, in `createViewer`. */
 export default function PdfView({ ref, paper, ...props }) {
-  const emit = useEmitter(props);
+  const { emit, isOpening } = usePageEvents(props);
   const [opening] = useState(props);
   const surface = useRef(null);
   const viewer = useRef(null);
@@ -18,7 +18,7 @@ export default function PdfView({ ref, paper, ...props }) {
   useImperativeHandle(ref, () => ({ goToPage: (page) => viewer.current.goToPage(page) }), []);
 
   return (
-    <Paper paper={paper}>
+    <Paper paper={paper} opening={isOpening}>
       <View ref={surface} style={styles.surface} />
     </Paper>
   );

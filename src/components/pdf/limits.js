@@ -4,9 +4,10 @@ export const MAX_ZOOM = 4;
 /** Halfway up the range, as react-native-pdf's first double tap is. */
 export const DOUBLE_TAP_ZOOM = (1 + MAX_ZOOM) / 2;
 export const PAGE_GAP = 8;
-/** A finger that moves less than this, in points, has tapped. */
-export const TAP_SLOP = 10;
 
 export const clampPage = (page, pageCount = Infinity) => clamp(Math.trunc(page) || 1, 1, pageCount);
 
 export const clampZoom = (zoom) => clamp(zoom || 1, 1, MAX_ZOOM);
+
+/** A PDF may name any scheme, such as `javascript:` or `file:`. Only web addresses are followed. */
+export const isWebLink = (url) => /^https?:\/\/\S/i.test(url);

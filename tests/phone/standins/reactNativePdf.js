@@ -1,9 +1,9 @@
-// Follows react-native-pdf 7.0.5: index.js, RNPDFPdfView.mm on iOS, and on Android PdfView.java
-// with the AndroidPdfViewer 4.0.1 that it extends.
+// Follows react-native-pdf 7.0.5 as patches/ leaves it: index.js, RNPDFPdfView.mm on iOS, and on
+// Android PdfView.java with the AndroidPdfViewer 4.0.1 that it extends.
 import { File } from 'expo-file-system';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { Component } from 'react';
-import { Platform, View } from 'react-native';
+import { Dimensions, PixelRatio, Platform, View } from 'react-native';
 
 const android = Platform.OS === 'android';
 
@@ -14,8 +14,18 @@ export const pdfDevice = {
   loads: 0,
   /** `{ pageCount, outline? }` to use in place of the stored file's bytes. */
   document: null,
+  /** What the steps 'load' and 'draw' wait for. */
+  waits: {},
+  /** Makes a step slow. It ends when the returned function is called. */
+  stall(step) {
+    let finish;
+    this.waits[step] = new Promise((resolve) => {
+      finish = resolve;
+    });
+    return async () => finish();
+  },
   reset() {
-    Object.assign(this, { view: null, loads: 0, document: null });
+    Object.assign(this, { view: null, loads: 0, document: null, waits: {} });
   },
 };
 
@@ -36,27 +46,18 @@ async function readDocument(uri) {
 const nativeProps = (props) => JSON.stringify(props);
 
 export default class Pdf extends Component {
-  /** The number that the native view would report. */
-  nativePage = null;
-  /** The opening page or the last one set, to which iOS returns on a resize. */
+  /** The page of the file that is on the screen. */
+  shownPage = null;
+  /** The opening page or the last one set, to which a load goes, and on iOS a resize. */
   lastSetPage = null;
   pageCount = 0;
   /** How far the reader has scrolled into the page. A jump goes to its top. */
   offset = 0;
-
-  get reversed() {
-    return android && Boolean(this.props.enableRTL);
-  }
-
-  /** The page of the file that is on the screen. */
-  get shownPage() {
-    return this.reversed ? this.pageCount + 1 - this.nativePage : this.nativePage;
-  }
+  size = Dimensions.get('window');
 
   componentDidMount() {
     pdfDevice.view = this;
-    // Android starts to load twice, and in a reversed view the first start moves any page but 1.
-    this.load(this.reversed && this.props.page !== 1 ? Infinity : this.props.page);
+    this.load(this.props.page);
   }
 
   componentDidUpdate(previous) {
@@ -78,24 +79,27 @@ export default class Pdf extends Component {
   async load(page) {
     pdfDevice.loads += 1;
     this.pageCount = 0;
+    this.lastSetPage = page;
+    if (pdfDevice.waits.load) await pdfDevice.waits.load;
     try {
       const { pageCount, outline = [] } = await readDocument(this.props.source.uri);
       this.pageCount = pageCount;
-      this.lastSetPage = page;
       this.send('onLoadComplete', pageCount, this.props.source.uri, {}, outline);
     } catch (error) {
       this.send('onError', error);
       return;
     }
     if (!android) this.show(1);
-    this.show(page);
+    this.show(this.lastSetPage);
+    if (pdfDevice.waits.draw) await pdfDevice.waits.draw;
+    if (android) this.send('onPageShown');
   }
 
   /** Android clamps and always reports. iOS ignores a page out of range, and reports changes. */
   show(page) {
     const next = Math.min(Math.max(page, 1), this.pageCount);
-    if (!android && (next !== page || next === this.nativePage)) return;
-    this.nativePage = next;
+    if (!android && (next !== page || next === this.shownPage)) return;
+    this.shownPage = next;
     this.send('onPageChanged', next, this.pageCount);
   }
 
@@ -103,14 +107,15 @@ export default class Pdf extends Component {
     if (page === null || Number.isNaN(Number(page))) {
       throw new Error('Specified pageNumber is not a number');
     }
-    if (!this.pageCount) return;
     this.lastSetPage = page;
+    if (!this.pageCount) return;
     this.offset = 0;
     queueMicrotask(() => this.show(page));
   }
 
   /** Android keeps the point at the centre of the view. */
-  resize() {
+  resize(size) {
+    this.size = size;
     if (android) return;
     this.offset = 0;
     this.show(1);
@@ -119,34 +124,35 @@ export default class Pdf extends Component {
 
   /** Android drops the document while another screen covers it, then loads it and restores the view. */
   async reattach() {
-    if (android) await this.load(this.nativePage);
+    if (android) await this.load(this.shownPage);
   }
 
   /** The next page lies to the right, unless the view runs right to left. */
   swipe(direction) {
     const towardsRight = direction === 'right' ? -1 : 1;
-    this.show(this.nativePage + (this.props.enableRTL && !android ? -towardsRight : towardsRight));
-  }
-
-  scrollTo(page) {
-    this.show(this.reversed ? this.pageCount + 1 - page : page);
+    this.show(this.shownPage + (this.props.enableRTL ? -towardsRight : towardsRight));
   }
 
   /**
-   * A single tap, on a link if it names a `page` or a `url`. The page is taken as it stands, even in
-   * a reversed view. Android reports the tap first. On iOS the order is PDFKit's, and may be either.
+   * A single tap, on a link if it names a `page` or a `url`. Android reports a link before its page.
+   * On iOS the order is PDFKit's, and may be either. Android counts in pixels, and iOS in points.
    */
-  tap({ page, url, linkFirst = !android } = {}) {
-    const reportTap = () => this.send('onPageSingleTap', this.nativePage);
-    if (!linkFirst) reportTap();
-    if (page) this.show(page);
-    if (url) this.send('onPressLink', url);
-    if (linkFirst) reportTap();
+  tap({ x = 0.5, y = 0.5, page, url, jumpFirst = !android } = {}) {
+    const from = this.shownPage;
+    const unit = android ? PixelRatio.get() : 1;
+    if (url) {
+      this.send('onPressLink', url);
+    } else if (page) {
+      if (jumpFirst) this.show(page);
+      this.send('onPressPageLink', from, page);
+      if (!jumpFirst) this.show(page);
+    } else {
+      this.send('onPageSingleTap', from, x * this.size.width * unit, y * this.size.height * unit);
+    }
   }
 
-  /** Android counts from the opening scale. */
   zoomTo(zoom) {
-    this.send('onScaleChanged', android ? zoom / this.props.scale : zoom);
+    this.send('onScaleChanged', zoom);
   }
 
   render() {

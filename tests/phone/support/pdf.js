@@ -1,6 +1,5 @@
 // What a reader does to the native PDF view. Each gesture sends the touches that a phone would.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { LINK_WAIT_MS } from '../../../src/components/pdf/native/gestureKeeper';
 import { pdfDevice } from '../standins/reactNativePdf';
 
 export { pdfDevice };
@@ -19,26 +18,21 @@ export async function pdfLoaded() {
   await act(async () => {});
 }
 
-export async function gesture({ fingers = 1, distance = 0 }, effect) {
+export async function gesture(effect) {
   await pdfLoaded();
-  const touches = Array.from({ length: fingers }, () => ({}));
-  fire('touchStart', { pageX: 100, pageY: 300, touches });
-  fire('touchMove', { pageX: 100 + distance, pageY: 300, touches });
+  fire('touchStart', {});
   await act(async () => effect(pdfDevice.view));
 }
 
-export const scrollToPage = (page) => gesture({ distance: 200 }, (view) => view.scrollTo(page));
+export const scrollToPage = (page) => gesture((view) => view.show(page));
 
 /** `direction` is the finger's: 'left' or 'right'. */
-export const swipePage = (direction) => gesture({ distance: 200 }, (view) => view.swipe(direction));
+export const swipePage = (direction) => gesture((view) => view.swipe(direction));
 
-export const pinchTo = (zoom) => gesture({ fingers: 2 }, (view) => view.zoomTo(zoom));
+export const pinchTo = (zoom) => gesture((view) => view.zoomTo(zoom));
 
-/** Resolves after the timer by which the app waits for a link, as timers fire in order. */
-export async function tapPage(link) {
-  await gesture({}, (view) => view.tap(link));
-  await act(() => new Promise((resolve) => setTimeout(resolve, LINK_WAIT_MS)));
-}
+/** `spot` is `{ x, y }` in fractions of the view, or a link's `{ page }` or `{ url }`. */
+export const tapPage = (spot) => gesture((view) => view.tap(spot));
 
 export const tapWebLink = (url) => tapPage({ url });
 
@@ -46,8 +40,9 @@ export const tapPageLink = (page) => tapPage({ page });
 
 export async function rotatePhone() {
   await pdfLoaded();
-  fire('layout', { layout: { x: 0, y: 0, width: 844, height: 390 } });
-  await act(async () => pdfDevice.view.resize());
+  const size = { width: 844, height: 390 };
+  fire('layout', { layout: { x: 0, y: 0, ...size } });
+  await act(async () => pdfDevice.view.resize(size));
 }
 
 export async function returnFromAnotherScreen() {

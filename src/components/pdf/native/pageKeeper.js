@@ -5,34 +5,21 @@ const HOLD_MS = 1000;
 const MAX_CORRECTIONS = 3;
 
 /**
- * Turns react-native-pdf's page reports into true pages. After a load, a resize or a jump the
- * native view passes through pages that nobody chose, so the page is held, and set again if the
- * view strays, until the reader touches it or it has had time to settle.
+ * Passes on the pages that the reader chose, out of those that react-native-pdf reports.
  *
- * `reversed` is Android's right-to-left mode, which numbers pages from the end.
+ * Android answers every jump with its page, so reports before that answer are out of date. PDFKit
+ * passes through other pages after a load, a resize or a jump, and never says that it has settled.
+ * There the page is held, and set again if the view strays, until a touch or for a moment.
  */
-export function createPageKeeper({
-  initialPage,
-  android,
-  reversed,
-  setNativePage,
-  onPage,
-  onLinkJump,
-}) {
+export function createPageKeeper({ initialPage, android, setNativePage, onPage }) {
   let page = clampPage(initialPage);
   let pageCount = 0;
   let announced = null;
-  let hold = { until: 0 };
-
-  const translate = (number) => (reversed ? pageCount + 1 - number : number);
+  let jump = null;
 
   function moveTo(target) {
     page = clampPage(target, pageCount);
     if (page !== announced) onPage((announced = page));
-  }
-
-  function holdPage() {
-    hold = { until: Date.now() + HOLD_MS, corrections: MAX_CORRECTIONS };
   }
 
   function goTo(target) {
@@ -40,18 +27,14 @@ export function createPageKeeper({
       page = clampPage(target);
       return;
     }
-    holdPage();
+    jump = { heldUntil: Date.now() + HOLD_MS, corrections: MAX_CORRECTIONS };
     moveTo(target);
-    setNativePage(translate(page));
+    setNativePage(page);
   }
 
   /** Android finds its own way back to the very line, which setting the page would lose. */
-  const restore = () => (android ? holdPage() : goTo(page));
-
-  function correct() {
-    // On Android a fling outlives a jump, and undoes it on every frame until it ends.
-    if (android) goTo(page);
-    else if (hold.corrections-- > 0) setNativePage(page);
+  function restore() {
+    if (!android) goTo(page);
   }
 
   return {
@@ -59,25 +42,19 @@ export function createPageKeeper({
     loaded(count) {
       const isFirstLoad = !pageCount;
       pageCount = count;
-      if (isFirstLoad) goTo(page);
-      else restore();
+      if (!isFirstLoad) restore();
+      else if (android && page === clampPage(initialPage)) moveTo(page);
+      else goTo(page);
     },
     resized: restore,
     touched() {
-      hold.until = 0;
+      jump = null;
     },
-    distanceTo: (nativePage) => Math.abs(translate(nativePage) - page),
-    reported(nativePage) {
-      const shown = translate(nativePage);
-      if (shown === page || shown < 1 || shown > pageCount) return;
-      if (Date.now() < hold.until) correct();
-      else moveTo(shown);
-    },
-    /** A link ignores the reversal, so the number that it lands on is the page that it meant. */
-    linked(target) {
-      if (target !== page) onLinkJump(page);
-      if (reversed) goTo(target);
-      else moveTo(target);
+    reported(shown) {
+      if (shown < 1 || shown > pageCount) return;
+      if (android ? shown === page : Date.now() >= jump?.heldUntil) jump = null;
+      if (!jump) moveTo(shown);
+      else if (!android && shown !== page && jump.corrections-- > 0) setNativePage(page);
     },
   };
 }

@@ -1,14 +1,25 @@
 import { File, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
-import { createGestureKeeper } from './gestureKeeper';
-import { clampPage, clampZoom, MAX_ZOOM, PAGE_GAP } from '../limits';
-import { isWebLink } from '../links';
-import { flattenOutline } from './outline';
+import { Dimensions, PixelRatio, Platform } from 'react-native';
+import { clampPage, clampZoom, isWebLink, MAX_ZOOM, PAGE_GAP } from '../limits';
 import { createPageKeeper } from './pageKeeper';
-import { createZoomKeeper } from './zoomKeeper';
 
 const FIT_WIDTH = 0;
 const FIT_WHOLE_PAGE = 2;
+
+/**
+ * Flattens react-native-pdf's outline tree into `{ title, page, level }` entries. The tree arrives
+ * as a string when the library could not parse it, and an entry with no page is out of range.
+ */
+function flattenOutline(tree, pageCount, level = 1) {
+  if (!Array.isArray(tree)) return [];
+  return tree.flatMap(({ title, pageIdx, children }) => {
+    const entry = { title: title?.trim(), page: Number(pageIdx) + 1, level };
+    const usable = entry.title && entry.page >= 1 && entry.page <= pageCount;
+    return usable
+      ? [entry, ...flattenOutline(children, pageCount, level + 1)]
+      : flattenOutline(children, pageCount, level);
+  });
+}
 
 /**
  * One opening of a book in react-native-pdf. Its props are made once, because the library reloads
@@ -18,24 +29,15 @@ export function createNativeSession({ localPath, initialPage, initialZoom, mode,
   const file = new File(Paths.document, localPath);
   const android = Platform.OS === 'android';
   const paged = mode === 'paged';
-  // Android would reverse a vertical scroll too.
-  const turnsLeft = paged && Boolean(rtl);
   let view = null;
   let loaded = false;
+  let frame = Dimensions.get('window');
 
-  const gestures = createGestureKeeper({ android, onTap: () => emit('onTap') });
   const pages = createPageKeeper({
     initialPage,
     android,
-    reversed: turnsLeft && android,
     setNativePage: (page) => view?.setPage(page),
     onPage: (page) => emit('onPageChange', page),
-    onLinkJump: (from) => emit('onLinkJump', from),
-  });
-  const zoom = createZoomKeeper({
-    initialZoom,
-    relative: android,
-    onZoom: (value) => emit('onZoomChange', value),
   });
 
   const pdfProps = {
@@ -50,28 +52,29 @@ export function createNativeSession({ localPath, initialPage, initialZoom, mode,
     fitPolicy: paged ? FIT_WHOLE_PAGE : FIT_WIDTH,
     horizontal: paged,
     enablePaging: paged,
-    enableRTL: turnsLeft,
+    // Android would reverse a vertical scroll too.
+    enableRTL: paged && Boolean(rtl),
     enableDoubleTapZoom: true,
     trustAllCerts: false,
     renderActivityIndicator: () => null,
     onLoadComplete(pageCount, path, size, tree) {
       if (!loaded) emit('onLoad', { pageCount, outline: flattenOutline(tree, pageCount) });
       loaded = true;
-      gestures.forget();
       pages.loaded(pageCount);
+      // PDFKit gives no word of its drawing, which follows at once.
+      if (!android) emit('onShown');
     },
-    onPageChanged(page) {
-      if (gestures.isLinkJump(pages.distanceTo(page))) {
-        gestures.followedLink();
-        pages.linked(page);
-      } else {
-        pages.reported(page);
-      }
+    onPageShown: () => emit('onShown'),
+    onPageChanged: pages.reported,
+    onScaleChanged: (scale) => emit('onZoomChange', clampZoom(scale)),
+    onPageSingleTap(page, x, y) {
+      const unit = android ? PixelRatio.get() : 1;
+      emit('onTap', { x: x / unit / frame.width, y: y / unit / frame.height });
     },
-    onScaleChanged: (scale) => zoom.reported(scale, { byReader: gestures.isZooming() }),
-    onPageSingleTap: gestures.tapped,
+    onPressPageLink(from, to) {
+      if (from !== to) emit('onLinkJump', from);
+    },
     onPressLink(url) {
-      gestures.followedLink();
       if (isWebLink(url)) emit('onWebLink', url);
     },
     onError({ message }) {
@@ -81,22 +84,12 @@ export function createNativeSession({ localPath, initialPage, initialZoom, mode,
   };
 
   const frameProps = {
-    onLayout() {
-      gestures.forget();
+    onLayout({ nativeEvent }) {
+      frame = nativeEvent.layout;
       pages.resized();
     },
-    onTouchStart({ nativeEvent }) {
-      gestures.start(nativeEvent);
-      pages.touched();
-    },
-    onTouchMove: ({ nativeEvent }) => gestures.move(nativeEvent),
-    onTouchCancel: gestures.cancel,
+    onTouchStart: pages.touched,
   };
 
-  function goToPage(page) {
-    gestures.forget();
-    pages.goTo(page);
-  }
-
-  return { pdfProps, frameProps, goToPage };
+  return { pdfProps, frameProps, goToPage: pages.goTo };
 }

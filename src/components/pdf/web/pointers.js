@@ -1,5 +1,5 @@
-import { TAP_SLOP } from '../limits';
-
+/** A finger that moves less than this, in points, has tapped. */
+const TAP_SLOP = 10;
 const DOUBLE_TAP_MS = 280;
 const DOUBLE_TAP_SLOP = 40;
 /** A drag's speed is taken over its last moments. */

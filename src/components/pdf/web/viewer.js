@@ -1,6 +1,5 @@
 import { openDocument } from '../engine';
-import { clampPage } from '../limits';
-import { isWebLink } from '../links';
+import { clampPage, isWebLink } from '../limits';
 import { pagedLayout } from './layout/pagedLayout';
 import { scrollLayout } from './layout/scrollLayout';
 import { createStage } from './layout/stage';
@@ -55,6 +54,7 @@ export function createViewer(surface, { localPath, mode, ...opening }, emit) {
   }
 
   async function announceLoad() {
+    emit('onShown');
     const outline = await pdf.outline();
     if (signal.aborted) return;
     emit('onLoad', { pageCount: stage.scene.pageCount, outline });
@@ -72,7 +72,7 @@ export function createViewer(surface, { localPath, mode, ...opening }, emit) {
     if (signal.aborted) return;
     if (link?.page) jumpTo(link.page);
     else if (link && isWebLink(link.url)) emit('onWebLink', link.url);
-    else emit('onTap');
+    else emit('onTap', { x: point.x / surface.clientWidth, y: point.y / surface.clientHeight });
   }
 
   function listen(pageCount) {
