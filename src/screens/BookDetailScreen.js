@@ -1,6 +1,7 @@
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import Colophon from '../components/library/Colophon';
-import DownloadAll from '../components/downloads/DownloadAll';
+import { DownloadBooks, UpdateAll } from '../components/downloads/DownloadBooks';
+import { useFreshCatalog } from '../components/books/useFreshCatalog';
 import NotInLibrary from '../components/library/NotInLibrary';
 import QueueBar from '../components/downloads/QueueBar';
 import TitlePage from '../components/library/TitlePage';
@@ -17,6 +18,7 @@ export default function BookDetailScreen({ route }) {
   const language = useLanguage();
   const book = useBook(route.params.bookId);
   const { isSplit } = useWindowShape();
+  useFreshCatalog();
   if (!book) {
     return (
       <Screen title={t('tab.library')}>
@@ -29,7 +31,8 @@ export default function BookDetailScreen({ route }) {
   const header = (
     <View style={styles.header}>
       {isSplit ? null : <TitlePage book={book} />}
-      {isSet ? <DownloadAll book={book} /> : null}
+      {isSet ? <UpdateAll bookId={book.id} testID="update-set" /> : null}
+      {isSet ? <DownloadBooks books={[book]} testID="download-all" /> : null}
     </View>
   );
   return (

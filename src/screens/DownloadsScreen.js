@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
-import { SectionList } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFreshCatalog } from '../components/books/useFreshCatalog';
+import { DownloadBooks, UpdateAll } from '../components/downloads/DownloadBooks';
 import QueueBar from '../components/downloads/QueueBar';
 import StorageCard from '../components/downloads/StorageCard';
 import StoredBookRow from '../components/downloads/StoredBookRow';
@@ -7,40 +9,71 @@ import VolumeRow from '../components/downloads/VolumeRow';
 import EmptyState from '../components/EmptyState';
 import Loading from '../components/Loading';
 import Screen from '../components/Screen';
+import UnevenList from '../components/UnevenList';
 import { useT } from '../i18n';
 import { useShelfChecked } from '../store/books';
+import { useCatalog } from '../store/catalog';
 import { useJobs } from '../store/downloads';
 import { useShelf } from '../store/shelf';
-import { listContent } from '../theme';
+import { listContent, space } from '../theme';
 import { groupByBook } from '../utils/downloads/groups';
 
-const renderHeading = ({ section: { book, data, entries } }) => (
-  <StoredBookRow book={book} volumes={data} entries={entries} />
-);
-const renderVolume = ({ section, item }) => <VolumeRow book={section.book} volume={item} />;
+const SCREENFUL = 12;
+
+const rowsOf = (groups) =>
+  groups.flatMap((group) => [
+    { key: `book/${group.book.id}`, group },
+    ...group.volumes.map((volume) => ({ key: `volume/${volume.id}`, book: group.book, volume })),
+  ]);
+
+const renderRow = ({ item: { group, book, volume } }) =>
+  group ? <StoredBookRow {...group} /> : <VolumeRow book={book} volume={volume} />;
+
+function Header() {
+  return (
+    <View style={styles.group}>
+      <StorageCard />
+      <UpdateAll />
+    </View>
+  );
+}
+
+function WholeLibrary() {
+  const t = useT();
+  const books = useCatalog((catalog) => catalog.books);
+  return (
+    <View style={styles.group}>
+      <DownloadBooks
+        testID="download-library"
+        kind="secondary"
+        books={books}
+        name={t('download.wholeLibrary')}
+      />
+    </View>
+  );
+}
 
 export default function DownloadsScreen({ navigation }) {
   const t = useT();
   const jobs = useJobs();
   const shelf = useShelf();
   const shelfChecked = useShelfChecked();
-  const sections = useMemo(
-    () =>
-      groupByBook(jobs, shelf).map(({ book, volumes, entries }) => ({
-        key: book.id,
-        data: volumes,
-        book,
-        entries,
-      })),
-    [jobs, shelf],
-  );
+  const rows = useMemo(() => rowsOf(groupByBook(jobs, shelf)), [jobs, shelf]);
+  useFreshCatalog();
 
-  if (sections.length === 0) {
+  if (rows.length === 0) {
     const action = { label: t('download.browse'), onPress: () => navigation.navigate('Library') };
     return (
       <Screen title={t('tab.downloads')}>
         {shelfChecked ? (
-          <EmptyState icon="cloud-download-outline" message={t('download.empty')} action={action} />
+          <>
+            <EmptyState
+              icon="cloud-download-outline"
+              message={t('download.empty')}
+              action={action}
+            />
+            <WholeLibrary />
+          </>
         ) : (
           <Loading />
         )}
@@ -50,15 +83,16 @@ export default function DownloadsScreen({ navigation }) {
 
   return (
     <Screen title={t('tab.downloads')} scroll={false} footer={<QueueBar />}>
-      <SectionList
-        sections={sections}
-        renderSectionHeader={renderHeading}
-        renderItem={renderVolume}
-        initialNumToRender={20}
-        stickySectionHeadersEnabled={false}
+      <UnevenList
+        data={rows}
+        renderItem={renderRow}
+        screenful={SCREENFUL}
         contentContainerStyle={listContent}
-        ListHeaderComponent={StorageCard}
+        ListHeaderComponent={Header}
+        ListFooterComponent={WholeLibrary}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ group: { gap: space.sm } });

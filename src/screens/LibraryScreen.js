@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useFreshCatalog } from '../components/books/useFreshCatalog';
 import CatalogUnavailable from '../components/library/CatalogUnavailable';
 import LibraryBar from '../components/library/LibraryBar';
 import Shelves from '../components/library/Shelves';
@@ -19,6 +20,7 @@ export default function LibraryScreen() {
   const [query, setQuery] = useState('');
   const [section, setSection] = useState('all');
   const barHasTitle = useWindowShape().isLow && hasList;
+  useFreshCatalog();
 
   return (
     <Screen title={barHasTitle ? null : t('tab.library')} scroll={false}>

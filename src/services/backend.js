@@ -5,7 +5,12 @@ const TIMEOUT_MS = 15_000;
 
 export const backendUrl = (path) => backendAddress().replace(/\/+$/, '') + path;
 
-/** Gets a JSON document from the backend. Rejects if it is refused, slow, too large or not JSON. */
+const failure = (reason, message) => Object.assign(new Error(message), { reason });
+
+/**
+ * Gets a JSON document from the backend. If an answer came and was no use, the error's `reason` is
+ * 'refused', 'tooLarge', 'webPage' or 'unreadable'.
+ */
 export async function fetchJson(path, { maxBytes, signal }) {
   const request = new AbortController();
   const abort = () => request.abort();
@@ -13,12 +18,20 @@ export async function fetchJson(path, { maxBytes, signal }) {
   signal?.addEventListener('abort', abort);
   try {
     const response = await fetch(backendUrl(path), { signal: request.signal });
-    if (!response.ok) throw new Error(`The backend answered ${response.status}`);
-    return JSON.parse(await readText(response, maxBytes));
+    if (!response.ok) throw failure('refused', `The backend answered ${response.status}`);
+    return parse(await readText(response, maxBytes));
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abort);
     abort();
+  }
+}
+
+function parse(text) {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw failure(/^\s*</.test(text) ? 'webPage' : 'unreadable', error.message);
   }
 }
 
@@ -29,7 +42,7 @@ async function readText(response, maxBytes) {
   let bytes = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     bytes += chunk.value.length;
-    if (bytes > maxBytes) throw new RangeError(`The answer is larger than ${maxBytes} bytes`);
+    if (bytes > maxBytes) throw failure('tooLarge', `The answer is larger than ${maxBytes} bytes`);
     text += decoder.decode(chunk.value, { stream: true });
   }
   return text + decoder.decode();

@@ -6,5 +6,5 @@ export function seekLead(onLead) {
   return () => {};
 }
 
-/** Gives a function that sends a message to the `onMessage` of every other copy. */
-export const openChannel = () => () => {};
+/** Gives `tell`, which sends a message to the `onMessage` of every other copy, and `close`. */
+export const openChannel = () => ({ tell() {}, close() {} });

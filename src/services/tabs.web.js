@@ -14,5 +14,5 @@ export function seekLead(onLead) {
 export function openChannel(name, onMessage) {
   const channel = new BroadcastChannel(name);
   channel.onmessage = ({ data }) => onMessage(data);
-  return (message) => channel.postMessage(message);
+  return { tell: (message) => channel.postMessage(message), close: () => channel.close() };
 }

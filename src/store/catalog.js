@@ -5,32 +5,41 @@ import { volumesById } from '../utils/library/mergeBooks';
 import { MAX_CATALOG_BYTES, parseCatalog } from '../utils/library/catalog';
 
 const CACHE_FILE = 'catalog.json';
+const FRESH_MS = 60_000;
 
 /**
  * `status` is 'loading', 'ready' (perhaps from the cache) or 'unavailable'. `listings` holds each
- * volume's `{ book, volume }` by id. `stale` means that the latest request failed.
+ * volume's `{ book, volume }` by id. `failure` says why the latest request failed, if it did:
+ * 'connection', or a reason of `fetchJson`.
  */
 export const useCatalog = create(() => ({
   status: 'loading',
   books: [],
   listings: new Map(),
   refreshing: false,
-  stale: false,
+  failure: undefined,
 }));
 
 let shownText;
 let cachedText;
 let request;
+let askedAt;
 
 function show(books, text) {
   shownText = text;
   useCatalog.setState({ status: 'ready', books, listings: volumesById(books) });
 }
 
+function booksIn(document) {
+  try {
+    return parseCatalog(document);
+  } catch (error) {
+    throw Object.assign(error, { reason: 'unreadable' });
+  }
+}
+
 async function fetchCatalog(signal) {
-  const books = parseCatalog(
-    await fetchJson('/catalog.json', { maxBytes: MAX_CATALOG_BYTES, signal }),
-  );
+  const books = booksIn(await fetchJson('/catalog.json', { maxBytes: MAX_CATALOG_BYTES, signal }));
   const text = JSON.stringify(books);
   if (signal.aborted) return;
   if (text !== shownText) show(books, text);
@@ -47,18 +56,28 @@ export function refreshCatalog() {
   if (request) return request.done;
   const controller = new AbortController();
   const hasBooks = () => useCatalog.getState().status === 'ready';
-  const finish = (stale) => {
+  const finish = (failure) => {
     if (controller.signal.aborted) return;
     request = undefined;
-    useCatalog.setState({ status: hasBooks() ? 'ready' : 'unavailable', refreshing: false, stale });
+    useCatalog.setState({
+      status: hasBooks() ? 'ready' : 'unavailable',
+      refreshing: false,
+      failure,
+    });
   };
   const done = fetchCatalog(controller.signal).then(
-    () => finish(false),
-    () => finish(true),
+    () => finish(undefined),
+    ({ reason = 'connection' }) => finish(reason),
   );
   request = { controller, done };
+  askedAt = Date.now();
   useCatalog.setState({ status: hasBooks() ? 'ready' : 'loading', refreshing: true });
   return done;
+}
+
+/** Refreshes the catalog, unless it was asked for a moment ago or the launch has yet to ask. */
+export function refreshAgedCatalog() {
+  if (Math.abs(Date.now() - askedAt) > FRESH_MS) refreshCatalog();
 }
 
 /** Shows the cached copy, if there is a sound one, and starts a refresh without waiting for it. */
@@ -78,6 +97,7 @@ export async function openCatalog(signal) {
 export function closeCatalog() {
   request?.controller.abort();
   request = undefined;
+  askedAt = undefined;
   shownText = undefined;
   cachedText = undefined;
   useCatalog.setState(useCatalog.getInitialState());

@@ -2,11 +2,12 @@ import { watchForeground } from '../services/appState';
 import { watchNetwork } from '../services/network';
 import { watchSuspension } from '../services/suspension';
 import { seekLead } from '../services/tabs';
-import { setShelfChecked } from './books';
+import { OUTDATED_CAUSES } from '../utils/downloads/errors';
+import { useShelfChecked } from './books';
 import { closeCatalog, openCatalog, refreshCatalog, useCatalog } from './catalog';
 import {
   downloader,
-  fetchMissingIndexes,
+  shareProgress,
   useDownloadSettings,
   useJobs,
   useQueueConditions,
@@ -14,60 +15,68 @@ import {
 import { useNetwork } from './network';
 import { watchSearchedVolumes } from './search';
 
-/** Failures that a catalog newer than ours would explain. */
-const OUTDATED_CAUSES = ['missing', 'checksum', 'incomplete'];
+const isLeading = () => useQueueConditions.getState().leading;
 
 function applyNetworkRule() {
   const { online, metered } = useNetwork.getState();
   const { wifiOnly } = useDownloadSettings.getState();
-  useQueueConditions.setState({ allowed: online && !(wifiOnly && metered) });
+  useQueueConditions.setState({ allowed: online && !(wifiOnly && metered), wifiOnly });
 }
 
-function retryIndexes() {
-  if (useQueueConditions.getState().leading) fetchMissingIndexes();
+function takeUpUnfinished() {
+  if (!isLeading()) return;
+  downloader.followCatalog();
+  downloader.retryPassingFailures();
 }
 
-function catchUp() {
-  if (useCatalog.getState().stale) refreshCatalog();
-  retryIndexes();
+function onForeground() {
+  refreshCatalog();
+  takeUpUnfinished();
 }
 
 function onNetworkChange(now, before) {
   applyNetworkRule();
   if (!now.online || (before.online && now.metered === before.metered)) return;
-  if (useQueueConditions.getState().leading) downloader.retryConnectionFailures();
-  catchUp();
+  if (useCatalog.getState().failure) refreshCatalog();
+  takeUpUnfinished();
 }
 
 function onJobsChange(now, before) {
-  const seemsOutdated = ([id, job]) => job !== before[id] && OUTDATED_CAUSES.includes(job.error);
-  if (Object.entries(now).some(seemsOutdated)) refreshCatalog();
+  const seemsOutdated = (job) =>
+    OUTDATED_CAUSES.includes(job.error) && job !== before[job.volume.id];
+  if (Object.values(now).some(seemsOutdated)) refreshCatalog();
+}
+
+function onCatalogChange(now, before) {
+  if (now.books !== before.books && isLeading()) downloader.followCatalog();
 }
 
 /** Loads the catalog, checks the shelf and runs the queue. Returns a function that stops them. */
 export function startLibrary() {
   const session = new AbortController();
   const stops = [
+    downloader.start(),
+    shareProgress(),
     useNetwork.subscribe(onNetworkChange),
     useDownloadSettings.subscribe(applyNetworkRule),
     useJobs.subscribe(onJobsChange),
-    useCatalog.subscribe((now, before) => now.books !== before.books && retryIndexes()),
     watchSearchedVolumes(),
+    useCatalog.subscribe(onCatalogChange),
     watchNetwork(useNetwork.setState),
     watchSuspension((suspended) => useQueueConditions.setState({ suspended })),
-    watchForeground(catchUp),
+    watchForeground(onForeground),
   ];
 
   async function launch() {
     await openCatalog(session.signal);
     // If the files cannot be read the records stand, and opening a book reports the trouble.
-    await downloader.reconcile(useCatalog.getState().books).catch(() => {});
+    await downloader.reconcile().catch(() => {});
     if (session.signal.aborted) return;
-    setShelfChecked(true);
+    useShelfChecked.setState(true);
     stops.push(
       seekLead(() => {
         useQueueConditions.setState({ leading: true });
-        retryIndexes();
+        takeUpUnfinished();
       }),
     );
   }
@@ -77,7 +86,7 @@ export function startLibrary() {
     session.abort();
     useQueueConditions.setState(useQueueConditions.getInitialState());
     stops.forEach((stop) => stop());
-    setShelfChecked(false);
+    useShelfChecked.setState(false);
     closeCatalog();
   };
 }

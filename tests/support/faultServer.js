@@ -14,8 +14,8 @@ export function honestAnswer(bytes, range) {
 }
 
 export function parseRange(header) {
-  const [, start, end] = /^bytes=(\d+)-(\d+)$/.exec(header) ?? [];
-  return start && { start: Number(start), end: Number(end) };
+  const [, start, end] = /^bytes=(\d+)-(\d*)$/.exec(header) ?? [];
+  return start && { start: Number(start), end: Number(end || Infinity) };
 }
 
 /**

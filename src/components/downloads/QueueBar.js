@@ -1,17 +1,39 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
-import { cancelDownloads, pauseDownloads, useJobs } from '../../store/downloads';
+import { cancelDownloads, pauseDownloads, useJobs, useProgress } from '../../store/downloads';
 import { useShelf } from '../../store/shelf';
 import { column, space, useColors } from '../../theme';
-import { awaitsPdf } from '../../utils/downloads/groups';
+import { isInQueue } from '../../utils/downloads/groups';
+import { downloadBytes } from '../../utils/downloads/records';
+import { sumOf } from '../../utils/numbers';
 import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import Banner from '../Banner';
+import { formatSize, paceFacts } from '../books/sizes';
 import ConfirmDialog from '../ConfirmDialog';
 import IconButton from '../IconButton';
-import QueuePace from './QueuePace';
 import { useDownloadRequest } from './useDownloadRequest';
+import { useQueueHold } from './useQueueHold';
+
+/** The bytes that the `queued` jobs have to go, their joint speed and the time left. */
+function QueuePace({ queued }) {
+  const t = useT();
+  const hold = useQueueHold(true);
+  const total = (figure) => (progress) =>
+    sumOf(queued, ({ volume }) => progress.get(volume.id)?.[figure] ?? 0);
+  const bytesDone = useProgress(total('bytesDone'));
+  const bytesPerSecond = useProgress(total('bytesPerSecond'));
+  const bytesLeft = sumOf(queued, ({ volume }) => downloadBytes(volume)) - bytesDone;
+  return (
+    <AppText variant="detail" tone="muted" style={styles.figures}>
+      {joinFacts([
+        t('download.toGo', { size: formatSize(t, bytesLeft) }),
+        ...(hold ? [t(hold)] : paceFacts(t, bytesLeft, bytesPerSecond)),
+      ])}
+    </AppText>
+  );
+}
 
 const idsOf = (jobs) => jobs.map(({ volume }) => volume.id);
 
@@ -28,7 +50,7 @@ export default function QueueBar({ bookId }) {
   const [asking, setAsking] = useState(false);
 
   const jobs = Object.values(allJobs).filter(
-    (job) => (!bookId || job.book.id === bookId) && awaitsPdf(job, shelf[job.volume.id]),
+    (job) => (!bookId || job.book.id === bookId) && isInQueue(job, shelf[job.volume.id]),
   );
   if (jobs.length === 0) return null;
   const inState = (state) => jobs.filter((job) => job.state === state);
@@ -102,4 +124,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1 },
   refusal: { marginHorizontal: space.lg, marginBottom: space.sm },
+  figures: { fontVariant: ['tabular-nums'] },
 });

@@ -1,6 +1,8 @@
 import { useT } from '../../i18n';
+import { useJobs, useProgress } from '../../store/downloads';
 import { useShelf } from '../../store/shelf';
-import { storedBytes } from '../../utils/downloads/records';
+import { storedBytes, unfinishedBytes } from '../../utils/downloads/records';
+import { joinFacts } from '../../utils/text/facts';
 import Card from '../Card';
 import ListRow from '../ListRow';
 import WifiOnlyRow from './WifiOnlyRow';
@@ -8,14 +10,22 @@ import { formatSize } from '../books/sizes';
 
 export default function StorageCard() {
   const t = useT();
-  const entries = Object.values(useShelf());
+  const shelf = useShelf();
+  const jobs = useJobs();
+  const entries = Object.values(shelf);
+  const unfinished = useProgress((progress) => unfinishedBytes(jobs, shelf, progress));
   return (
     <Card flush>
       <ListRow
         testID="storage-used"
         icon="server-outline"
-        title={t('download.storageUsed', { size: formatSize(t, storedBytes(entries)) })}
-        detail={t('download.storedVolumes', { count: entries.length })}
+        title={t('download.storageUsed', {
+          size: formatSize(t, storedBytes(entries) + unfinished),
+        })}
+        detail={joinFacts([
+          t('download.storedVolumes', { count: entries.length }),
+          unfinished > 0 && t('download.unfinished', { size: formatSize(t, unfinished) }),
+        ])}
       />
       <WifiOnlyRow />
     </Card>

@@ -5,18 +5,19 @@ import { useTextWidth } from '../../theme/windowShape';
 import { storedBytes } from '../../utils/downloads/records';
 import Button from '../Button';
 import useOpenReader from '../books/useOpenReader';
-import CancelButton from './CancelButton';
+import { CancelButton } from './JobControls';
 import DeleteButton from './DeleteButton';
 import DownloadButton from './DownloadButton';
 
 const OFFER_ICONS = {
   start: 'cloud-download-outline',
   update: 'cloud-download-outline',
+  finish: 'cloud-download-outline',
   retry: 'refresh-outline',
 };
 const OFFLINE_WIDTH = 150;
 
-/** A volume's buttons. `offer` is what Download would do: 'start', 'update', 'retry' or nothing. */
+/** A volume's buttons. `offer` is what Download would do: a key of `OFFER_ICONS`, or nothing. */
 export default function VolumeActions({ id, name, entry, job, offer, testIdOf, onDownload }) {
   const t = useT();
   const openReader = useOpenReader();

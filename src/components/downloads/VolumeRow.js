@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { useCatalog } from '../../store/catalog';
@@ -6,7 +7,7 @@ import { fetchMissingIndexes, useJobs } from '../../store/downloads';
 import { useShelf } from '../../store/shelf';
 import { space, TOUCH_TARGET } from '../../theme';
 import { useTextWidth } from '../../theme/windowShape';
-import { awaitsPdf } from '../../utils/downloads/groups';
+import { isInQueue } from '../../utils/downloads/groups';
 import { downloadBytes, holdsPdf } from '../../utils/downloads/records';
 import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
@@ -20,35 +21,43 @@ import { titleOf } from '../books/naming';
 import { formatSize } from '../books/sizes';
 
 /** By what Download would do, what a volume that is not in the queue says about itself. */
-const RESTING_KEYS = { start: 'download.notDownloaded', update: 'download.updateAvailable' };
+const RESTING_KEYS = {
+  start: 'download.notDownloaded',
+  update: 'download.updateAvailable',
+  finish: 'download.lacksIndex',
+};
 
 const TEXT_WIDTH = 72;
 
 function offerOf(entry, job, latest) {
-  if (job) return job.state === 'failed' ? 'retry' : undefined;
+  if (isInQueue(job, entry)) return job.state === 'failed' ? 'retry' : undefined;
   if (!entry) return 'start';
-  return holdsPdf(entry, latest) ? undefined : 'update';
+  if (!holdsPdf(entry, latest)) return 'update';
+  return latest.index && !entry.indexPath && !job ? 'finish' : undefined;
 }
 
 /**
  * A volume's state, and whichever of Download, Pause, Cancel, Read and Delete apply to it. One that
  * the catalog has dropped is requested as given, since its file may still be on the server.
  */
-export default function VolumeRow({ book, volume }) {
+function VolumeRow({ book, volume }) {
   const t = useT();
   const language = useLanguage();
   const { id, number } = volume;
   const entry = useShelf((shelf) => shelf[id]);
   const anyJob = useJobs((jobs) => jobs[id]);
   const listing = useCatalog((catalog) => catalog.listings.get(id));
+  const isDropped = useCatalog(({ status, listings }) => status === 'ready' && !listings.has(id));
   const { request, refusal } = useDownloadRequest();
   const flexBasis = useTextWidth(TEXT_WIDTH);
   const isFocused = useIsFocused();
 
-  const job = awaitsPdf(anyJob, entry) ? anyJob : undefined;
+  const job = isInQueue(anyJob, entry) ? anyJob : undefined;
   const latest = listing ?? job ?? entry ?? { book, volume };
-  const shown = (entry ?? latest).volume;
-  const offer = offerOf(entry, job, latest.volume);
+  const offer = offerOf(entry, anyJob, latest.volume);
+  // Beside Update, the size is what the tap would fetch.
+  const shown = (offer === 'update' ? latest : (entry ?? latest)).volume;
+  const restingKey = RESTING_KEYS[offer] ?? (isDropped ? 'download.dropped' : 'download.done');
   const name = t('book.volumeOf', { title: titleOf(book, language), number });
   const failure = job?.error && t(`download.error.${job.error}`);
   const problem = offer && (refusal ?? failure);
@@ -74,7 +83,7 @@ export default function VolumeRow({ book, volume }) {
               variant="caption"
               tone={entry ? 'accent' : 'muted'}
             >
-              {t(RESTING_KEYS[offer] ?? 'download.done')}
+              {t(restingKey)}
             </AppText>
           )}
         </View>
@@ -93,6 +102,8 @@ export default function VolumeRow({ book, volume }) {
     </Card>
   );
 }
+
+export default memo(VolumeRow);
 
 const styles = StyleSheet.create({
   card: { padding: space.md, gap: space.sm },

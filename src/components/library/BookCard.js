@@ -1,13 +1,27 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
+import { useCatalog } from '../../store/catalog';
 import { useShelf } from '../../store/shelf';
 import { radius, space, useColors } from '../../theme';
+import { updateOf } from '../../utils/downloads/records';
 import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import Card from '../Card';
 import { authorOf } from '../books/naming';
 import Icon from '../Icon';
+
+const STORED = { icon: 'checkmark-circle', tone: 'accent', fill: 'selected' };
+const BADGES = {
+  whole: { ...STORED, key: 'download.done' },
+  part: { ...STORED, key: 'library.partlyDownloaded' },
+  update: {
+    icon: 'arrow-up-circle',
+    tone: 'goldText',
+    fill: 'goldFill',
+    key: 'download.updateAvailable',
+  },
+};
 
 function BookCard({ book, onOpen }) {
   const t = useT();
@@ -15,6 +29,11 @@ function BookCard({ book, onOpen }) {
   const author = authorOf(book, useLanguage());
   const total = book.volumes.length;
   const stored = useShelf((shelf) => book.volumes.filter(({ id }) => shelf[id]).length);
+  const listings = useCatalog((catalog) => catalog.listings);
+  const hasUpdate = useShelf((shelf) =>
+    book.volumes.some(({ id }) => updateOf(shelf[id], listings)),
+  );
+  const badge = hasUpdate ? BADGES.update : BADGES[stored === total ? 'whole' : 'part'];
   const facts = [
     t(`tradition.${book.tradition}`),
     t(`book.category.${book.category}`),
@@ -40,13 +59,10 @@ function BookCard({ book, onOpen }) {
           {joinFacts(facts)}
         </AppText>
         {stored > 0 ? (
-          <View style={[styles.badge, { backgroundColor: colors.selected }]}>
-            <Icon name="checkmark-circle" size={14} tone="accent" />
-            <AppText variant="caption" tone="accent">
-              {t(stored === total ? 'download.done' : 'library.partlyDownloaded', {
-                stored,
-                total,
-              })}
+          <View style={[styles.badge, { backgroundColor: colors[badge.fill] }]}>
+            <Icon name={badge.icon} size={14} tone={badge.tone} />
+            <AppText variant="caption" tone={badge.tone}>
+              {t(badge.key, { stored, total })}
             </AppText>
           </View>
         ) : null}

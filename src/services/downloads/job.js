@@ -1,7 +1,7 @@
 import { causeOf } from '../../utils/downloads/errors.js';
 import { indexPath, pdfPath } from '../../utils/downloads/paths.js';
-import { createProgress } from './progress.js';
-import { holdsAll, holdsPdf } from '../../utils/downloads/records.js';
+import { createProgress, restingProgress } from './progress.js';
+import { holdsAll, holdsPdf, namesSameFiles } from '../../utils/downloads/records.js';
 import { transfer } from './transfer.js';
 
 /** How long a verified PDF waits for a silent index before it is shelved without. */
@@ -35,15 +35,17 @@ export function createJobRunner({ files, fetch, urlOf, jobs, shelf, keeper, cond
     async function attempt() {
       const readable = holdsPdf(shelved(), volume);
       const pdf = readable ? 'stored' : await obtain(volume, pdfPath(volume), {});
+      // An update lands whole, or the volume would lose the index that it has.
+      const landsWhole = Boolean(shelved()?.indexPath && volume.index);
       let index;
       try {
         if (!volume.index) return;
         index = await obtain(volume.index, indexPath(volume.index), {
           bytesBefore: volume.sizeBytes,
-          stallMs: readable ? undefined : INDEX_PATIENCE_MS,
+          stallMs: readable || landsWhole ? undefined : INDEX_PATIENCE_MS,
         });
       } finally {
-        await keeper.shelve(job, { pdf, index, isWanted });
+        if (index || !landsWhole) await keeper.shelve(job, { pdf, index, isWanted });
       }
     }
 
@@ -59,9 +61,13 @@ export function createJobRunner({ files, fetch, urlOf, jobs, shelf, keeper, cond
     }
 
     progress.halt('idle');
+    const resting = await restingProgress({ files, shelf }, volume);
     if (!isWanted()) return;
+    report(volume.id, resting);
     const current = jobs.getState()[volume.id];
     if (holdsAll(shelved(), current.volume)) jobs.put(volume.id, undefined);
-    else if (cause) jobs.put(volume.id, { ...current, state: 'failed', error: cause });
+    else if (cause && namesSameFiles(current.volume, volume)) {
+      jobs.put(volume.id, { ...current, state: 'failed', error: cause });
+    }
   };
 }

@@ -1,6 +1,19 @@
+import { partialPath } from '../../utils/downloads/paths.js';
+import { downloadBytes, lackedFiles } from '../../utils/downloads/records.js';
+
 const REPORT_EVERY_MS = 250;
 /** The speed is the mean over this many reports, so it falls to nothing when a line goes silent. */
 const SPEED_SAMPLES = 20;
+
+/** The progress of a volume that is not moving, as its files have it. */
+export async function restingProgress({ files, shelf }, volume) {
+  let bytesDone = downloadBytes(volume);
+  for (const file of lackedFiles(shelf.getState()[volume.id], volume)) {
+    const stored = await files.sizeOf(partialPath(file)).catch(() => 0);
+    bytesDone -= Math.max(0, file.sizeBytes - (stored ?? 0));
+  }
+  return { phase: 'idle', bytesDone };
+}
 
 /** Turns a transfer's events into a few reports a second: `{ phase, bytesDone, bytesPerSecond }`. */
 export function createProgress(report) {
@@ -17,6 +30,7 @@ export function createProgress(report) {
   }
 
   function advance(bytes) {
+    if (bytes < bytesDone) samples = [];
     bytesDone = bytes;
     if (ticker) return;
     ticker = setInterval(sample, REPORT_EVERY_MS);

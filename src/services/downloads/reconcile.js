@@ -1,6 +1,20 @@
-import { readDescription } from './descriptions.js';
-import { BOOKS_FOLDER, indexPath, pdfPath } from '../../utils/downloads/paths.js';
-import { shelfEntry, withoutVolumes } from '../../utils/downloads/records.js';
+import * as v from 'valibot';
+import { BOOKS_FOLDER, descriptionPath, indexPath, pdfPath } from '../../utils/downloads/paths.js';
+import { shelfEntry, shelfEntrySchema, withoutVolumes } from '../../utils/downloads/records.js';
+import { decodeRecord, encodeRecord } from '../../utils/storage/record.js';
+
+/** Beside each PDF lies a copy of the shelf entries that use it, from which they can be rebuilt. */
+const schema = v.array(shelfEntrySchema);
+
+export const writeDescription = (files, entries) =>
+  files.writeText(descriptionPath(entries[0].volume), encodeRecord(schema, entries));
+
+/** The entries in the description of a PDF: none if it is missing or damaged. */
+const readDescription = (files, volume) =>
+  files.readText(descriptionPath(volume)).then(
+    (text) => decodeRecord(schema, text) ?? [],
+    () => [],
+  );
 
 async function sizesOfBooks(files) {
   const paths = await files.list(BOOKS_FOLDER);

@@ -1,4 +1,3 @@
-import { writeDescription } from './descriptions.js';
 import {
   BOOKS_FOLDER,
   descriptionPath,
@@ -6,7 +5,7 @@ import {
   partialPath,
   pdfPath,
 } from '../../utils/downloads/paths.js';
-import { surveyShelf } from './reconcile.js';
+import { surveyShelf, writeDescription } from './reconcile.js';
 import { holdsPdf, shelfEntry } from '../../utils/downloads/records.js';
 
 /**
@@ -14,6 +13,7 @@ import { holdsPdf, shelfEntry } from '../../utils/downloads/records.js';
  * `reconcile` can complete after a kill at any step.
  */
 export function createShelfKeeper({ files, shelf }) {
+  const releaseHooks = new Set();
   let latest = Promise.resolve();
   const inTurn =
     (change) =>
@@ -29,6 +29,10 @@ export function createShelfKeeper({ files, shelf }) {
   const isMissing = async (path) => (await files.sizeOf(path)) === undefined;
   const describe = (entry) =>
     writeDescription(files, [...sharing(entry, othersThan(entry)), entry]);
+
+  async function announceRelease(entry, next) {
+    for (const hook of releaseHooks) await hook(entry, next);
+  }
 
   /** Removes the files of `entry` that none of `keepers` uses. */
   async function release(entry, keepers) {
@@ -60,6 +64,8 @@ export function createShelfKeeper({ files, shelf }) {
     }
     if (index === 'stored' && (await isMissing(entry.indexPath))) return;
 
+    // From the description on, a launch would finish the update, so nothing may come after it.
+    if (previous && !samePdf) await announceRelease(previous, entry);
     await describe(entry);
     if (pdf === 'partial') await files.move(partialPath(volume), pdfPath(volume));
     if (index === 'partial') await files.move(partialPath(volume.index), indexPath(volume.index));
@@ -67,15 +73,42 @@ export function createShelfKeeper({ files, shelf }) {
     if (previous) await release(previous, entries());
   }
 
+  async function unshelve(entry) {
+    await release(entry, othersThan(entry));
+    shelf.put(entry.volume.id, undefined);
+  }
+
   async function remove(volumeId) {
     const entry = shelf.getState()[volumeId];
     if (!entry) return;
-    await release(entry, othersThan(entry));
-    shelf.put(volumeId, undefined);
+    // A full disk fails a hook, and deleting is the way out of a full disk.
+    await announceRelease(entry).catch(() => {});
+    await unshelve(entry);
+  }
+
+  const isDamaged = async (path, { sha256 }) =>
+    (await isMissing(path)) || (await files.sha256Of(path)) !== sha256;
+
+  /** Resolves to `{ part, users }` if the PDF or the index was damaged: it is gone from `users`. */
+  async function removeDamaged(volumeId) {
+    const entry = shelf.getState()[volumeId];
+    if (!entry) return undefined;
+    if (await isDamaged(entry.localPath, entry.volume)) {
+      const users = sharing(entry, entries());
+      for (const { volume } of users) await remove(volume.id);
+      return { part: 'pdf', users };
+    }
+    if (!entry.indexPath || !(await isDamaged(entry.indexPath, entry.volume.index)))
+      return undefined;
+    const users = entries().filter((other) => other.indexPath === entry.indexPath);
+    await files.remove(entry.indexPath);
+    for (const user of users)
+      shelf.put(user.volume.id, shelfEntry(user, { savedAt: user.savedAt }));
+    return { part: 'index', users };
   }
 
   async function removeAll() {
-    for (const { volume } of entries()) await remove(volume.id);
+    for (const entry of entries()) await unshelve(entry);
     for (const path of await files.list(BOOKS_FOLDER)) await files.remove(path);
   }
 
@@ -100,8 +133,18 @@ export function createShelfKeeper({ files, shelf }) {
   return {
     shelve: inTurn(shelve),
     remove: inTurn(remove),
+    removeDamaged: inTurn(removeDamaged),
     removeAll: inTurn(removeAll),
     setPageCount: inTurn(setPageCount),
     reconcile: inTurn(reconcile),
+    /**
+     * Has `hook(entry, next)` awaited while all the files of `entry` are still in place: before an
+     * update to the verified `next`, which its rejection stops, or before a deletion. After a kill
+     * it is called again. It holds the shelf's turn, so it must not await a change to the shelf.
+     */
+    beforeRelease(hook) {
+      releaseHooks.add(hook);
+      return () => releaseHooks.delete(hook);
+    },
   };
 }

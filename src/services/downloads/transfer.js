@@ -1,9 +1,8 @@
 import { bodyStart, versionOf } from './answer.js';
 import { openAppender } from './appender.js';
-import { createChunkSource } from './chunks.js';
 import { DownloadError } from '../../utils/downloads/errors.js';
 import { partialPath } from '../../utils/downloads/paths.js';
-import { withResponse } from './request.js';
+import { createChunkSource, withResponse } from './request.js';
 
 /** A phone's fetch has no back-pressure, so the size of a range is what bounds memory. */
 const RANGE_BYTES = 4 * 1024 * 1024;

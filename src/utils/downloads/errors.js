@@ -1,9 +1,11 @@
 const TRANSIENT = ['network', 'stalled', 'busy', 'server', 'incomplete'];
-const LASTING = ['missing', 'refused', 'loginPage', 'checksum', 'diskFull', 'storage'];
+const LASTING = ['missing', 'refused', 'loginPage', 'checksum', 'diskFull', 'storage', 'damaged'];
 
 export const CAUSES = [...TRANSIENT, ...LASTING];
-/** Causes that another connection may cure. */
-export const CONNECTION_CAUSES = ['network', 'stalled', 'loginPage'];
+/** Causes that time or another connection may cure. */
+export const PASSING_CAUSES = [...TRANSIENT, 'loginPage'];
+/** Causes that a catalog newer than ours would explain. */
+export const OUTDATED_CAUSES = ['missing', 'refused', 'checksum', 'incomplete'];
 
 /** `reason` is one of `CAUSES`. `resumed` marks a bad file that may be a mix of two versions. */
 export class DownloadError extends Error {

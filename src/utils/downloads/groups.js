@@ -1,8 +1,9 @@
 import { byNumber } from '../library/catalog.js';
 import { byOrder, holdsPdf } from './records.js';
 
-/** Whether a job still has its PDF to fetch. One that lacks only its index is not shown as queued. */
-export const awaitsPdf = (job, entry) => Boolean(job) && !holdsPdf(entry, job.volume);
+/** Whether a job shows as part of the queue. A failed index is only a note on a readable volume. */
+export const isInQueue = (job, entry) =>
+  Boolean(job) && (job.state !== 'failed' || !holdsPdf(entry, job.volume));
 
 /**
  * The queued and the downloaded volumes as `[{ book, volumes, entries }]`, where `entries` are the
@@ -10,7 +11,7 @@ export const awaitsPdf = (job, entry) => Boolean(job) && !holdsPdf(entry, job.vo
  */
 export function groupByBook(jobs, shelf) {
   const queued = Object.values(jobs)
-    .filter((job) => awaitsPdf(job, shelf[job.volume.id]))
+    .filter((job) => isInQueue(job, shelf[job.volume.id]))
     .sort(byOrder);
   const stored = Object.values(shelf).sort((a, b) => b.savedAt - a.savedAt);
   const groups = new Map();

@@ -164,7 +164,7 @@ describe('the catalog', () => {
     for (const plan of bad) {
       server.faults.set('catalog.json', () => plan);
       await act(refreshCatalog);
-      expect(useCatalog.getState()).toMatchObject({ status: 'ready', stale: true });
+      expect(useCatalog.getState()).toMatchObject({ status: 'ready', failure: expect.any(String) });
     }
     expect(readFileSync(disk.pathOf('catalog.json'), 'utf8')).toBe(cached);
 

@@ -1,13 +1,21 @@
-// The two calls of react-native-blob-util that the app makes.
+// The calls of react-native-blob-util that the app makes.
 import { createHash } from 'node:crypto';
-import { createReadStream, statSync } from 'node:fs';
+import { appendFileSync, createReadStream, readFileSync, statSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { askDownloadManager, downloadDir } from './systemTransfer';
 
 /** The paths that are kept out of iCloud. */
 export const excludedFromBackup = [];
 
 export default {
+  config: (options) => ({ fetch: (method, url) => askDownloadManager(url, options) }),
   fs: {
+    get dirs() {
+      return { DownloadDir: downloadDir() };
+    },
+    /** With 'uri', the data is the path of the file to append. */
+    appendFile: async (path, data, encoding) =>
+      appendFileSync(path, encoding === 'uri' ? readFileSync(data) : data),
     /** Takes a decoded path without `file://`, and streams the file. */
     async hash(path, algorithm) {
       const hash = createHash(algorithm);

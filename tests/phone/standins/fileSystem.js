@@ -99,6 +99,10 @@ export class File extends Entry {
   async bytes() {
     return new Uint8Array(await fs.promises.readFile(this.path));
   }
+  async copy(destination, { overwrite = false } = {}) {
+    claimSpace(this.size);
+    fs.copyFileSync(this.path, destination.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+  }
   async move(destination, { overwrite = false } = {}) {
     await new Promise(setImmediate);
     if (destination.exists && !overwrite) throw new Error('Destination already exists');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { honestAnswer } from '../../support/faultServer.js';
-import { inWorld, listing, publish } from './support/world.js';
+import { catalogOf, inWorld, listing, publish } from './support/world.js';
 
 const remoteFiles = new Map();
 const file = (seed, size = 1000) => publish(remoteFiles, seed, size);
@@ -159,7 +159,7 @@ scenario('a failed index leaves the volume readable, and is fetched later', asyn
   assert.equal(entryOf(world).indexPath, undefined);
 
   world.fault = () => undefined;
-  world.app.fetchMissingIndexes(() => undefined);
+  world.app.fetchMissingIndexes();
   await world.run();
   assert.ok(world.disk.has(entryOf(world).indexPath));
   assert.equal(jobOf(world), undefined);
@@ -167,7 +167,8 @@ scenario('a failed index leaves the volume readable, and is fetched later', asyn
 
 scenario('an index that the catalog adds later is fetched without the PDF', async (world) => {
   await download(world, [first]);
-  world.app.fetchMissingIndexes(() => indexed.volume);
+  world.app.catalog.setState(catalogOf([indexed]));
+  world.app.followCatalog();
   await world.run();
   assert.deepEqual(
     world.requests.map(({ key }) => key),
@@ -207,7 +208,7 @@ scenario(
   async (world) => {
     world.disk.set(`books/${first.volume.sha256}.pdf`, remoteFiles.get('pdf 1'));
     world.disk.set(`books/${first.volume.sha256}.about.json`, Buffer.from('{"vers'));
-    await world.launch([{ ...first.book, volumes: [first.volume, second.volume] }]);
+    await world.launch(catalogOf([first, second]));
     await world.run();
     await world.launch();
     await world.run();
@@ -225,4 +226,123 @@ scenario('erasing stops transfers and leaves no file', async (world) => {
   await world.run();
   assert.deepEqual(left, []);
   assert.deepEqual([world.app.jobs.getState(), world.app.shelf.getState()], [{}, {}]);
+});
+
+const revised = listing(1, { ...file('pdf 1, revised'), index: file('index, revised', 300) });
+
+function republish(world, listings) {
+  world.app.catalog.setState(catalogOf(listings));
+  world.app.followCatalog();
+  return world.run();
+}
+
+scenario('a partial file whose job was lost waits for the catalog, and is kept', async (world) => {
+  await download(world, [first], { until: () => storedBytes(world) === 400 });
+  await world.launch({ status: 'unavailable', books: [], listings: new Map() });
+  await world.run();
+  assert.equal(storedBytes(world), 400);
+  await republish(world, [first]);
+  assert.equal(jobOf(world).state, 'paused');
+  assert.equal(world.app.progress.get('set-1').bytesDone, 400);
+  world.app.cancel(['set-1']);
+  await world.run();
+  assert.deepEqual([world.disk.size, jobOf(world)], [0, undefined]);
+});
+
+scenario('a corrupt download reports none of the bytes that it discarded', async (world) => {
+  world.fault = corrupt;
+  await download(world, [first]);
+  assert.deepEqual(world.app.progress.get('set-1'), { phase: 'idle', bytesDone: 0 });
+});
+
+scenario('a pause between the PDF and its index holds, and counts the PDF', async (world) => {
+  await download(world, [indexed], { until: () => world.requests.length === 2 });
+  world.app.pause(['set-1']);
+  await world.run();
+  world.saveRecords();
+  await world.launch();
+  await world.run();
+  await republish(world, [indexed]);
+  assert.deepEqual([jobOf(world).state, entryOf(world).indexPath], ['paused', undefined]);
+  assert.equal(world.app.progress.get('set-1').bytesDone, 1000);
+});
+
+scenario(
+  'a job follows a republished volume, but a missing index starts no update',
+  async (world) => {
+    const stale = listing(2, file('pdf 2'));
+    const fresh = listing(2, file('pdf 2, revised'));
+    world.fault = ({ key }) => (['index', 'pdf 2'].includes(key) ? { status: 404 } : undefined);
+    await download(world, [indexed, stale]);
+    await republish(world, [revised, fresh]);
+    assert.equal(entryOf(world, 'set-2').volume.sha256, fresh.volume.sha256);
+    assert.equal(entryOf(world).volume.sha256, indexed.volume.sha256);
+  },
+);
+
+async function checkAfterDamage(world, pathField) {
+  await download(world, [indexed, listing(2, { ...file('pdf 1'), index: file('index', 200) })]);
+  const path = entryOf(world)[pathField];
+  if (path) world.disk.set(path, Buffer.alloc(world.disk.get(path).length));
+  world.requests.length = 0;
+  const checks = Promise.all([world.app.check('set-1'), world.app.check('set-1')]);
+  await world.run();
+  return checks;
+}
+
+scenario('a check leaves sound files alone', async (world) => {
+  assert.deepEqual(await checkAfterDamage(world), [undefined, undefined]);
+  assert.ok(world.disk.has(entryOf(world).indexPath));
+});
+
+scenario('a PDF damaged at its full size is offered again to all that share it', async (world) => {
+  assert.deepEqual(await checkAfterDamage(world, 'localPath'), ['pdf', 'pdf']);
+  assert.deepEqual([jobOf(world).error, jobOf(world, 'set-2').error], ['damaged', 'damaged']);
+  assert.deepEqual([world.app.shelf.getState(), world.disk.size, world.requests], [{}, 0, []]);
+});
+
+scenario('an index damaged at its full size is fetched again, once', async (world) => {
+  assert.deepEqual(await checkAfterDamage(world, 'indexPath'), ['index', 'index']);
+  assert.deepEqual(world.disk.get(entryOf(world, 'set-2').indexPath), remoteFiles.get('index'));
+  assert.equal(world.requests.length, 1);
+});
+
+scenario('an update whose index or hook fails leaves the old volume whole', async (world) => {
+  await download(world, [indexed]);
+  const old = entryOf(world);
+  world.fault = ({ key }) => (key === 'index, revised' ? { status: 404 } : undefined);
+  await download(world, [revised]);
+  assert.deepEqual([jobOf(world).error, entryOf(world)], ['missing', old]);
+
+  world.fault = () => undefined;
+  world.beforeRelease = () => Promise.reject(new Error('No space left on device'));
+  await download(world, [revised]);
+  assert.deepEqual([jobOf(world).error, entryOf(world)], ['diskFull', old]);
+  assert.ok(world.disk.has(old.indexPath));
+  world.app.remove(['set-1']);
+  await world.run();
+  assert.equal(world.disk.size, 0);
+});
+
+test('wherever a kill falls in an update, the hook has ended before the old index goes', async () => {
+  for (let steps = 0, isDone = false; !isDone; steps++) {
+    await inWorld(remoteFiles, async (world) => {
+      await download(world, [indexed]);
+      const old = entryOf(world);
+      let taken;
+      world.beforeRelease = async (entry, next) => {
+        await new Promise((resolve) => setTimeout(resolve, 3));
+        taken = [world.disk.get(entry.indexPath), next.volume.sha256];
+      };
+      await download(world, [revised], { until: () => jobOf(world) });
+      world.saveRecords();
+      await world.run({ steps });
+      isDone = !jobOf(world);
+      await world.launch();
+      await world.run();
+      assert.deepEqual(taken, [remoteFiles.get('index'), revised.volume.sha256]);
+      assert.deepEqual(world.disk.get(entryOf(world).indexPath), remoteFiles.get('index, revised'));
+      assert.ok(!world.disk.has(old.indexPath));
+    });
+  }
 });

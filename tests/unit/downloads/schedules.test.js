@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import { partialPathsOf } from '../../../src/utils/downloads/paths.js';
 import { honestAnswer } from '../../support/faultServer.js';
 import { sha256Of } from '../../support/library.js';
-import { inWorld, listing, publish } from './support/world.js';
+import { OUTCOMES } from './support/system.js';
+import { catalogOf, inWorld, listing, publish } from './support/world.js';
 
 const remoteFiles = new Map();
 const file = (seed, size) => publish(remoteFiles, seed, size);
@@ -50,7 +51,13 @@ const ACTIONS = {
     idsOf(chosen).forEach((id) => doomed.add(id));
     app.remove(idsOf(chosen)).catch(() => {});
   },
-  fetchIndexes: ({ app }) => app.fetchMissingIndexes(() => undefined),
+  fetchIndexes: ({ app }) => app.fetchMissingIndexes(),
+  check: ({ app }, chosen) => app.check(chosen[0].volume.id),
+  republish({ app }, chosen) {
+    app.catalog.setState(catalogOf(chosen));
+    app.followCatalog();
+  },
+  toggleSystem: ({ system }) => system && (system.isDisabled = !system.isDisabled),
   toggleNetwork(world) {
     world.connected = !world.connected;
     world.app.conditions.setState({ allowed: world.connected });
@@ -59,7 +66,7 @@ const ACTIONS = {
   toggleDiskFull: (world) => (world.diskFull = !world.diskFull),
   saveJobs: (world) => world.saveRecords(['jobs']),
   saveShelf: (world) => world.saveRecords(['shelf']),
-  kill: (world) => world.launch(),
+  kill: (world, chosen) => world.launch(catalogOf(chosen)),
   loseRecords(world) {
     world.saved.shelf = {};
     return world.launch();
@@ -68,9 +75,22 @@ const ACTIONS = {
 const KILLS = ['kill', 'loseRecords'];
 
 const step = fc.record({
-  action: fc.constantFrom(...Object.keys(ACTIONS), 'download', 'download', 'download', 'kill'),
+  action: fc.constantFrom(
+    ...Object.keys(ACTIONS),
+    'download',
+    'download',
+    'download',
+    'kill',
+    'toggleSleep',
+    'toggleSleep',
+    'toggleSleep',
+    'saveJobs',
+  ),
   chosen: fc.oneof(...EDITIONS.map((edition) => fc.subarray(edition, { minLength: 1 }))),
   faults: fc.array(fc.constantFrom(...Object.keys(FAULTS)), { maxLength: 2 }),
+  outcomes: fc.array(fc.constantFrom(...Object.keys(OUTCOMES), 'honest', 'honest'), {
+    maxLength: 3,
+  }),
   steps: fc.nat(70),
 });
 
@@ -88,6 +108,8 @@ function assertAtRest(world) {
   const entries = Object.values(app.shelf.getState());
   assert.ok(!jobs.some(({ state }) => state === 'queued'), 'a queued job was never run');
   assert.equal(app.connections + app.openPaths.size, 0, 'a connection or a file is still open');
+  assert.deepEqual(world.system?.transfers ?? [], [], 'the system was not stopped');
+  assert.deepEqual(pathsIn(world, 'arrivals/'), []);
   const owned = jobs.flatMap(({ volume }) => partialPathsOf(volume));
   for (const path of pathsIn(world, 'partial/')) assert.ok(owned.includes(path), 'an orphan');
   for (const { localPath, indexPath = localPath } of entries) {
@@ -99,11 +121,12 @@ async function play(world, schedule) {
   const memory = { doomed: new Set(), shelved: new Set() };
   let faults = [];
   world.fault = (request) => request.honest.body && FAULTS[faults.shift()]?.(request);
-  for (const { action, chosen, steps, ...rest } of schedule) {
+  for (const { action, chosen, steps, outcomes, ...rest } of schedule) {
     faults = [...rest.faults];
     const done = ACTIONS[action](world, chosen, memory);
     if (KILLS.includes(action)) await done;
     await world.run({ steps });
+    world.system?.finish(outcomes);
     assertOnlyVerifiedFiles(world);
     for (const id of Object.keys(world.app.shelf.getState())) memory.shelved.add(id);
   }
@@ -142,14 +165,20 @@ async function assertRecovers(world) {
   assert.deepEqual(leftovers, []);
 }
 
-test('any schedule of taps, faults, suspensions and kills keeps the queue and the shelf sound', () =>
-  fc.assert(
-    fc.asyncProperty(fc.array(step, { minLength: 5, maxLength: 30, size: 'max' }), (schedule) =>
-      inWorld(remoteFiles, async (world) => {
-        await play(world, schedule);
-        await assertRecovers(world);
-        assert.equal(world.peakConnections, 2);
-      }),
-    ),
-    { seed: 20270106, numRuns: 500 },
-  ));
+for (const platform of [undefined, 'ios', 'android']) {
+  test(`any schedule of taps, faults, handovers and kills keeps the shelf sound (${platform ?? 'browser'})`, () =>
+    fc.assert(
+      fc.asyncProperty(fc.array(step, { minLength: 5, maxLength: 30, size: 'max' }), (schedule) =>
+        inWorld(
+          remoteFiles,
+          async (world) => {
+            await play(world, schedule);
+            await assertRecovers(world);
+            assert.equal(world.peakConnections, 2);
+          },
+          platform,
+        ),
+      ),
+      { seed: 20270106, numRuns: 300 },
+    ));
+}

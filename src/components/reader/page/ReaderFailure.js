@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useT } from '../../../i18n';
+import { checkVolume } from '../../../store/downloads';
 import { retryOpening } from '../../../store/reader/session';
 import { useReader, useSession } from '../session';
 import VolumeNotice from '../volumes/VolumeNotice';
@@ -12,6 +13,11 @@ export default function ReaderFailure() {
   const failure = useReader((state) => state.failure);
   const { params } = useRoute();
   const [failedParams] = useState(params);
+
+  // A file that proves damaged leaves the shelf, and this screen gives way to its offer.
+  useEffect(() => {
+    if (failure !== 'password') checkVolume(volume.id);
+  }, [failure, volume.id]);
 
   // The row's Read button leads to this same screen, where it means another try.
   useEffect(() => {

@@ -20,19 +20,30 @@ export default {
   'book.volumeOf': '{title}, volume {number}',
   'book.volumes': '{count} volumes',
   'book.volumes.one': '1 volume',
+  'catalog.failure.refused': 'The library’s server did not send its catalog. Retry in a while.',
+  'catalog.failure.tooLarge':
+    'The library’s catalog is larger than the 8 MB that this app reads. Tell whoever runs the library.',
+  'catalog.failure.unreadable':
+    'The library’s catalog arrived, but cannot be read. Tell whoever runs the library.',
+  'catalog.failure.webPage':
+    'A web page came instead of the library’s catalog. If this Wi-Fi has a login page, sign in and retry.',
   'catalog.unavailable': 'Library catalog needs a connection once',
   'download.all': 'Download all · {size}',
   'download.amount': '{done} of {total}',
+  'download.books': 'Download {name} · {size}',
   'download.browse': 'Browse the library',
   'download.delete': 'Delete {name}',
   'download.deleteFailed': 'The files could not be deleted.',
   'download.deleteMessage': 'This frees {size}. Your bookmarks and reading position are kept.',
   'download.deleteTitle': 'Delete {name}?',
   'download.done': 'Downloaded',
+  'download.dropped': 'Downloaded · no longer in the catalog',
   'download.empty': 'Downloaded books appear here',
   'download.error.busy': 'Download failed: the server is busy. Retry in a while.',
   'download.error.checksum':
     'Download failed: the file arrived damaged (wrong checksum) and was removed.',
+  'download.error.damaged':
+    'The stored file was damaged, and has been removed. Retry downloads it again. Your bookmarks are kept.',
   'download.error.diskFull': 'Download failed: the storage is full. Free some space, then retry.',
   'download.error.incomplete': 'Download failed: the server sent only part of the file.',
   'download.error.loginPage':
@@ -46,8 +57,10 @@ export default {
     'Download failed: the connection stalled. Retry carries on from where it stopped.',
   'download.error.storage':
     'Download failed: the file could not be saved. Check the free space, then retry.',
+  'download.finish': 'Finish',
   'download.indexFailed':
     'You can read this volume. Its contents list and search have not arrived yet.',
+  'download.lacksIndex': 'No contents list or search yet',
   'download.left.hours': '{count} h left',
   'download.left.minutes': '{count} min left',
   'download.left.seconds': '{count} s left',
@@ -71,11 +84,15 @@ export default {
   'download.storedVolumes': '{count} volumes to read offline',
   'download.storedVolumes.one': '1 volume to read offline',
   'download.toGo': '{size} to go',
+  'download.unfinished': '{size} in unfinished downloads',
   'download.update': 'Update',
+  'download.updateAll': 'Update {count} volumes · {size}',
+  'download.updateAll.one': 'Update 1 volume · {size}',
   'download.updateAvailable': 'Update available',
   'download.verifying': 'Checking the file',
   'download.waitingForNetwork': 'Waiting for a connection',
   'download.waitingForWifi': 'Waiting for Wi-Fi',
+  'download.wholeLibrary': 'the whole library',
   'download.wholeSet': 'all of {title}',
   'download.wifiOnly': 'Wi-Fi only',
   'download.wifiOnlyDetail': 'Downloads wait on mobile data',

@@ -4,11 +4,23 @@ import assert from 'node:assert/strict';
 import FakeTimers from '@sinonjs/fake-timers';
 import { createStore } from 'zustand/vanilla';
 import { createDownloader } from '../../../../src/services/downloads/downloader.js';
+import { volumesById } from '../../../../src/utils/library/mergeBooks.js';
 import { honestAnswer, parseRange } from '../../../support/faultServer.js';
 import { sha256Of } from '../../../support/library.js';
+import { createSystem } from './system.js';
 
 const CHUNK_BYTES = 100;
 const settle = () => new Promise(setImmediate);
+
+const moment = () => new Promise((resolve) => setTimeout(resolve, 1));
+const slow =
+  (operation) =>
+  async (...values) => {
+    await moment();
+    const result = operation(...values);
+    await moment();
+    return result;
+  };
 
 function collection(entries) {
   const store = createStore(() => entries);
@@ -21,15 +33,6 @@ function collection(entries) {
 
 function filesOf(world, app) {
   const { disk } = world;
-  const moment = () => new Promise((resolve) => setTimeout(resolve, 1));
-  const slow =
-    (operation) =>
-    async (...values) => {
-      await moment();
-      const result = operation(...values);
-      await moment();
-      return result;
-    };
   const read = (path) => disk.get(path) ?? assert.fail(`${path} does not exist`);
   function store(path, bytes) {
     if (world.diskFull) throw new Error('No space left on device');
@@ -99,8 +102,17 @@ function fetchOf(world, app) {
   };
 }
 
-/** Runs `play` in a new world, whose `app` is the running copy of the downloader and its stores. */
-export async function inWorld(remoteFiles, play) {
+/** A catalog store's state, for some `{ book, volume }` of one book. */
+export function catalogOf(listings) {
+  const books = [{ ...book, volumes: listings.map(({ volume }) => volume) }];
+  return { status: 'ready', books, listings: volumesById(books) };
+}
+
+/**
+ * Runs `play` in a new world, whose `app` is the running copy of the downloader and its stores.
+ * With a `platform`, 'ios' or 'android', it has a `system` transfer.
+ */
+export async function inWorld(remoteFiles, play, platform) {
   const toFake = ['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'Date'];
   const clock = FakeTimers.install({ toFake, now: 1e12 });
   const world = {
@@ -112,6 +124,9 @@ export async function inWorld(remoteFiles, play) {
     peakConnections: 0,
     connected: true,
     diskFull: false,
+    wifiOnly: false,
+    /** Awaited before a volume's files go. */
+    beforeRelease: () => {},
     freeBytes: 1e12,
     fault: () => undefined,
 
@@ -121,13 +136,19 @@ export async function inWorld(remoteFiles, play) {
     },
 
     /** Kills the running app, if there is one, and starts another. */
-    async launch(catalogBooks = []) {
+    async launch(catalog = catalogOf([])) {
       await settle();
       for (const timer of Object.values(clock.timers ?? {})) clock.clearTimeout(timer.id);
       const app = {
         jobs: collection(world.saved.jobs),
         shelf: collection(world.saved.shelf),
-        conditions: createStore(() => ({ leading: false, allowed: true, suspended: false })),
+        catalog: createStore(() => catalog),
+        conditions: createStore(() => ({
+          leading: false,
+          allowed: true,
+          suspended: false,
+          wifiOnly: world.wifiOnly,
+        })),
         progress: new Map(),
         openPaths: new Set(),
         connections: 0,
@@ -136,12 +157,15 @@ export async function inWorld(remoteFiles, play) {
         ...app,
         files: filesOf(world, app),
         fetch: fetchOf(world, app),
+        system: world.system,
         urlOf: ({ remoteKey }) => remoteKey,
         report: (id, progress) => app.progress.set(id, progress),
       });
       world.app = Object.assign(app, downloader);
+      downloader.start();
+      downloader.beforeRelease((...entries) => world.beforeRelease(...entries));
       const lead = () => app.conditions.setState({ leading: true });
-      downloader.reconcile(catalogBooks).then(lead, lead);
+      downloader.reconcile().then(lead, lead);
     },
 
     /** Lets up to `steps` timers fire, or fewer if `until` holds or nothing is left to happen. */
@@ -153,6 +177,7 @@ export async function inWorld(remoteFiles, play) {
       }
     },
   };
+  world.system = platform && createSystem(world, platform, slow);
   try {
     await world.launch();
     await play(world);
