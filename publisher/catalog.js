@@ -1,9 +1,11 @@
 import { bookSchema, byNumber } from '../src/utils/library/catalog.js';
 import { deleteUnusedFiles, readCatalog, writeCatalog } from './libraryFolder.js';
-import { isQuranFallback, WORKS } from './works.js';
+import { isQuranFallback, OTHER_NAMES, WORKS } from './works.js';
 
 const WORK_ORDER = new Map(WORKS.map((work, at) => [work.id, at]));
 const placeOf = (book) => WORK_ORDER.get(book.id) ?? WORKS.length;
+const withOtherNames = (book) =>
+  Object.hasOwn(OTHER_NAMES, book.id) ? { ...book, otherNames: OTHER_NAMES[book.id] } : book;
 
 /** Those of a book's `facts` that the app reads, and its volumes. */
 export const catalogEntry = (facts, volumes) => ({
@@ -20,7 +22,7 @@ export async function addToCatalog(libraryDir, outcomes) {
   const listed = all.every(isQuranFallback) ? all : all.filter((book) => !isQuranFallback(book));
   await writeCatalog(
     libraryDir,
-    listed.toSorted((a, b) => placeOf(a) - placeOf(b)),
+    listed.map(withOtherNames).sort((a, b) => placeOf(a) - placeOf(b)),
   );
   // The files of the previous catalog stay until the next run, for apps that still hold it.
   const ids = books.map((book) => book.id);

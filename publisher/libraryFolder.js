@@ -16,19 +16,29 @@ async function storeFile(libraryDir, volumeId, extension, bytes) {
   return { remoteKey, sizeBytes: bytes.length, sha256 };
 }
 
-/** The span of each series of numbers, and of the ayat, that a volume's anchors reach. */
-export function reachOf(anchors) {
-  const spans = new Map();
-  const ayat = [];
-  for (const { type, series, surah, from, to } of anchors) {
-    if (type === 'ayah') ayat.push([surah, from], [surah, to]);
-    if (type !== 'number') continue;
-    const span = spans.get(series) ?? { ...(series && { series }), from, to };
-    spans.set(series, { ...span, from: Math.min(span.from, from), to: Math.max(span.to, to) });
+/** A volume of Muslim repeats a few numbers of the volumes before it, and not those between. */
+const LARGEST_GAP = 50;
+
+function spansOf(numbers) {
+  const bySeries = new Map(numbers.map(({ series }) => [series, []]));
+  for (const { series, from, to } of numbers.toSorted((a, b) => a.from - b.from)) {
+    const spans = bySeries.get(series);
+    const last = spans.at(-1);
+    if (last && from - last.to <= LARGEST_GAP) last.to = Math.max(last.to, to);
+    else spans.push({ ...(series && { series }), from, to });
   }
-  ayat.sort((a, b) => a[0] - b[0] || a[1] - b[1]);
+  return [...bySeries.values()].flat();
+}
+
+/** The spans of each series of numbers, and that of the ayat, that a volume's anchors reach. */
+export function reachOf(anchors) {
+  const ofType = (type) => anchors.filter((anchor) => anchor.type === type);
+  const numbers = spansOf(ofType('number'));
+  const ayat = ofType('ayah')
+    .flatMap(({ surah, from, to }) => [from, to].map((ayah) => [surah, ayah]))
+    .sort((a, b) => a[0] - b[0] || a[1] - b[1]);
   return {
-    ...(spans.size > 0 && { numbers: [...spans.values()] }),
+    ...(numbers.length > 0 && { numbers }),
     ...(ayat.length > 0 && { ayat: { from: ayat[0], to: ayat.at(-1) } }),
   };
 }

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { parse } from 'yaml';
 import { TRANSLATIONS } from '../src/data/textCredits.js';
 import { CATEGORIES } from '../src/utils/library/catalog.js';
 
@@ -27,6 +28,9 @@ export const WORKS = CATEGORIES.flatMap(worksIn).map((work) => ({
   ...COLLECTIONS[work.collection],
   ...work,
 }));
+
+/** By work id. They are kept apart from the works, so that a new name typesets nothing again. */
+export const OTHER_NAMES = parse(readFileSync(new URL('otherNames.yaml', import.meta.url), 'utf8'));
 
 /** A Shia and a Sunni work of each category. They are short ones, since a newcomer waits for them. */
 const STARTER_IDS = [

@@ -73,10 +73,7 @@ function namesInTitle(words) {
     ? namesInTitle([rest[0].slice(1), ...rest.slice(1)])
     : [];
   if (!name || /^ال\p{L}+$/u.test(name)) return [];
-  return [
-    name.replace(/^[أا]ب[يى] (?!بن)/, 'أبو '),
-    ...others.filter((other) => other.includes(' ')),
-  ];
+  return [name, ...others.filter((other) => other.includes(' '))];
 }
 
 function namesIn(block, { markup = {} }) {

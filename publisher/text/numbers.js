@@ -95,7 +95,7 @@ export function cutAtNumbers(block, accepts) {
   return [{ ...lead, ...first, listings: lead.listings }, ...others];
 }
 
-const blocksOf = (volumes) =>
+export const blocksOf = (volumes) =>
   volumes.flatMap((volume) => volume.sheets).flatMap((sheet) => sheet.blocks);
 
 /** Replaces each block by the block or blocks that `change` gives for it and its place. */

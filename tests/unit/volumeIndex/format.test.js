@@ -113,6 +113,7 @@ test('the catalog is told which numbers and ayat a volume reaches', () => {
   assert.deepEqual(
     reachOf([
       { type: 'number', from: 9, to: 11 },
+      { type: 'number', from: 900, to: 900 },
       { type: 'number', from: 4, to: 4 },
       { type: 'number', series: 'letter', from: 1, to: 1 },
       { type: 'ayah', surah: 3, from: 1, to: 6 },
@@ -121,6 +122,7 @@ test('the catalog is told which numbers and ayat a volume reaches', () => {
     {
       numbers: [
         { from: 4, to: 11 },
+        { from: 900, to: 900 },
         { series: 'letter', from: 1, to: 1 },
       ],
       ayat: { from: [2, 255], to: [3, 6] },
