@@ -1,13 +1,13 @@
-import { addToCatalog } from './catalog.js';
+import { addToCatalog, catalogEntry } from './catalog.js';
 import { readCatalog } from './libraryFolder.js';
-import { finishedBook, writeReceipt } from './receipts.js';
+import { finishedResult, writeReceipt } from './receipts.js';
 import { runInWorkers } from './workers.js';
 
 const bytesOf = (work) => work.files.reduce((sum, file) => sum + file.bytes, 0);
 
 /**
  * Typesets the works that have changed, then writes the catalog. Resolves to an outcome for each:
- * `{ id, book, unchanged }` or `{ id, error }`.
+ * `{ id, book, halfEmpty, unchanged }` or `{ id, error }`.
  */
 export async function publishWorks(works, { libraryDir, workers, onOutcome }) {
   // A damaged catalog should stop the run now, not at its end.
@@ -17,11 +17,11 @@ export async function publishWorks(works, { libraryDir, workers, onOutcome }) {
   const longestFirst = works.toSorted((a, b) => bytesOf(b) - bytesOf(a));
   const options = { moduleUrl: new URL('typesetWork.js', import.meta.url), workers, onOutcome };
   const outcomes = await runInWorkers(longestFirst, options, async (work, typeset) => {
-    const finished = await finishedBook(libraryDir, work);
-    if (finished) return { book: finished, unchanged: true };
-    const book = await typeset({ work, libraryDir });
-    await writeReceipt(libraryDir, work, book);
-    return { book, unchanged: false };
+    const finished = await finishedResult(libraryDir, work);
+    const result = finished ?? (await typeset({ work, libraryDir }));
+    if (!finished) await writeReceipt(libraryDir, work, result);
+    const { volumes, halfEmpty } = result;
+    return { book: catalogEntry(work, volumes), halfEmpty, unchanged: Boolean(finished) };
   });
   await addToCatalog(libraryDir, outcomes);
   return outcomes;

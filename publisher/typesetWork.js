@@ -1,18 +1,22 @@
-import { catalogEntry } from './catalog.js';
 import { storeVolume } from './libraryFolder.js';
 import { readWork } from './readWork.js';
 import { typesetVolume } from './typeset/volume.js';
 
-/** A worker's job: stores every volume of a work, and resolves to its catalog entry. */
+/**
+ * A worker's job: stores every volume of a work. Resolves to their catalog entries, `volumes`, and
+ * to `halfEmpty`, summed over them.
+ */
 export default async function typesetWork({ work, libraryDir }) {
-  const volumes = await readWork(work);
-  if (volumes.length === 0) throw new Error('its source holds no text');
-  const stored = [];
-  for (const volume of volumes) {
-    const files = await typesetVolume(work, volume, volumes.length);
-    stored.push(
-      await storeVolume(libraryDir, { bookId: work.id, number: volume.number, ...files }),
-    );
+  const texts = await readWork(work);
+  if (texts.length === 0) throw new Error('its source holds no text');
+  const volumes = [];
+  const halfEmpty = { all: 0, tails: 0 };
+  for (const text of texts) {
+    const { pdf, content, halfEmpty: own } = await typesetVolume(work, text, texts.length);
+    const volume = { bookId: work.id, number: text.number, pdf, index: content };
+    volumes.push(await storeVolume(libraryDir, volume));
+    halfEmpty.all += own.all;
+    halfEmpty.tails += own.tails;
   }
-  return catalogEntry(work, stored);
+  return { volumes, halfEmpty };
 }

@@ -15,7 +15,7 @@ export async function runInWorkers(
   job,
 ) {
   const size = Math.min(workers, items.length);
-  // Processes rather than threads: Typst's cache is global, and a crash should cost one item only.
+  // Processes rather than threads: a crash should cost one item only.
   const pool = new Tinypool({
     filename: moduleUrl.href,
     runtime: 'child_process',

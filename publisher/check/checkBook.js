@@ -14,15 +14,12 @@ async function readVerified(libraryDir, { remoteKey, sizeBytes, sha256 }) {
   throw new Error(`${remoteKey} differs from its size or checksum in the catalog`);
 }
 
-const lettersOf = (text) => text.normalize('NFKD').match(/[^\P{L}ـ]/gu) ?? [];
-
-/** PDFium reads a page's letters out of order, and repeats some of those that carry vowel marks. */
+/** PDFium keeps Arabic words in order, but moves marks, digits and punctuation about within a line. */
 function isSamePage(drawn, text) {
-  const spare = {};
-  for (const letter of lettersOf(drawn)) spare[letter] = (spare[letter] ?? 0) + 1;
-  for (const letter of lettersOf(text)) spare[letter] = (spare[letter] ?? 0) - 1;
-  const isVowelled = /\p{M}/u.test(text);
-  return Object.values(spare).every((count) => count === 0 || (isVowelled && count > 0));
+  const lettersOf = (page) => page.replace(/\P{L}|\P{Script_Extensions=Arabic}/gu, '');
+  const charactersOf = (page) => [...page.replace(/[^\p{L}\p{M}\p{N}]/gu, '')].sort().join('');
+  const [a, b] = [drawn, text].map((page) => page.normalize('NFKD'));
+  return lettersOf(a) === lettersOf(b) && charactersOf(a) === charactersOf(b);
 }
 
 function checkTypesetPdf(drawn, index, name) {

@@ -1,31 +1,100 @@
-import { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
-import path from 'node:path';
-import { FONTS } from './fonts.js';
-import { INKS, ORNAMENT_HEIGHT, PAGE, STYLES } from './styles.js';
+import { PDFName } from '@cantoo/pdf-lib';
+import { plainBlock } from '../text/runs.js';
+import { EM } from './fonts.js';
+import { linesOf } from './lines.js';
+import { HEAD, INKS, ORNAMENT_HEIGHT, PAGE } from './styles.js';
+import { embedFont, toThousandths } from './volumeFont.js';
 
-const workspace = import.meta.dirname;
-const compiler = NodeCompiler.create({
-  workspace,
-  fontArgs: [{ fontBlobs: Object.values(FONTS).flatMap(Object.values) }],
-});
+/** The share of a line's pitch that lies above its baseline. */
+const ABOVE_BASELINE = 0.66;
 
-/** Draws pages with book.typ, and returns the PDF. */
-export function drawPages(pages, height) {
-  const frame = { ...PAGE, height, ornament: ORNAMENT_HEIGHT };
-  const data = JSON.stringify({ frame, inks: INKS, styles: STYLES, pages });
-  compiler.mapShadow(path.join(workspace, 'volume.json'), Buffer.from(data));
-  try {
-    const compiled = compiler.compile({ mainFilePath: path.join(workspace, 'book.typ') });
-    const document = compiled.result;
-    if (!document) {
-      throw new Error(`Typst failed: ${compiled.takeError().shortDiagnostics[0].message}`);
+const rounded = (number, places = 1) => Math.round(number * 10 ** places) / 10 ** places;
+const numbers = (...values) => values.map((value) => rounded(value)).join(' ');
+
+const colourOf = (hex) =>
+  [...Buffer.from(hex.slice(1), 'hex')].map((part) => rounded(part / 255, 3)).join(' ');
+const FILLS = Object.fromEntries(
+  Object.entries(INKS).map(([ink, hex]) => [ink, `${colourOf(hex)} rg`]),
+);
+
+const rule = (left, y, length) => `${numbers(left, y - 0.3, length, 0.6)} re f`;
+
+/** A lozenge between two rules. */
+function ornament(y) {
+  const [x, radius, gap, length] = [PAGE.width / 2, 3.5, 9.5, 54];
+  return [
+    rule(x - gap - length, y, length),
+    rule(x + gap, y, length),
+    `${numbers(x - radius, y)} m ${numbers(x, y + radius)} l`,
+    `${numbers(x + radius, y)} l ${numbers(x, y - radius)} l f`,
+  ];
+}
+
+/** The title on the right; on the left the printed number, then the note that it continues. */
+function headLines({ title, note, number }) {
+  const lineOf = (text, style) => linesOf(plainBlock('head', text), style).slice(0, 1);
+  const numbered = lineOf(number, HEAD.number);
+  const noted = lineOf(note, HEAD.text).map((line) => ({
+    ...line,
+    left: PAGE.side + numbered[0].width + HEAD.gap,
+  }));
+  return [...lineOf(title, HEAD.text), ...noted, ...numbered];
+}
+
+/** A page's lines, each with its baseline `y`, and the operators that draw its rules. */
+function layOut({ head, lines, spacing, drop = 0 }, height) {
+  const placed = (head ? headLines(head) : []).map((line) => ({ line, y: height - HEAD.baseline }));
+  const rules = head ? [rule(PAGE.side, height - HEAD.rule, PAGE.width - 2 * PAGE.side)] : [];
+  let top = height - PAGE.top - drop;
+  for (const [at, line] of lines.entries()) {
+    if (at > 0) top -= line.above * spacing;
+    placed.push({ line, y: top - line.pitch * ABOVE_BASELINE * spacing });
+    top -= line.height * spacing;
+    if (line.ruled) rules.push(...ornament(top + (ORNAMENT_HEIGHT / 2) * spacing));
+  }
+  return { placed, rules };
+}
+
+/** One operator shows a whole line, unless its ink changes. */
+function contentOf({ placed, rules }, strings) {
+  let content = `${FILLS.rule} ${rules.join(' ')} BT`;
+  const current = { x: 0, y: 0 };
+  for (const { line, y: baseline } of placed) {
+    if (line.size !== current.size) {
+      content += ` /F ${rounded((line.size * EM.embedded) / EM.source, 3)} Tf`;
     }
-    if (document.numOfPages !== pages.length) {
-      throw new Error('a page overflowed, so the index would not match the PDF');
+    const [x, y] = [rounded(line.left), rounded(baseline)];
+    content += `\n${numbers(x - current.x, y - current.y)} Td`;
+    Object.assign(current, { x, y, size: line.size });
+
+    const afterSpace = line.stretch ? `)${-toThousandths(line.stretch)}(` : '';
+    for (const [at, { shaped, ink, isSpace }] of line.pieces.entries()) {
+      const changesInk = ink !== current.ink && !isSpace;
+      if (changesInk) content += `${at > 0 ? ')]TJ' : ''} ${FILLS[(current.ink = ink)]}`;
+      if (changesInk || at === 0) content += '[(';
+      content += strings.get(shaped) + (isSpace ? afterSpace : '');
     }
-    return compiler.pdf(document, { pdfTags: false });
-  } finally {
-    // Typst would keep the layout of every volume that it has drawn.
-    compiler.evictCache(0);
+    content += ')]TJ';
+  }
+  return Buffer.from(`${content} ET`, 'latin1');
+}
+
+/** Draws pages `{ head?, lines, spacing, drop? }` into an empty document. */
+export function drawPages(document, pages, height) {
+  const { context, catalog } = document;
+  const layouts = pages.map((page) => layOut(page, height));
+  const uses = new Map();
+  for (const { line } of layouts.flatMap(({ placed }) => placed)) {
+    for (const { shaped } of line.pieces) uses.set(shaped, (uses.get(shaped) ?? 0) + 1);
+  }
+  const font = embedFont(context, uses);
+  // The pages inherit their size and their font, which leaves little to read on the way to one.
+  catalog.Pages().set(PDFName.MediaBox, context.obj([0, 0, PAGE.width, height]));
+  catalog.Pages().set(PDFName.Resources, context.obj({ Font: { F: font.ref } }));
+  for (const layout of layouts) {
+    const { node } = document.addPage();
+    const content = context.flateStream(contentOf(layout, font.strings));
+    node.set(PDFName.Contents, context.register(content));
+    for (const inherited of [PDFName.MediaBox, PDFName.Resources]) node.delete(inherited);
   }
 }

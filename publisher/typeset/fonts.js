@@ -1,15 +1,34 @@
 import { readFileSync } from 'node:fs';
+import { createFont } from 'fonteditor-core';
+import * as harfbuzz from 'harfbuzzjs';
 
-const read = (file) => readFileSync(new URL(import.meta.resolve(`@expo-google-fonts/${file}`)));
+/**
+ * Font units to the em, in the source fonts and in a volume's own. PDFium caches glyphs only up to
+ * 50 pixels to the em, which 19 pt passes on a phone. A smaller em at a smaller size draws the
+ * same letters from that cache.
+ */
+export const EM = { source: 1000, embedded: 625 };
 
-/** The bytes of each font, by family and weight. */
+function faceOf(file) {
+  const bytes = readFileSync(new URL(import.meta.resolve(`@expo-google-fonts/${file}.ttf`)));
+  let tables;
+  return {
+    name: file.split('/').at(-1),
+    shaper: new harfbuzz.Font(new harfbuzz.Face(new harfbuzz.Blob(bytes))),
+    get tables() {
+      return (tables ??= createFont(bytes, { type: 'ttf', compound2simple: true }).get());
+    },
+  };
+}
+
+/** Each face, by family and weight. */
 export const FONTS = {
   Amiri: {
-    regular: read('amiri/400Regular/Amiri_400Regular.ttf'),
-    bold: read('amiri/700Bold/Amiri_700Bold.ttf'),
+    regular: faceOf('amiri/400Regular/Amiri_400Regular'),
+    bold: faceOf('amiri/700Bold/Amiri_700Bold'),
   },
-  'Amiri Quran': { regular: read('amiri-quran/400Regular/AmiriQuran_400Regular.ttf') },
+  'Amiri Quran': { regular: faceOf('amiri-quran/400Regular/AmiriQuran_400Regular') },
   'Noto Nastaliq Urdu': {
-    regular: read('noto-nastaliq-urdu/400Regular/NotoNastaliqUrdu_400Regular.ttf'),
+    regular: faceOf('noto-nastaliq-urdu/400Regular/NotoNastaliqUrdu_400Regular'),
   },
 };

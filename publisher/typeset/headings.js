@@ -1,5 +1,6 @@
 import { toArabicDigits } from '../../src/utils/text/digits.js';
 import { isNameless } from '../text/titles.js';
+import { STYLES } from './styles.js';
 
 const LONGEST = { runningHead: 44, contentsTitle: 110 };
 const CONTINUED = 'تتمة';
@@ -11,17 +12,26 @@ function shorten(title, length) {
 
 const listingsOn = (page) => page.paragraphs.flatMap((paragraph) => paragraph.listings);
 
+const lastTitle = (paragraphs) => listingsOn({ paragraphs }).findLast(({ isItem }) => !isItem);
+
+/** The titles at the top of a page, and the paragraph that they lead into. */
+function openingOf({ paragraphs }) {
+  const text = paragraphs.findIndex(({ kind }) => !STYLES[kind].keepWithNext);
+  return text < 0 ? paragraphs : paragraphs.slice(0, text + 1);
+}
+
 /**
- * Heads each page with the latest title of any rank, or else the book's. A title of a higher rank
- * would often be stale, since transcriptions leave out many of those that end it.
+ * Heads each page with the title, of any rank, under which it opens, or else the book's. A title of a
+ * higher rank would often be stale, since transcriptions leave out many of those that end it.
  */
 export function withRunningHeads(pages, bookTitle) {
   let latest;
   return pages.map((page) => {
-    latest = listingsOn(page).findLast((listing) => !listing.isItem) ?? latest;
-    const namesPage = latest && !latest.mayOverrun && !isNameless(latest.title);
+    const opening = lastTitle(openingOf(page)) ?? latest;
+    latest = lastTitle(page.paragraphs) ?? latest;
+    const namesPage = opening && !opening.mayOverrun && !isNameless(opening.title);
     const head = {
-      title: shorten(namesPage ? latest.title : bookTitle, LONGEST.runningHead),
+      title: shorten(namesPage ? opening.title : bookTitle, LONGEST.runningHead),
       note: page.label && page.continued ? CONTINUED : '',
       number: toArabicDigits(page.label ?? ''),
     };

@@ -1,4 +1,4 @@
-import { PDFDocument, PDFHexString, PDFName, ReadingDirection } from '@cantoo/pdf-lib';
+import { PDFHexString, PDFName, ReadingDirection } from '@cantoo/pdf-lib';
 
 /** A new range starts wherever the labels stop counting up by one. */
 function labelRanges(labels) {
@@ -48,20 +48,15 @@ function addOutline(document, contents) {
 }
 
 /** Gives a PDF the title, direction, outline and page labels of its index, for other readers. */
-export async function addNavigation(pdf, { title, author, rtl, index: { labels, contents } }) {
-  const document = await PDFDocument.load(pdf, { updateMetadata: false, parseSpeed: Infinity });
+export function addNavigation(document, { title, author, rtl, labels, contents }) {
   document.setTitle(title, { showInWindowTitleBar: true });
   document.setAuthor(author);
   document.catalog
     .getOrCreateViewerPreferences()
     .setReadingDirection(rtl ? ReadingDirection.R2L : ReadingDirection.L2R);
-  // Typst's XMP record has no title, and some readers would prefer it.
-  document.context.delete(document.catalog.get(PDFName.of('Metadata')));
-  document.catalog.delete(PDFName.of('Metadata'));
   if (labels.some(Boolean)) {
     const ranges = document.context.obj({ Nums: labelRanges(labels) });
     document.catalog.set(PDFName.of('PageLabels'), ranges);
   }
   if (contents.length > 0) addOutline(document, contents);
-  return document.save({ objectsPerTick: Infinity });
 }

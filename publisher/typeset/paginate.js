@@ -1,85 +1,79 @@
-import { breakLines } from './lineBreaks.js';
-import { ORNAMENT_HEIGHT, PAGE, STYLES } from './styles.js';
+import { sumOf } from '../../src/utils/numbers.js';
+import { PAGE } from './styles.js';
 
-const MARGINS = PAGE.top + PAGE.bottom;
-/** A phone's screen, for text that flows freely from page to page. */
-const PLAIN_HEIGHT = 780;
-const SHORTEST = 600;
-const TALLEST = 1560;
-const HEIGHT_STEP = 10;
-/** A long printed page closes up its lines by one of these, if that saves a page. */
-const SPACINGS = [1, 0.97, 0.94, 0.91, 0.88];
-const WELL_FILLED = 0.6;
+/** The tallest, 1.6 times the width, fits between the Reader's bars. */
+const HEIGHTS = Array.from({ length: 14 }, (_, step) => PAGE.width * 1.6 - step * 8);
+/** A printed page closes up its lines by one of these, if that saves a page. */
+const SPACINGS = [1, 0.97, 0.94, 0.91];
+/** The cost of a way to break pages, beside the square of the points that each leaves empty. */
+const COSTS = { page: 1e7, titleAtFoot: 1e8, loneLine: 60 ** 2 };
 
-/** The lines of a sheet's blocks, each with the room that it needs. */
-export function linesOf(blocks) {
-  return blocks.flatMap((block) => {
-    const style = STYLES[block.kind];
-    return breakLines(block).map((line, at, { length }) => ({
-      ...line,
-      block,
-      opensBlock: at === 0,
-      closesBlock: at === length - 1,
-      above: at === 0 ? style.above : 0,
-      height: style.line + (style.ruled && at === length - 1 ? ORNAMENT_HEIGHT : 0),
-      keepWithNext: style.keepWithNext,
-    }));
-  });
+const roomOn = (height) => height - PAGE.top - PAGE.bottom;
+
+export const heightOf = (lines) =>
+  sumOf(lines, (line) => line.above + line.height) - (lines[0]?.above ?? 0);
+
+function costOfBreak(before, after) {
+  if (before.keepWithNext) return COSTS.titleAtFoot;
+  const leavesLoneLine = !before.closesBlock && (before.opensBlock || after.closesBlock);
+  return leavesLoneLine ? COSTS.loneLine : 0;
 }
 
-const heightOf = (lines) =>
-  lines.reduce((sum, line, at) => sum + line.height + (at > 0 ? line.above : 0), 0);
-
-const roomOn = (pageHeight) => pageHeight - MARGINS - 1;
-
-/** The height at which most of a volume's printed pages fit on one page, and fill it well. */
-export function pageHeightFor(sheets) {
-  const needs = sheets.filter((sheet) => sheet.label).map((sheet) => heightOf(sheet.lines));
-  if (needs.length === 0) return PLAIN_HEIGHT;
-  let best = { height: SHORTEST, suited: 0 };
-  for (let height = SHORTEST; height <= TALLEST; height += HEIGHT_STEP) {
-    const room = roomOn(height);
-    const suits = (need) => need >= room * WELL_FILLED && need * SPACINGS.at(-1) <= room;
-    const suited = needs.filter(suits).length;
-    if (suited > best.suited) best = { height, suited };
-  }
-  return best.height;
-}
-
-function fillPages(lines, room) {
-  const pages = [];
-  for (let first = 0, end; first < lines.length; first = end) {
-    let used = lines[first].height;
-    for (end = first + 1; end < lines.length; end++) {
-      used += lines[end].above + lines[end].height;
-      if (used > room) break;
+/** The lines of each page. `evenly` shares them over the fewest pages; else the last may be short. */
+function breakPages(lines, room, evenly) {
+  const costs = [0];
+  const starts = [];
+  for (let last = 0; last < lines.length; last++) {
+    const next = lines[last + 1];
+    const fixed = (evenly ? COSTS.page : 0) + (next ? costOfBreak(lines[last], next) : 0);
+    costs.push(Infinity);
+    for (let first = last, used = 0; first >= 0; used += lines[first--].above) {
+      used += lines[first].height;
+      if (used > room && first < last) break;
+      const cost = costs[first] + fixed + (evenly || next ? (room - used) ** 2 : 0);
+      if (cost <= costs[last + 1]) [costs[last + 1], starts[last]] = [cost, first];
     }
-    // A heading, or half a verse, does not end a page unless the page holds nothing else.
-    const lastFree = lines.slice(first, end).findLastIndex((line) => !line.keepWithNext);
-    if (end < lines.length && lastFree >= 0) end = first + lastFree + 1;
-    pages.push(lines.slice(first, end));
   }
-  return pages;
+  const pages = [];
+  for (let last = lines.length - 1; last >= 0; last = starts[last] - 1) {
+    pages.push(lines.slice(starts[last], last + 1));
+  }
+  return pages.reverse();
 }
 
-/** As many pages as `fillPages` needs, evenly filled, so that the last is not nearly empty. */
-function fillEvenly(lines, room) {
-  const filled = fillPages(lines, room);
-  if (filled.length === 1) return filled;
-  for (let share = heightOf(lines) / filled.length; share < room; share += HEIGHT_STEP) {
-    const pages = fillPages(lines, share);
-    if (pages.length === filled.length) return pages;
-  }
-  return filled;
+/** Vowel marks need all of their room. */
+const spacingsFor = ({ label, lines }) =>
+  label && !lines.some((line) => line.vowelled) ? SPACINGS : [1];
+
+/**
+ * Divides a sheet `{ label, lines }` into pages `{ label, continued, spacing, lines, fill, isTail }`.
+ * `fill` is the share of the page that is used. A tail is short because its text ends: it closes
+ * a chapter, or is the whole of a printed page.
+ */
+export function paginate(sheet, height) {
+  const { label, lines } = sheet;
+  const room = roomOn(height);
+  const { spacing, pages } = spacingsFor(sheet)
+    .map((tried) => ({ spacing: tried, pages: breakPages(lines, room / tried, Boolean(label)) }))
+    .reduce((best, other) => (other.pages.length < best.pages.length ? other : best));
+  return pages.map((own, at) => ({
+    label,
+    continued: at > 0,
+    spacing,
+    lines: own,
+    fill: (heightOf(own) * spacing) / room,
+    isTail: label ? pages.length === 1 : at === pages.length - 1,
+  }));
 }
 
-/** Divides the lines of a sheet into pages `{ label, continued, spacing, lines }`. */
-export function paginate({ label, lines }, pageHeight) {
-  const room = roomOn(pageHeight);
-  const countAt = (spacing) => fillPages(lines, room / spacing).length;
-  const spacing = label
-    ? SPACINGS.reduce((best, other) => (countAt(other) < countAt(best) ? other : best))
-    : 1;
-  const pages = (label ? fillEvenly : fillPages)(lines, room / spacing);
-  return pages.map((own, at) => ({ label, continued: at > 0, spacing, lines: own }));
+/** The height at which a volume's printed pages leave the least paper empty. */
+export function pageHeightFor(sheets) {
+  const printed = sheets.filter((sheet) => sheet.label);
+  function paperAt(height) {
+    const pagesOf = (sheet) =>
+      breakPages(sheet.lines, roomOn(height) / spacingsFor(sheet).at(-1), true).length;
+    return height * sumOf(printed, pagesOf);
+  }
+  const papers = HEIGHTS.map(paperAt);
+  return HEIGHTS[papers.indexOf(Math.min(...papers))];
 }

@@ -1,14 +1,21 @@
 /** One point is one point of a phone's screen, so a page is read without zoom. */
-export const PAGE = { width: 390, side: 20, top: 54, bottom: 20 };
+export const PAGE = { width: 390, side: 20, top: 46, bottom: 16 };
 
 // Lapis and ochre. The Reader's night paper inverts them into gold and blue, where green turns pink.
 export const INKS = { text: '#16161a', lapis: '#17457a', ochre: '#86601a', rule: '#c9a96e' };
 
+/** Runs of these styles have an ink of their own; a plain run has its block's. */
+export const RUN_INKS = { quran: 'lapis', title: 'lapis', ornament: 'ochre' };
+
 export const ORNAMENT_HEIGHT = 18;
+
+/** A block in which vowel marks are this `share` of the text has at least this `line`, in ems. */
+export const VOWELLED = { share: 0.15, line: 1.9 };
 
 const BODY = {
   font: ['Amiri'],
   lang: 'ar',
+  rtl: true,
   size: 19,
   line: 32,
   above: 7,
@@ -22,7 +29,7 @@ const BODY = {
 const CENTRED = { ...BODY, align: 'center' };
 const TITLE = { ...CENTRED, weight: 'bold', ink: 'lapis', keepWithNext: true };
 const VERSE = { ...BODY, size: 18, line: 30, inset: 22 };
-const LATIN = { ...BODY, lang: 'en', size: 16, line: 22, align: 'start' };
+const LATIN = { ...BODY, lang: 'en', rtl: false, size: 16, line: 22, align: 'start' };
 const QURAN = { ...BODY, font: ['Amiri Quran'], size: 22, line: 50 };
 
 /** How each kind of block is set. `line` is the distance between baselines. */
@@ -56,4 +63,13 @@ export const STYLES = {
   latinByline: { ...LATIN, align: 'center' },
   note: { ...BODY, size: 17, line: 28, align: 'start' },
   latinNote: { ...LATIN, above: 9 },
+};
+
+/** The running head. `baseline` and `rule` are distances from the top of the page. */
+export const HEAD = {
+  text: { ...BODY, size: 13, align: 'start', ink: 'ochre' },
+  number: { ...BODY, size: 16, align: 'end', ink: 'ochre', weight: 'bold' },
+  gap: 6,
+  baseline: 28,
+  rule: 37,
 };

@@ -27,6 +27,11 @@ test('a page is headed by the latest title, whatever its rank', () => {
   assert.deepEqual(headsOf(texts), [BOOK, 'باب الدلو', 'باب السوق', 'باب السوق']);
 });
 
+test('a page is headed by the chapter that it opens in, and not by one that begins lower down', () => {
+  const texts = ['### | باب الدلو\n# ذهب', '# رجع\n### | باب السوق\n# قام', '# قعد'];
+  assert.deepEqual(headsOf(texts), ['باب الدلو', 'باب الدلو', 'باب السوق']);
+});
+
 test("the book's title heads a page whose own title is nameless, guessed or among gaps", () => {
   const first = '### | باب الخبز';
   assert.deepEqual(headsOf([first, '### | 2 - باب', '# رجع']), ['باب الخبز', BOOK, BOOK]);

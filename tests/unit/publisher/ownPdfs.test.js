@@ -86,11 +86,9 @@ async function setUp(t, files) {
 
 test('a folder of PDFs is published unchanged, with its outline, labels and text', async (t) => {
   const navigation = { labels: [null, '7'], contents: [{ title: 'باب', page: 2, level: 1 }] };
-  const pdf = await addNavigation(await numberedPdf(2), {
-    title: 'a',
-    author: 'b',
-    index: navigation,
-  });
+  const pdf = await numberedPdf(2, (document) =>
+    addNavigation(document, { title: 'a', author: 'b', ...navigation }),
+  );
   const { root, libraryDir, run } = await setUp(t, {
     'My Book/book.yaml': METADATA,
     'My Book/vol 10.PDF': await numberedPdf(3),
