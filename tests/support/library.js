@@ -3,6 +3,9 @@ import { mkdir, mkdtemp, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
+import { reachOf } from '../../publisher/libraryFolder.js';
+import { anchorsOf } from '../../src/utils/volumeIndex/blocks.js';
+import { encodeIndex, withBlocks } from '../../src/utils/volumeIndex/encode.js';
 
 export const sha256Of = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
@@ -15,6 +18,12 @@ export async function numberedPdf(pageCount, customize) {
   }
   await customize?.(document);
   return Buffer.from(await document.save());
+}
+
+/** An index is given as its bytes, as the JSON of version 1, or as the content of version 2. */
+function indexBytes(index) {
+  if (ArrayBuffer.isView(index)) return index;
+  return Buffer.from(index.version ? JSON.stringify(index) : encodeIndex(index));
 }
 
 /**
@@ -39,7 +48,8 @@ export async function writeLibrary(books) {
       bookId,
       number,
       ...(await publish(`${id}.pdf`, bytes)),
-      ...(index && { index: await publish(`${id}.json`, Buffer.from(JSON.stringify(index))) }),
+      ...(index && { index: await publish(`${id}.json`, indexBytes(index)) }),
+      ...(index?.pages && reachOf(anchorsOf(withBlocks(index.pages)))),
       ...fields,
     };
   }
