@@ -1,4 +1,5 @@
 import { readPinned } from './pinned.js';
+import { mend } from './text/mend.js';
 import { withNarrators } from './text/narrators.js';
 import { withNumbers } from './text/numbers.js';
 import { readOpeniti } from './text/openiti.js';
@@ -33,5 +34,5 @@ const READERS = {
 /** The volumes `{ number, sheets }` of a work with their anchors, ready to typeset. */
 export async function readWork(work) {
   const volumes = await READERS[work.collection](await readSources(work), work);
-  return withNarrators(withNumbers(volumes, work), work);
+  return mend(withNarrators(withNumbers(volumes, work), work), work);
 }

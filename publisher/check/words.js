@@ -1,14 +1,16 @@
+import { withoutLeftOut } from './leftOut.js';
 import { sahihText, thaqalaynText } from './numberedSources.js';
 
 // The rules here are written apart from the parser on purpose: they are what it is checked against.
 
 const ARABIC_WORD = /[\u0621-\u065f\u066e-\u06d3]+/g;
 const MARKUP =
-  /[#$%&*<=>@\\^_|~¬¶\p{Co}]|PageV|NoteV|\bms[\d٠-٩]|AUTO|CHECK|EDITOR|PARATEXT|http|span|HAD|QUR/u;
+  /[#$%&*<=>@\\^_{|}~¬¶\p{Co}]|PageV|NoteV|\bms[\d٠-٩]|AUTO|CHECK|EDITOR|PARATEXT|http|span|HAD|QUR/u;
 
 const arabicWords = (text) => text.match(ARABIC_WORD) ?? [];
 
-function openitiText([bytes], { startsAfter = '#META#Header#End#', endsBefore, editorEndsAt }) {
+function openitiText([bytes], markup) {
+  const { startsAfter = '#META#Header#End#', endsBefore, editorEndsAt } = markup;
   const source = bytes.toString();
   let inEditor = false;
   const lines = source
@@ -20,7 +22,7 @@ function openitiText([bytes], { startsAfter = '#META#Header#End#', endsBefore, e
       return !inEditor;
     });
   // A link's address and tooltip hold Arabic words that are not the book's.
-  return lines.join(' ').replace(/<a\b[^<>]*>/g, ' ');
+  return withoutLeftOut(lines.join(' ').replace(/<a\b[^<>]*>/g, ' '), markup);
 }
 
 const SOURCE_TEXTS = {

@@ -30,7 +30,7 @@ const runInListing = ({ title, depth }) => ({
  * - `endsParent`: it opens a part that the source gives no title.
  */
 export function createBlockMaker(lines, { category, markup = {} }) {
-  const { ranksByWord, runInChapters, titlesHaveGaps, untitledParts = [] } = markup;
+  const { ranksByWord, runInChapters, titlesHaveGaps, titleWords, untitledParts = [] } = markup;
   const cutRuns = createRunCutter();
   const hasFewHeadings = lines.filter((line) => line.depth || line.surah).length < FEW_HEADINGS;
   const namesSurahs = lines.some((line) => line.surah);
@@ -60,7 +60,7 @@ export function createBlockMaker(lines, { category, markup = {} }) {
   /** Where most titles are marked, one that is not stands beside the chapter before it. */
   function runInTitleOf(line) {
     if (!['paragraph', 'entry'].includes(line.kind)) return null;
-    if (hasFewHeadings) return runInTitle(line.text);
+    if (hasFewHeadings) return runInTitle(line.text, titleWords);
     if (!runInChapters || !opensWithChapter(line)) return null;
     return { ...runInTitle(line.text), depth: chapterDepth ?? markedDepth + 1 };
   }

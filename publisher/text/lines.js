@@ -1,11 +1,11 @@
 import { STAR, tidy } from './runs.js';
 import { AYAH_TITLE, bareTitle, CHAPTER_TITLE, looksLikeTitle, PART_TITLE } from './titles.js';
-import { markedVerse, unmarkedVerse } from './verse.js';
+import { markedVerse, runInVerse, unmarkedVerse } from './verse.js';
 
 const LONGEST_HEADING = 400;
 
 const PREFIX = /^(?:#+ ?(?:#+ )?(?:\|PARATEXT\||(?<bars>\|+)|(?<entry>\$+))?)?/;
-const STRAY_MARKUP = /@Q[BE]@|[#$%&<=>@\\^_|~¬¶]/g;
+const STRAY_MARKUP = /@Q[BE]@|[#$%&<=>@\\^_{|}~¬¶﴿﴾]/g;
 const NUMBERED_TITLE = /^ *\d \((.*)\) *$/;
 const ENTRY_NUMBER = /^(?:\[[٠-٩]+\] ?)?[٠-٩]+(?: ?\/ ?[٠-٩]+)?(?: ?-|(?= |$))|^\([٠-٩]+\)(?: -)?/;
 
@@ -46,7 +46,7 @@ function barredTitle(raw) {
 }
 
 /** Reads one paragraph of mARkdown as a list of `{ kind, text, ... }`. */
-export function readLine(line, { entryDepth = Infinity }) {
+export function readLine(line, { entryDepth = Infinity, runInPoems }) {
   const { 0: prefix, groups } = PREFIX.exec(line);
   // `78 < <` announces the title of ayah 78, which has the number again.
   const raw = line.slice(prefix.length).replace(/(?:\b\d{1,3} (?:- )?)?< < *$/, '');
@@ -59,5 +59,5 @@ export function readLine(line, { entryDepth = Infinity }) {
   if (raw.includes('%')) return markedVerse(raw.split(/%~%|%/).map(clean).join('%'), prose);
   if (/^[٭ ]+$/.test(text)) return [{ kind: 'divider', text: `${STAR} ${STAR} ${STAR}` }];
   if (prefix && looksLikeTitle(text)) return [heading(text)];
-  return unmarkedVerse(text) ?? [prose(text)];
+  return unmarkedVerse(text) ?? (runInPoems ? runInVerse(text, prose) : [prose(text)]);
 }

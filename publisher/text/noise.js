@@ -9,6 +9,12 @@ const NOISE = [
   /\bms\d+|@(?:HAD|QUR)(?:@\d*|\d+)|NoteV\d+P\d+N[\d٠-٩]*/g,
   /\b(?:AUTO|CHECK|DIC_NIS|BIO_MAN)\b|#{0,5}ENDNOTES#|-{0,9}NO PAGE NO-{0,9}|(?<=> )S\d+/g,
   /\\ ?\d{1,5} ?\\|\(¬\d{1,3}\)/g,
+  // A call to a footnote that has lost its closing parenthesis.
+  /(?<=﴾ {0,3})\([\d٠-٩]{1,2}(?=[ .،](?!\)))/g,
+  // The number of an ayah, left behind by its title, which has it again.
+  /\b(\d{1,3})(?: \d{1,3})?(?= {0,9}\n# < < {0,9}\n# \|[^\n(]{1,30}\( \1 \))/g,
+  // The folios of a manuscript, as in [F 12 r].
+  /\[[Ff][A-Za-z؟ ]{0,4}\d{1,3}[A-Za-z؟ []{0,6}\]/g,
   /(?<=الرحيم) \d{1,3} 1(?= *\n# < <)/g,
   // Controls, direction marks, private-use characters and the mark of a lost image.
   /[^\P{C}\n\u200c\u200d]|\ufffc/gu,

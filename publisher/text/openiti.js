@@ -2,6 +2,7 @@ import { createBlockMaker } from './blocks.js';
 import { readLine } from './lines.js';
 import { bodyOf } from './noise.js';
 import { withoutNoteCalls } from './noteCalls.js';
+import { withoutIntrusions } from './omissions.js';
 import { plainVolumes } from './plainVolumes.js';
 import { printedPages } from './printedPages.js';
 import { markQuotations } from './quotations.js';
@@ -34,7 +35,7 @@ function joinFragments(lines) {
  * printed page, or a chapter where the source marks no pages.
  */
 export function readOpeniti(source, { category, markup = {} }) {
-  const body = markTitles(bodyOf(source, markup), markup);
+  const body = markTitles(withoutIntrusions(bodyOf(source, markup), markup), markup);
   const pages = printedPages(markQuotations(body, markup));
   const lines = withoutNoteCalls(pages.map((page) => page.text)).map((text) =>
     joinFragments(

@@ -13,12 +13,18 @@ const MARKED = [
   String.raw`\^ ?${IN_PARENTHESES} ?\^`,
 ];
 const BRACED = String.raw`\{${upTo('{}')}\}`;
+/** A brace that is left over may have been typed for the other end of a bracket. */
+const MISTYPED_BRACKET = /([([])([^()[\]{}\n]{1,200})\}|\{([^()[\]{}\n]{1,200})([)\]])/g;
+const PARTNERS = { '(': ')', ')': '(', '[': ']', ']': '[' };
 
 /** Rewrites each spelling of a Quran quotation as a balanced pair of QUOTE_START and QUOTE_END. */
 export function markQuotations(text, { plainBraces = false } = {}) {
   const quotation = new RegExp([...MARKED, ...(plainBraces ? [] : [BRACED])].join('|'), 'gu');
-  return text.replace(quotation, (match, ...groups) => {
+  const marked = text.replace(quotation, (match, ...groups) => {
     const quoted = groups.find((group) => group !== undefined).replace(/[﴿﴾{}]/g, ' ');
     return /\p{L}/u.test(quoted) ? ` ${QUOTE_START}${quoted}${QUOTE_END} ` : quoted;
   });
+  return marked.replace(MISTYPED_BRACKET, (_, opening, words, lone, closing) =>
+    opening ? opening + words + PARTNERS[opening] : PARTNERS[closing] + lone + closing,
+  );
 }

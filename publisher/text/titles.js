@@ -36,16 +36,27 @@ export function depthByWord(title) {
   return /^\P{L}*أبواب /u.test(title) ? 2 : 3;
 }
 
-/** Such a title as "3 - Chapter" or "Another chapter" does not say what it is about. */
-export const isNameless = (title) => /^\P{L}*(?:باب|فصل)(?: منه)?(?: آخر)?\P{L}*$/u.test(title);
+const NAMELESS = [
+  '(?:باب|فصل)(?: منه| ومن ذلك)?(?: آخر)?',
+  'نوع آخر|دلالة أخرى|نادر من الباب|(?:ذكر )?غير ذلك(?: من الحوادث)?',
+  '(?:و?قال|و?من (?:خطبة|كلام|كتاب|دعاء|وصية) له|وفي حديثه) عليه السلام',
+];
+const NAMELESS_TITLE = new RegExp(String.raw`^\P{L}*(?:${NAMELESS.join('|')})\P{L}*$`, 'u');
 
-export const openingWords = (text) => text.split(' ', 8).join(' ');
+/** Such a title as "3 - Chapter" or "And he said" does not say what it is about. */
+export const isNameless = (title) => NAMELESS_TITLE.test(title);
+
+export const openingWords = (text, count = 8) => text.split(' ', count).join(' ');
 
 /**
  * A title that runs on into its paragraph, as `{ lead, title, depth }`. Where the title ends is
  * known only for surahs and numbered chapters, so the others are listed by their opening words.
  */
-export function runInTitle(text) {
+export function runInTitle(text, titleWords = []) {
+  const [lead, word] = /^(?:" ?)?(\p{L}+) /u.exec(text) ?? [];
+  if (titleWords.includes(word)) {
+    return { lead, title: `${openingWords(text.replaceAll('"', '').trim(), 12)}…`, depth: 2 };
+  }
   const match = RUN_IN_TITLE.exec(text);
   if (!match) return null;
   const { whole, chapter } = match.groups;
