@@ -68,8 +68,10 @@ function contentOf({ placed, rules }, strings) {
     Object.assign(current, { x, y, size: line.size });
 
     const afterSpace = line.stretch ? `)${-toThousandths(line.stretch)}(` : '';
-    for (const [at, { shaped, ink, isSpace }] of line.pieces.entries()) {
-      const changesInk = ink !== current.ink && !isSpace;
+    for (const [at, { shaped, isSpace }] of line.pieces.entries()) {
+      // A space goes with the word after it: PDFium drops a stretch that ends an operator.
+      const { ink } = line.pieces[isSpace ? at + 1 : at] ?? current;
+      const changesInk = ink !== current.ink;
       if (changesInk) content += `${at > 0 ? ')]TJ' : ''} ${FILLS[(current.ink = ink)]}`;
       if (changesInk || at === 0) content += '[(';
       content += strings.get(shaped) + (isSpace ? afterSpace : '');

@@ -20,19 +20,19 @@ function wordsOf(text, runs, style) {
   const { levels } = bidi.getEmbeddingLevels(text, style.rtl ? 'rtl' : 'ltr');
   const shapers = [shaperFor(style, false), shaperFor(style, true)];
   let [run, runEnd] = [-1, 0];
-  function pieceFrom(start, limit) {
+  function pieceFrom(start, letters, offset) {
     while (runEnd <= start) runEnd += runs[++run].text.length;
     const level = levels[start];
     let end = start + 1;
-    while (end < limit && end < runEnd && levels[end] === level) end++;
+    while (end < offset + letters.length && end < runEnd && levels[end] === level) end++;
     const ink = RUN_INKS[runs[run].style] ?? style.ink;
-    return { shaped: shapers[level % 2](text.slice(start, end)), level, ink, end };
+    return { shaped: shapers[level % 2](letters, start - offset, end - offset), level, ink, end };
   }
   return Array.from(text.matchAll(WORD), ({ 0: letters, index: start }) => {
-    const space = start > 0 ? pieceFrom(start - 1, start) : null;
+    const space = start > 0 ? pieceFrom(start - 1, ' ', start - 1) : null;
     const word = { start, end: start + letters.length, width: 0, pieces: [], space };
     for (let at = start; at < word.end; at = word.pieces.at(-1).end) {
-      word.pieces.push(pieceFrom(at, word.end));
+      word.pieces.push(pieceFrom(at, letters, start));
       word.width += word.pieces.at(-1).shaped.width;
     }
     return word;

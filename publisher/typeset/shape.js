@@ -2,7 +2,7 @@ import * as harfbuzz from 'harfbuzzjs';
 import { EM, FONTS } from './fonts.js';
 
 const MISSING_GLYPH = 0;
-const REMEMBERED_WORDS = 200_000;
+const REMEMBERED_WORDS = 100_000;
 /** Poppler takes a character within a tenth of an em of the one before it for an overprint. */
 const LEAST_WIDTH = Math.ceil(EM.embedded * 0.11);
 
@@ -57,10 +57,11 @@ function createShaper({ font: families, weight, lang }, rtl) {
   const faces = families.map((family) => FONTS[family][weight]);
   const shaped = new Map();
 
-  function shape(text) {
+  function shape(word, from, to) {
+    const text = word.slice(from, to);
     for (const face of faces) {
       buffer.reset();
-      buffer.addText(text);
+      buffer.addText(word, from, to - from);
       buffer.setDirection(rtl ? harfbuzz.Direction.RTL : harfbuzz.Direction.LTR);
       buffer.setLanguage(lang);
       // Punctuation has a form for each script, and no script of its own.
@@ -68,20 +69,22 @@ function createShaper({ font: families, weight, lang }, rtl) {
       harfbuzz.shape(face.shaper, buffer);
       const clusters = clustersOf(face);
       const isMissing = ({ parts }) => parts.some(({ id }) => id === MISSING_GLYPH);
-      if (!clusters.some(isMissing)) return toGlyphs(text, clusters, rtl);
+      if (!clusters.some(isMissing)) return toGlyphs(word.slice(0, to), clusters, rtl);
     }
     throw new Error(`${families.at(-1)} cannot draw "${text}"`);
   }
 
-  return (text) => {
+  return (word, from = 0, to = word.length) => {
     if (shaped.size > REMEMBERED_WORDS) shaped.clear();
-    return shaped.get(text) ?? shaped.set(text, shape(text)).get(text);
+    const key = to - from === word.length ? word : `${from} ${to} ${word}`;
+    return shaped.get(key) ?? shaped.set(key, shape(word, from, to)).get(key);
   };
 }
 
 /**
- * A function that shapes a word of one direction into `{ glyphs, width }`: glyphs from left to
- * right, and widths in font units. It throws for a word that none of the style's fonts can draw.
+ * A function `(word, from?, to?)` that shapes a word, or a part that still joins the rest, into
+ * `{ glyphs, width }`: glyphs from left to right, and widths in font units. It throws for text that
+ * none of the style's fonts can draw.
  */
 export function shaperFor(style, rtl) {
   const key = `${style.font} ${style.weight} ${style.lang} ${rtl}`;

@@ -19,7 +19,7 @@ import { typesetVolume } from '../../../publisher/typeset/volume.js';
 import { WORKS } from '../../../publisher/works.js';
 import { sourcesDir } from '../../../scripts/paths.js';
 import { loadDocumentFrom } from '../../../src/services/pdfium/document.js';
-import { pdfium } from '../../../src/services/pdfium/pdfium.js';
+import { pdfium, view, withMemory } from '../../../src/services/pdfium/pdfium.js';
 import { CATEGORIES } from '../../../src/utils/library/catalog.js';
 import { blockText, pageText } from '../../../src/utils/volumeIndex/blocks.js';
 import { markdown, prose, scratchFolder, workNamed } from './support.js';
@@ -154,6 +154,41 @@ test('a line of one ink is one object to PDFium, with or without vowel marks', a
   // The running head adds its title and its rule.
   assert.equal(pdfium.FPDFPage_CountObjects(document.page(3)), linesOf(block).length + 2);
   document.close();
+});
+
+test('a justified line reaches both margins, however often its ink changes', async () => {
+  const runs = prose(90)
+    .split(' ')
+    .map((word, at) => ({ style: at % 2 ? 'quran' : 'plain', text: `${word} ` }));
+  const block = { kind: 'paragraph', runs };
+  const document = loadDocumentFrom((await typesetBlocks([block], null)).pdf);
+  const text = pdfium.FPDFText_LoadPage(document.page(3));
+  const rightEdges = new Map();
+  withMemory(16, (box) => {
+    for (let at = 0; at < pdfium.FPDFText_CountChars(text); at++) {
+      if (pdfium.FPDFText_GetUnicode(text, at) <= 32) continue;
+      pdfium.FPDFText_GetLooseCharBox(text, at, box);
+      const right = view(Float32Array, box, 4)[2];
+      pdfium.FPDFText_GetCharOrigin(text, at, box, box + 8);
+      const baseline = Math.round(view(Float64Array, box, 2)[1]);
+      rightEdges.set(baseline, Math.max(right, rightEdges.get(baseline) ?? 0));
+    }
+  });
+  pdfium.FPDFText_ClosePage(text);
+  document.close();
+  assert.equal(rightEdges.size, linesOf(block).length + 1);
+  for (const right of rightEdges.values()) {
+    assert.ok(Math.abs(right - (PAGE.width - PAGE.side)) < 2.5, `a line ends at ${right}`);
+  }
+});
+
+test('letters stay joined where the ink changes inside a word', () => {
+  const outlinesOf = (...texts) => {
+    const runs = texts.map((text, at) => ({ style: at ? 'quran' : 'plain', text }));
+    const [{ pieces }] = linesOf({ kind: 'paragraph', runs });
+    return pieces.flatMap(({ shaped }) => shaped.glyphs.map(({ parts }) => parts[0].id));
+  };
+  assert.deepEqual(outlinesOf('ف', 'تفتح'), outlinesOf('فتفتح'));
 });
 
 test('the PDF carries the labels, outline, title and direction, on pages of one size', async () => {
