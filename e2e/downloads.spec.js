@@ -222,3 +222,50 @@ test('odd ids download from the real backend, and deleting leaves no file', asyn
   await expect(page.getByText('Downloaded books appear here')).toBeVisible();
   expect(await storedFiles(page)).toEqual({});
 });
+
+for (const [where, from, to] of [
+  ['that no longer opens', 0, 1],
+  ['that opens with blank pages', 0.1, 0.2],
+]) {
+  test(`a PDF ${where}, at its full size, is offered again`, async ({ page, serve }) => {
+    const { url, catalog } = await serve([{ id: 'set', volumes: [{ pageCount: 40 }] }]);
+    const { sha256, sizeBytes } = catalog[0].volumes[0];
+    await downloadVolumes(page, url, 'set');
+    await page.evaluate(
+      async ([name, start, end]) => {
+        const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('books');
+        const file = await folder.getFileHandle(name);
+        const writable = await file.createWritable({ keepExistingData: true });
+        await writable.write({ type: 'write', position: start, data: new Uint8Array(end - start) });
+        await writable.close();
+      },
+      [`${sha256}.pdf`, Math.floor(sizeBytes * from), Math.floor(sizeBytes * to)],
+    );
+    await page.getByTestId('read-set-1').click();
+    if (from > 0) await expect(page.getByTestId('page-indicator')).toContainText('1 / 40');
+    await expect(page.getByTestId('status-set-1')).toContainText('stored file was damaged');
+    await page.getByTestId('download-set-1').click();
+    await expect(page.getByTestId('page-indicator')).toContainText('1 / 40');
+    expect(await storedSha256(page, `books/${sha256}.pdf`)).toBe(sha256);
+  });
+}
+
+test('a partial file whose record was lost comes back paused', async ({ page, serveFaulty }) => {
+  const { server, url, expectDone } = await serveFaulty();
+  await page.goto(`${url}/book/set`);
+  await page.getByTestId('download-set-1').waitFor();
+  await page.evaluate(
+    async ([name, bytes]) => {
+      const root = await navigator.storage.getDirectory();
+      const folder = await root.getDirectoryHandle('partial', { create: true });
+      const file = await folder.getFileHandle(name, { create: true });
+      await new Blob([new Uint8Array(bytes)]).stream().pipeTo(await file.createWritable());
+    },
+    [`${server.catalog[0].volumes[0].sha256}.part`, [...server.files.get(KEY).subarray(0, 50_000)]],
+  );
+  await page.reload();
+  await expect(page.getByTestId('status-set-1')).toHaveText('Paused · 50 KB of 200 KB');
+  await page.getByTestId('resume-set-1').click();
+  await expectDone();
+  expect(server.startsOf(KEY)).toEqual([50_000]);
+});

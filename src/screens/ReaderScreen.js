@@ -1,3 +1,4 @@
+import { useDamageCheck } from '../components/downloads/useDamageCheck';
 import BookReader from '../components/reader/BookReader';
 import VolumeUnavailable from '../components/reader/volumes/VolumeUnavailable';
 import { usePaper } from '../store/reader/preferences';
@@ -9,6 +10,7 @@ export default function ReaderScreen({ route }) {
   const stored = useShelf((shelf) => shelf[volumeId]);
   const appColors = useColors();
   const isNight = usePaper() === 'night';
+  useDamageCheck(stored);
   if (!stored) return <VolumeUnavailable volumeId={volumeId} />;
   return (
     <ThemeContext value={isNight ? palettes.dark : appColors}>

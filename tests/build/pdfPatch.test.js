@@ -5,7 +5,6 @@ import {
   mkdirSync,
   mkdtempSync,
   readdirSync,
-  readFileSync,
   rmSync,
   symlinkSync,
   writeFileSync,
@@ -14,6 +13,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { ROOT } from '../../scripts/paths.js';
+import { compile, skip } from './java/compile.js';
 
 const PATCHED = path.join(
   ROOT,
@@ -30,22 +30,12 @@ function write(file, text) {
   return file;
 }
 
-const jdkVersion = Number(/\d+/.exec(spawnSync('javac', ['-version']).stdout ?? '')?.[0]);
-const skip = !(jdkVersion >= 17) && 'no JDK 17 or later; run npm run test:tools';
-
 describe('the patch’s Java classes, against stand-ins', { skip }, () => {
   const classes = path.join(scratch, 'classes');
 
   before(() => {
-    const [, ...sources] = readFileSync(path.join(JAVA, 'standins.txt'), 'utf8').split(
-      /^(?=package )/m,
-    );
-    const standIns = sources.map((source) => {
-      const [, name] = /^(?:public |final )*(?:class|interface|record) (\w+)/m.exec(source);
-      return write(path.join(scratch, 'java', `${name}.java`), source);
-    });
     const patched = readdirSync(PATCHED).map((name) => path.join(PATCHED, name));
-    execFileSync('javac', ['-d', classes, ...standIns, ...patched, path.join(JAVA, 'Scenes.java')]);
+    compile(classes, 'standins.txt', [...patched, path.join(JAVA, 'Scenes.java')]);
   });
 
   for (const [title, scene, calls] of [
