@@ -1,4 +1,4 @@
-import { blocksOf } from '../text/numbers.js';
+import { blocksOf } from '../text/passages.js';
 
 const stepsOf = ({ from, to }) => Array.from({ length: to - from + 1 }, (_, step) => from + step);
 

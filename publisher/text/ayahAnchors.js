@@ -1,6 +1,6 @@
 import { toLatinDigits } from '../../src/utils/text/digits.js';
 import { normalize } from '../../src/utils/text/normalize.js';
-import { blocksOf, joinedText, mapBlocks, sliceRuns } from './passages.js';
+import { blocksOf, joinedText, mapBlocks, sliceRuns, withAnchors } from './passages.js';
 import { placesOfQuotation } from './quranQuotations.js';
 import { textOf } from './runs.js';
 
@@ -39,17 +39,15 @@ const anchorOf = ({ first, last }) => ({
   to: last.surah === first.surah ? last.ayah : first.ayah,
 });
 
-/** Every quotation of a work as `{ volume, at, places, lead }`; `lead` precedes it in its block. */
-const quotationsOf = (volumes, match) =>
-  volumes.flatMap((volume) => {
-    const text = joinedText(blocksOf(volume));
-    return [...text.matchAll(QURAN)].map(({ 1: words, index }) => ({
-      volume,
-      at: index,
-      places: placesOfQuotation(words, match),
-      lead: text.slice(text.lastIndexOf('\n', index) + 1, index),
-    }));
-  });
+/** Every quotation as `{ at, places, lead }`, where `lead` is what precedes it in its block. */
+function quotationsIn(blocks, match) {
+  const text = joinedText(blocks);
+  return [...text.matchAll(QURAN)].map(({ 1: words, index }) => ({
+    at: index,
+    places: placesOfQuotation(words, match),
+    lead: text.slice(text.lastIndexOf('\n', index) + 1, index),
+  }));
+}
 
 /** So few words before a quotation are on the screen with it, and announce it. */
 const LONGEST_LEAD = 50;
@@ -107,7 +105,7 @@ function runningAnchors(quotations) {
     if (!isHemmedIn && !(isInStep && evidence >= LEAST_EVIDENCE)) return;
     const anchor = anchorOf(link.place);
     if (previous?.place.last === first && last.surah === first.surah) anchor.from++;
-    found.push({ volume: opening.volume, at: breakBefore(opening), anchor });
+    found.push({ at: breakBefore(opening), anchor });
   });
   return found;
 }
@@ -117,7 +115,7 @@ function announcedAnchor(quotation, place) {
   const anchor = anchorOf(place);
   const isGlancing = place.end > place.last.start && place.end - place.last.start < LEAST_EVIDENCE;
   if (anchor.to > anchor.from && isGlancing) anchor.to--;
-  return { volume: quotation.volume, at: breakBefore(quotation, LONGEST_FORMULA), anchor };
+  return { at: breakBefore(quotation, LONGEST_FORMULA), anchor };
 }
 
 /** A tafsir of chosen ayat announces each with a formula, and goes through them in order. */
@@ -140,16 +138,16 @@ function titledAyat(title, surahNumbers) {
   return surah && { surah, from: Number(from), to: Number(to) };
 }
 
-/** Each title `{ volume, at, named, quoted }`. Titles with no text between them share what follows. */
-function titlesIn(volume, quotations, surahNumbers) {
+/** Each title `{ at, named, quoted }`. Titles with no text between them share what follows. */
+function titlesIn(blocks, quotations, surahNumbers) {
   const titles = [];
   let [at, next, quoted, hasText] = [0, 0, [], false];
-  for (const block of blocksOf(volume)) {
+  for (const block of blocks) {
     const text = textOf(block);
     const isTitle = block.kind === 'ayahTitle';
     if (isTitle && hasText) quoted = [];
     const named = isTitle && titledAyat(toLatinDigits(text), surahNumbers);
-    if (named) titles.push({ volume, at, named, quoted, isStacked: !hasText });
+    if (named) titles.push({ at, named, quoted, isStacked: !hasText });
     hasText = !isTitle;
     at += text.length + 1;
     while (quotations[next]?.at < at) quoted.push(quotations[next++]);
@@ -161,17 +159,14 @@ function titlesIn(volume, quotations, surahNumbers) {
  * Titles were added by programs, so only the ayat that are also quoted under them are anchored. A
  * title that is out of order may be on a refrain, and needs a quotation that has no other place.
  */
-function titledAnchors(volumes, quotations, surahs) {
+function titledAnchors(blocks, quotations, surahs) {
   const surahNumbers = new Map(
     surahs.flatMap(({ nameArabic, number }) => [
       [normalize(nameArabic), number],
       [String(number), number],
     ]),
   );
-  const titles = volumes.flatMap((volume) => {
-    const own = quotations.filter((quotation) => quotation.volume === volume);
-    return titlesIn(volume, own, surahNumbers);
-  });
+  const titles = titlesIn(blocks, quotations, surahNumbers);
   const keyOf = (surah, ayah) => surah * 300 + ayah;
   const inOrder = new Set(
     heaviestInOrder(
@@ -198,7 +193,7 @@ function titledAnchors(volumes, quotations, surahs) {
       const isTelling = opensTitle || isSure || sizeOf(place) >= LEAST_EVIDENCE;
       if (anchor.from > anchor.to || !isTelling) return [];
       for (let ayah = anchor.from; ayah <= anchor.to; ayah++) anchored.add(keyOf(surah, ayah));
-      return { volume: title.volume, at: opensTitle ? title.at : breakBefore(quotation), anchor };
+      return { at: opensTitle ? title.at : breakBefore(quotation), anchor };
     });
   });
 }
@@ -213,14 +208,14 @@ function breakBefore({ at, lead }, longestLead = LONGEST_LEAD) {
 }
 
 /** Opens a paragraph at each anchor, so that a jump to an ayah shows no other in its place. */
-function placeAnchors(volume, found) {
+function placeAnchors(volumes, found) {
   let next = 0;
-  return mapBlocks(volume, (block, start, end) => {
+  return mapBlocks(volumes, (block, _, { start, end }) => {
     const parts = [{ ...block, from: 0 }];
     for (; found[next]?.at < end; next++) {
       const from = found[next].at - start;
       if (from > parts.at(-1).from) parts.push({ kind: 'paragraph', listings: [], from });
-      parts.at(-1).anchors = [...(parts.at(-1).anchors ?? []), found[next].anchor];
+      parts.push(withAnchors(parts.pop(), [found[next].anchor]));
     }
     return parts.map(({ from, ...part }, at) => {
       const to =
@@ -240,22 +235,18 @@ export function withAyahAnchors(
   { surahs, match },
 ) {
   if (!ayat) return volumes;
-  const quotations = quotationsOf(volumes, match);
+  const blocks = blocksOf(volumes);
+  const quotations = quotationsIn(blocks, match);
   const formula = new RegExp(`(?:${announcedBy})[-:،\\s]*$`, 'u');
   const announced = () =>
     quotations.filter(({ lead, places }) => places.length === 1 && formula.test(lead));
   const found = {
-    titled: () => titledAnchors(volumes, quotations, surahs),
+    titled: () => titledAnchors(blocks, quotations, surahs),
     running: () => runningAnchors(quotations),
     announced: () => announcedAnchors(announced()),
     topical: () => announced().map((opening) => announcedAnchor(opening, opening.places[0])),
   }
     [ayat]()
     .sort((a, b) => a.at - b.at);
-  return volumes.map((volume) =>
-    placeAnchors(
-      volume,
-      found.filter((one) => one.volume === volume),
-    ),
-  );
+  return placeAnchors(volumes, found);
 }

@@ -31,17 +31,14 @@ function openingOf(block) {
 
 /** Adds to each contents row that says nothing the number and opening words of what it leads to. */
 export function withTellingRows(volumes) {
-  return volumes.map((volume) => {
-    const blocks = blocksOf(volume);
-    let at = 0;
-    return mapBlocks(volume, (block) => {
-      const next = blocks[++at];
-      if (!block.listings?.length || !next) return block;
-      const told = (row) =>
-        isNameless(unvowelled(row.title)) && /\p{L}/u.test(textOf(next))
-          ? { ...row, title: `${row.title.replace(/[ :.،…]+$/, '')}: ${openingOf(next)}` }
-          : row;
-      return { ...block, listings: block.listings.map(told) };
-    });
+  const blocks = blocksOf(volumes);
+  return mapBlocks(volumes, (block, at) => {
+    const next = blocks[at + 1];
+    if (!block.listings?.length || !next) return block;
+    const told = (row) =>
+      isNameless(unvowelled(row.title)) && /\p{L}/u.test(textOf(next))
+        ? { ...row, title: `${row.title.replace(/[ :.،…]+$/, '')}: ${openingOf(next)}` }
+        : row;
+    return { ...block, listings: block.listings.map(told) };
   });
 }

@@ -1,4 +1,5 @@
-import { cutAtNumbers, mapBlocks, withAnchors } from './numbers.js';
+import { cutAtNumbers } from './numbers.js';
+import { mapBlocks, withAnchors } from './passages.js';
 import { textOf } from './runs.js';
 
 const setOf = (words) => new Set(words.split(' '));

@@ -1,4 +1,5 @@
 import { toLatinDigits } from '../../src/utils/text/digits.js';
+import { blocksOf, mapBlocks, withAnchors } from './passages.js';
 import { textOf } from './runs.js';
 
 // A work opts in with `numbering`, since many count again in each chapter or volume:
@@ -94,24 +95,6 @@ export function cutAtNumbers(block, accepts) {
   if (/\p{L}/u.test(textOf(lead))) return parts;
   return [{ ...lead, ...first, listings: lead.listings }, ...others];
 }
-
-export const blocksOf = (volumes) =>
-  volumes.flatMap((volume) => volume.sheets).flatMap((sheet) => sheet.blocks);
-
-/** Replaces each block by the block or blocks that `change` gives for it and its place. */
-export function mapBlocks(volumes, change) {
-  let at = 0;
-  return volumes.map((volume) => ({
-    ...volume,
-    sheets: volume.sheets.map((sheet) => ({
-      ...sheet,
-      blocks: sheet.blocks.flatMap((block) => change(block, at++)),
-    })),
-  }));
-}
-
-export const withAnchors = (block, anchors) =>
-  anchors.length > 0 ? { ...block, anchors: [...(block.anchors ?? []), ...anchors] } : block;
 
 /** An entry that the transcriber ran on gets its own paragraph, if its number is the one awaited. */
 function separateEntries(volumes, numbering) {

@@ -30,6 +30,24 @@ function joinFragments(lines) {
   return joined.filter((line) => line.text || line.number);
 }
 
+const isProse = (line) => ['paragraph', 'entry'].includes(line?.kind);
+const endsSentence = (line) => /[.:؟!…)\]»"\ue001]$/.test(line.text);
+
+/**
+ * Whether each page goes on with the paragraph that the one before it cut short. Sources that open
+ * a paragraph after every page marker show it only by a sentence that has not ended.
+ */
+function continuations(pages, lines) {
+  const paragraphs = lines.flat().filter(isProse);
+  const isPunctuated = paragraphs.filter(endsSentence).length > paragraphs.length / 2;
+  return lines.map(([first], at) => {
+    const last = lines[at - 1]?.at(-1);
+    if (first?.kind !== 'paragraph' || !isProse(last)) return false;
+    if (pages[at].volume !== pages[at - 1].volume) return false;
+    return /^[^\n]*\p{L}/u.test(pages[at].text) || (isPunctuated && !endsSentence(last));
+  });
+}
+
 /**
  * Reads an OpenITI mARkdown file as volumes `{ number, sheets }`. A sheet `{ label, blocks }` is a
  * printed page, or a chapter where the source marks no pages.
@@ -48,14 +66,15 @@ export function readOpeniti(source, { category, markup = {} }) {
   const toBlock = createBlockMaker(lines.flat(), { category, markup });
   if (pages.length === 1) return plainVolumes(lines[0].map(toBlock));
 
+  const continues = continuations(pages, lines);
   const volumes = new Map();
   pages.forEach(({ volume, page }, at) => {
     if (lines[at].length === 0) return;
     const number = markup.volumeOrder?.[volume - 1] ?? volume;
     if (!volumes.has(number)) volumes.set(number, { number, sheets: [] });
-    volumes
-      .get(number)
-      .sheets.push({ label: page && String(page), blocks: lines[at].map(toBlock) });
+    const blocks = lines[at].map(toBlock);
+    if (continues[at] && blocks[0].listings.length === 0) blocks[0].continues = true;
+    volumes.get(number).sheets.push({ label: page && String(page), blocks });
   });
   return [...volumes.values()];
 }

@@ -1,26 +1,36 @@
 import { textOf } from './runs.js';
 
-// A quotation runs over paragraphs and pages, so the passes that look for one read a volume's
-// blocks as a single text, with a line end after each block.
+// What the passes over a whole work share.
 
-export const blocksOf = (volume) => volume.sheets.flatMap((sheet) => sheet.blocks);
+export const blocksOf = (volumes) =>
+  volumes.flatMap((volume) => volume.sheets).flatMap((sheet) => sheet.blocks);
 
+/** A quotation runs over paragraphs and pages, so it is looked for in the text of all of them. */
 export const joinedText = (blocks) => blocks.map((block) => `${textOf(block)}\n`).join('');
 
-/** Gives `change` each block of a volume, with its offset in the joined text, for a list of blocks. */
-export function mapBlocks(volume, change) {
-  let end = 0;
-  const changed = (block) => {
-    const start = end;
-    end += textOf(block).length + 1;
-    return change(block, start, end - 1);
-  };
-  const sheets = volume.sheets.map((sheet) => ({
-    ...sheet,
-    blocks: sheet.blocks.flatMap(changed),
+export const mapSheets = (volumes, change) =>
+  volumes.map((volume) => ({
+    ...volume,
+    sheets: volume.sheets.map((sheet) => ({ ...sheet, blocks: change(sheet.blocks) })),
   }));
-  return { ...volume, sheets };
+
+/**
+ * Replaces each block by the block or blocks that `change` gives for it, its place among the blocks
+ * and its `{ start, end }` in their joined text.
+ */
+export function mapBlocks(volumes, change) {
+  let [at, end] = [0, -1];
+  return mapSheets(volumes, (blocks) =>
+    blocks.flatMap((block) => {
+      const start = end + 1;
+      end = start + textOf(block).length;
+      return change(block, at++, { start, end });
+    }),
+  );
 }
+
+export const withAnchors = (block, anchors) =>
+  anchors.length > 0 ? { ...block, anchors: [...(block.anchors ?? []), ...anchors] } : block;
 
 /** The runs that hold the characters from `from` up to `to`. */
 export function sliceRuns(runs, from, to = Infinity) {

@@ -1,4 +1,4 @@
-import { blocksOf, joinedText, mapBlocks, sliceRuns } from './passages.js';
+import { blocksOf, joinedText, mapBlocks, mapSheets, sliceRuns } from './passages.js';
 import { lettersOf } from './quranMatcher.js';
 import { STAR, textOf } from './runs.js';
 
@@ -118,20 +118,17 @@ function withAyatAsProse(blocks, match) {
  * ordinary quotation, and a tafsir's ordinary quotations become Quran where they are.
  */
 export function withTrueQuran(volumes, { category }, match) {
-  return volumes.map(({ sheets, ...fields }) => {
-    const asProse = (sheet) => ({ ...sheet, blocks: withAyatAsProse(sheet.blocks, match) });
-    const volume = { ...fields, sheets: sheets.map(asProse) };
-    const changes = changesIn(joinedText(blocksOf(volume)), match, category === 'tafseer');
-    let next = 0;
-    return mapBlocks(volume, (block, start, end) => {
-      while (changes[next]?.end <= start) next++;
-      let { runs } = block;
-      for (let at = next; changes[at]?.start < end; at++) runs = changed(runs, changes[at], start);
-      const listings = block.listings?.map((row) => ({
-        ...row,
-        title: resetTitle(row.title, match),
-      }));
-      return { ...block, runs: closedUp(runs), ...(listings && { listings }) };
-    });
+  const asProse = mapSheets(volumes, (blocks) => withAyatAsProse(blocks, match));
+  const changes = changesIn(joinedText(blocksOf(asProse)), match, category === 'tafseer');
+  let next = 0;
+  return mapBlocks(asProse, (block, _, { start, end }) => {
+    while (changes[next]?.end <= start) next++;
+    let { runs } = block;
+    for (let at = next; changes[at]?.start < end; at++) runs = changed(runs, changes[at], start);
+    const listings = block.listings?.map((row) => ({
+      ...row,
+      title: resetTitle(row.title, match),
+    }));
+    return { ...block, runs: closedUp(runs), ...(listings && { listings }) };
   });
 }

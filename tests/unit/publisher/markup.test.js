@@ -95,6 +95,17 @@ test('a marker ends its page, and what follows the last one claims no number', (
   ]);
 });
 
+test('a page continues a paragraph that its marker cut, or whose sentence has not ended', () => {
+  const continued = (body) =>
+    sheetsOf(read(body)).map(({ blocks }) => blocks[0].continues ?? false);
+  assert.deepEqual(continued('# ذهب PageV01P001 رجع PageV01P002\n# قام'), [false, true, false]);
+  assert.deepEqual(continued('# ذهب PageV01P001\n# رجع. PageV01P002\n# قام.'), [
+    false,
+    true,
+    false,
+  ]);
+});
+
 test('repeated, slipped and backward markers lose no text', () => {
   const labelled = (...pages) =>
     pagesOf(pages.map((page, at) => `${'أبجده'[at]} PageV01P${page}`).join(' '))

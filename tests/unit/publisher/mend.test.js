@@ -24,7 +24,7 @@ const ayah = (surah, number, from, to) =>
 async function read(body, markup = {}, category = 'hadith') {
   const work = workNamed('test', { category, markup });
   const volumes = await mend(readOpeniti(markdown(body), work), work);
-  const blocks = volumes.flatMap(blocksOf);
+  const blocks = blocksOf(volumes);
   checkWords(wordsToPublish(work, [markdown(body)]), blocks.map(textOf).join('\n'));
   return blocks;
 }
