@@ -3,6 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import NoteEditor from './src/components/bookmarks/NoteEditor';
 import Direction from './src/components/Direction';
 import StorageNotice from './src/components/StorageNotice';
 import Toast from './src/components/Toast';
@@ -10,7 +11,7 @@ import { isRtlLanguage, LanguageContext } from './src/i18n';
 import AppNavigator from './src/navigation/AppNavigator';
 import FailureScreen from './src/screens/FailureScreen';
 import { startCalendar } from './src/store/hijri';
-import { loadStores, useStorageStatus } from './src/store/persistence/records';
+import { loadStores, startStores, useStorageStatus } from './src/store/persistence/records';
 import { useSettings } from './src/store/settings';
 import { startLibrary } from './src/store/startLibrary';
 import { startPrayer } from './src/store/startPrayer';
@@ -25,9 +26,7 @@ export default function App() {
   const colors = palettes[theme === 'system' ? systemScheme : theme] ?? palettes.light;
   const [fontsLoaded, fontError] = useFonts(fontFiles);
 
-  useEffect(() => {
-    loadStores();
-  }, []);
+  useEffect(startStores, []);
 
   useEffect(() => {
     if (phase !== 'ready') return undefined;
@@ -58,6 +57,7 @@ export default function App() {
             ) : (
               <FailureScreen messageKey="storage.loadFailed" onRetry={loadStores} />
             )}
+            <NoteEditor />
             <StorageNotice />
             <Toast />
           </Direction>

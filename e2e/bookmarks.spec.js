@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { ayahsRecord, bookmarksRecord, unlistedVolume } from '../tests/support/bookmarks.js';
 import { SEARCHABLE_BOOK } from '../tests/support/searchableBook.js';
 import { downloadVolumes } from './support/downloads.js';
-import { expect, seedRecords, test } from './support/test.js';
+import { expect, seedRecords, storedRecord, test } from './support/test.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -67,16 +67,15 @@ test('two tabs that write at once keep each other’s bookmarks', async ({
   const url = await startReading(page, serve, 4);
   const other = await context.newPage();
   // This tab hears of no change until it has made its own, as when both write in one instant.
-  await other.addInitScript(() =>
-    addEventListener('storage', (event) => window.isListening || event.stopImmediatePropagation()),
-  );
+  await other.addInitScript(() => {
+    const { addEventListener } = BroadcastChannel.prototype;
+    BroadcastChannel.prototype.addEventListener = function (type, listener) {
+      addEventListener.call(this, type, (event) => window.isListening && listener(event));
+    };
+  });
   await openPage(other, url, 9);
-  const storedPages = () =>
-    other.evaluate(() =>
-      JSON.parse(localStorage.getItem('bookmarks/wells-1'))
-        ?.data.marks.map((mark) => mark.page)
-        .sort(),
-    );
+  const storedPages = async () =>
+    (await storedRecord(other, 'bookmarks/wells-1'))?.marks.map((mark) => mark.page).sort();
 
   await page.getByTestId('bookmark-toggle').click();
   await expect.poll(storedPages).toEqual([4]);

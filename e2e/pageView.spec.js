@@ -2,7 +2,7 @@ import { PNG } from 'pngjs';
 import { linkedPdf, slowPdf } from '../tests/support/pdfs.js';
 import { downloadVolumes, storedFiles } from './support/downloads.js';
 import { expectAt, expectSharp, jumpTo, sheetOf } from './support/pages.js';
-import { expect, seedRecords, test } from './support/test.js';
+import { expect, seedRecords, storedRecord, test } from './support/test.js';
 import { drag } from './support/touch.js';
 
 const at = (x, y = 400) => ({ x, y });
@@ -90,7 +90,7 @@ test('a pinch zooms, the page turns sharp in flat memory, and the zoom is rememb
   // One bitmap of the page at this zoom would alone be 17 million.
   expect(await canvasPixels(page)).toBeLessThan(9_000_000);
 
-  await expect.poll(() => page.evaluate(() => localStorage['bookLayout/book'])).toContain(':4');
+  await expect.poll(() => storedRecord(page, 'bookLayout/book')).toMatchObject({ zoom: 4 });
   await page.reload();
   await expectAt(page, 50);
   expect(await widthOf(page, 50)).toBe(390 * 4);

@@ -4,7 +4,7 @@ import { KARACHI, prayerRecords } from '../tests/support/prayer.js';
 import { settingsRecord } from '../tests/support/records.js';
 import { bundledSurah } from '../tests/support/texts.js';
 import { accessibilityFaults } from './support/axe.js';
-import { expect, seedRecords, test } from './support/test.js';
+import { expect, seedRecords, storedRecord, test } from './support/test.js';
 import { drag } from './support/touch.js';
 
 async function middleOf(locator) {
@@ -159,8 +159,7 @@ test.describe('the Quran', () => {
 
   test('the place scrolled to is kept', async ({ page, serve }) => {
     const { url } = await serve();
-    const savedAyah = () =>
-      page.evaluate(() => JSON.parse(localStorage.getItem('quranPosition'))?.data.position.ayah);
+    const savedAyah = async () => (await storedRecord(page, 'quranPosition'))?.position.ayah;
     await page.goto(`${url}/quran/18`);
     await expect.poll(savedAyah).toBe(1);
     await page.getByTestId('ayah-list').evaluate((list) => (list.scrollTop = 3000));

@@ -33,12 +33,33 @@ export const test = base.extend({
   },
 });
 
+/** Runs in the page, also before the app has: calls `use` with the table of the app's records. */
+function withRows(use) {
+  const opening = indexedDB.open('records', 1);
+  opening.onupgradeneeded = () =>
+    ['rows', 'moves'].forEach((name) => opening.result.createObjectStore(name));
+  opening.onsuccess = () =>
+    use(opening.result.transaction('rows', 'readwrite').objectStore('rows'));
+}
+
 /** Stores records, as `{ key: data }`, before the app first opens. A reload keeps later changes. */
 export function seedRecords(page, records) {
-  return page.addInitScript((seeds) => {
+  const seed = (seeds) => (rows) => {
     for (const [key, data] of Object.entries(seeds)) {
-      if (!localStorage.getItem(key))
-        localStorage.setItem(key, JSON.stringify({ version: 1, data }));
+      const adding = rows.add(JSON.stringify({ version: 1, data }), key);
+      adding.onerror = (event) => event.preventDefault();
     }
-  }, records);
+  };
+  return page.addInitScript(`(${withRows})((${seed})(${JSON.stringify(records)}))`);
+}
+
+/** The data that the app has stored under `key`, or undefined. */
+export async function storedRecord(page, key) {
+  const read = (wanted, resolve) => (rows) => {
+    rows.get(wanted).onsuccess = ({ target }) => resolve(target.result);
+  };
+  const text = await page.evaluate(
+    `new Promise((resolve) => (${withRows})((${read})(${JSON.stringify(key)}, resolve)))`,
+  );
+  return text && JSON.parse(text).data;
 }

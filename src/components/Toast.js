@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideToast, useToast } from '../store/toast';
+import { hideToast, setToastHeight, useToast } from '../store/toast';
 import { palettes, radius, space, ThemeContext, TOUCH_TARGET } from '../theme';
 import AppText from './AppText';
 import Button from './Button';
@@ -10,40 +10,58 @@ const SHOWN_MS = { plain: 4000, withAction: 8000 };
 /** Clears the tab bar and the Reader's bottom bar. */
 const LIFT = 116;
 
-export default function Toast() {
-  const toast = useToast((state) => state.toast);
-  const insets = useSafeAreaInsets();
+function Message({ toast }) {
+  const { topic, message, action } = toast;
 
   useEffect(() => {
-    if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain);
+    const shownMs = toast.action ? SHOWN_MS.withAction : SHOWN_MS.plain;
+    const timer = setTimeout(() => hideToast(toast.topic), shownMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
   const act = () => {
-    hideToast();
-    toast.action.onPress();
+    hideToast(topic);
+    action.onPress();
   };
   return (
+    <View role="status" style={styles.toast}>
+      <View style={styles.message}>
+        <AppText>{message}</AppText>
+      </View>
+      {action ? <Button kind="plain" label={action.label} onPress={act} /> : null}
+    </View>
+  );
+}
+
+/** Later messages stack above an Undo, which stays where it is. Only their buttons take taps. */
+export default function Toast() {
+  const toasts = useToast((state) => state.toasts);
+  const isLowered = useToast((state) => state.isLowered);
+  const bottom = useSafeAreaInsets().bottom + (isLowered ? space.md : LIFT);
+  return (
     <ThemeContext value={palettes.dark}>
-      <View style={[styles.position, { bottom: insets.bottom + LIFT }]}>
-        <View testID="toast" role="status" style={styles.toast}>
-          <AppText style={styles.message}>{toast.message}</AppText>
-          {toast.action ? <Button kind="plain" label={toast.action.label} onPress={act} /> : null}
-        </View>
+      <View
+        testID={toasts.length > 0 ? 'toast' : undefined}
+        style={[styles.stack, { bottom }]}
+        onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
+      >
+        {toasts.map((toast) => (
+          <Message key={toast.topic} toast={toast} />
+        ))}
       </View>
     </ThemeContext>
   );
 }
 
 const styles = StyleSheet.create({
-  position: {
+  stack: {
     position: 'absolute',
     start: space.lg,
     end: space.lg,
+    flexDirection: 'column-reverse',
     alignItems: 'center',
+    gap: space.xs,
     pointerEvents: 'box-none',
   },
   toast: {
@@ -56,6 +74,12 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     borderRadius: radius.card,
     backgroundColor: palettes.dark.border,
+    pointerEvents: 'box-none',
   },
-  message: { flexShrink: 1, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  message: {
+    flexShrink: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    pointerEvents: 'none',
+  },
 });

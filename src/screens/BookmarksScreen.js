@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BookmarkList from '../components/bookmarks/BookmarkList';
-import NoteEditor from '../components/bookmarks/NoteEditor';
 import TransferDialog from '../components/bookmarks/TransferDialog';
 import EmptyState from '../components/EmptyState';
 import FilterField from '../components/FilterField';
@@ -49,7 +48,6 @@ export default function BookmarksScreen({ navigation }) {
         </View>
       )}
       {isTransferring ? <TransferDialog onClose={() => setTransferring(false)} /> : null}
-      <NoteEditor />
     </Screen>
   );
 }

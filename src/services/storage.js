@@ -21,3 +21,12 @@ export async function writeRow(key, text) {
   }
   return AsyncStorage.setItem(key, text);
 }
+
+/** Removes every row in one step. */
+export async function eraseRows() {
+  const keys = await AsyncStorage.getAllKeys();
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
+/** A phone runs one copy of the app, so nothing else ever changes its rows. */
+export const watchRowChanges = () => () => {};

@@ -7,22 +7,15 @@ import {
 } from '../utils/bookmarks/record';
 import { withoutVolumes } from '../utils/downloads/records';
 import { QURAN_ID } from '../utils/library/catalog';
-import { useStorageStatus } from './persistence/records';
 import { createPersistedCollection } from './persistence/stores';
 import { say } from './settings';
-import { showToast, useToast } from './toast';
+import { offerUndo, showToast, undoableItems } from './toast';
 
 /** One record for each volume, and one for the Quran's ayat. */
-export const useBookmarks = createPersistedCollection({ name: 'bookmarks', schema: recordSchema });
-
-// Two tabs can write a record at the same moment. The one that is overwritten restores its change.
-useBookmarks.subscribe((records, previous) => {
-  if (useStorageStatus.getState().phase !== 'ready') return;
-  for (const [id, record] of Object.entries(records)) {
-    if (!previous[id] || previous[id] === record) continue;
-    const merged = reconcile(previous[id], record);
-    if (merged !== record) useBookmarks.put(id, merged);
-  }
+export const useBookmarks = createPersistedCollection({
+  name: 'bookmarks',
+  schema: recordSchema,
+  merge: reconcile,
 });
 
 const recordOf = (volumeId) => useBookmarks.getState()[volumeId] ?? EMPTY_RECORD;
@@ -49,27 +42,24 @@ export function saveNote(volumeId, mark, note) {
   change(volumeId, { saved: [{ ...mark, note: note.trim() }] });
 }
 
-/** The removals that the toast on screen offers to undo, as `{ volumeId, mark }`. */
-const undoable = () => useToast.getState().toast?.action?.removals ?? [];
+const restore = ({ volumeId, mark }) => change(volumeId, { saved: [mark] });
+
+const offerToRestore = (removals) =>
+  offerUndo('bookmarks', removals, say('bookmarks.removed', { count: removals.length }), restore);
 
 /** Undo restores every bookmark removed in a row, so a second removal costs no earlier note. */
 export function removeBookmarks(volumeId, marks) {
-  const removals = [...undoable(), ...marks.map((mark) => ({ volumeId, mark }))];
   change(volumeId, { removed: marks });
-  showToast(say('bookmarks.removed', { count: removals.length }), {
-    label: say('common.undo'),
-    removals,
-    onPress: () => removals.forEach(({ volumeId: id, mark }) => change(id, { saved: [mark] })),
-  });
+  offerToRestore([...undoableItems('bookmarks'), ...marks.map((mark) => ({ volumeId, mark }))]);
 }
 
-/** Brings back a just-removed bookmark that `isHere`, so that a double tap costs no note. */
+/** Brings back a just-removed bookmark that `isHere`, so that marking it again costs no note. */
 export function restoreJustRemoved(volumeId, isHere) {
-  const saved = undoable()
-    .filter((removal) => removal.volumeId === volumeId && isHere(removal.mark))
-    .map(({ mark }) => mark);
-  if (saved.length === 0) return false;
-  change(volumeId, { saved });
+  const removals = undoableItems('bookmarks');
+  const here = removals.filter((removal) => removal.volumeId === volumeId && isHere(removal.mark));
+  if (here.length === 0) return false;
+  here.forEach(restore);
+  offerToRestore(removals.filter((removal) => !here.includes(removal)));
   showToast(say('bookmarks.restored'));
   return true;
 }

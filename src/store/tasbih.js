@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import { vibrateLightly, vibrateStrongly } from '../services/haptics';
 import { counterSchema, STARTING_COUNTERS } from '../utils/tasbih/counter';
 import { createPersistedStore } from './persistence/stores';
+import { say } from './settings';
+import { offerUndo, undoableItems } from './toast';
 
 export const useTasbih = createPersistedStore({
   key: 'tasbih',
@@ -44,9 +46,13 @@ export function countOne(id) {
   else if (vibrate) vibrateLightly();
 }
 
-/** Returns a function that undoes it, and keeps any taps made in between. */
+const giveBack = ({ id, count }) =>
+  updateCounter(id, { count: count + (counterOf(id)?.count ?? 0) });
+
+/** Undo gives back every count that was reset in a row, and keeps any taps made in between. */
 export function resetCounter(id) {
-  const { count } = counterOf(id);
+  const resets = [...undoableItems('tasbih'), { id, count: counterOf(id).count }];
+  const count = resets.reduce((sum, reset) => sum + reset.count, 0);
   updateCounter(id, { count: 0 });
-  return () => updateCounter(id, { count: count + (counterOf(id)?.count ?? 0) });
+  offerUndo('tasbih', resets, say('tasbih.wasReset', { count }), giveBack);
 }

@@ -3,10 +3,11 @@ import { useCallback } from 'react';
 import { Linking } from 'react-native';
 import { useT } from '../../i18n';
 import { takeBackButton } from '../../services/backButton';
+import { colorNotes } from '../../store/noteEditor';
 import { askAboutLink, closeOverlay } from '../../store/reader/session';
 import { showToast } from '../../store/toast';
+import { useColors } from '../../theme';
 import AppText from '../AppText';
-import NoteEditor from '../bookmarks/NoteEditor';
 import ConfirmDialog from '../ConfirmDialog';
 import PrintedNumberDialog from './bars/PrintedNumberDialog';
 import ReaderDrawer from './drawer/ReaderDrawer';
@@ -37,7 +38,9 @@ function WebLinkDialog() {
 export default function ReaderOverlays() {
   const session = useSession();
   const overlay = useReader((state) => state.overlay);
+  const colors = useColors();
 
+  useFocusEffect(useCallback(() => colorNotes(colors), [colors]));
   useFocusEffect(
     useCallback(
       () => (overlay ? takeBackButton(() => closeOverlay(session)) : undefined),
@@ -51,7 +54,6 @@ export default function ReaderOverlays() {
       {overlay === 'volumes' ? <VolumeSwitcher /> : null}
       {overlay === 'numbering' ? <PrintedNumberDialog /> : null}
       <WebLinkDialog />
-      <NoteEditor />
     </>
   );
 }

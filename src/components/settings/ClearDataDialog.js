@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useT } from '../../i18n';
 import { discardSharedFiles } from '../../services/sharing';
@@ -5,13 +6,15 @@ import { exportBookmarks } from '../../store/bookmarkFile';
 import { useHasBookmarks } from '../../store/bookmarks';
 import { eraseDownloads } from '../../store/downloads';
 import { eraseRecords } from '../../store/persistence/records';
-import { showToast } from '../../store/toast';
+import { say } from '../../store/settings';
+import { hideToast, showToast } from '../../store/toast';
 import Banner from '../Banner';
 import Button from '../Button';
 import Dialog from '../Dialog';
 
 export default function ClearDataDialog({ onClose }) {
   const t = useT();
+  const navigation = useNavigation();
   const hasBookmarks = useHasBookmarks();
   const [failureKey, setFailureKey] = useState(null);
   const [clearing, setClearing] = useState(false);
@@ -24,8 +27,10 @@ export default function ClearDataDialog({ onClose }) {
       discardSharedFiles();
       // Pending alerts follow the stores, and end when these return to their defaults.
       await eraseRecords();
-      showToast(t('settings.cleared'));
-      onClose();
+      hideToast();
+      showToast(say('settings.cleared'));
+      // New tabs hold nothing that was typed or opened in the old ones.
+      navigation.getParent().reset({ routes: [{ name: 'Tabs' }] });
     } catch {
       setFailureKey('settings.clearFailed');
       setClearing(false);

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { deleteCounter, resetCounter, updateCounter } from '../../store/tasbih';
-import { showToast } from '../../store/toast';
 import { column, space } from '../../theme';
+import { useWindowShape } from '../../theme/windowShape';
 import { counterName } from '../../utils/tasbih/counter';
 import Button from '../Button';
 import Card from '../Card';
@@ -17,14 +17,10 @@ export default function CounterActions({ counter }) {
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
   const { id, count } = counter;
-
-  function reset() {
-    const undo = resetCounter(id);
-    showToast(t('tasbih.wasReset', { count }), { label: t('common.undo'), onPress: undo });
-  }
+  const { isLow } = useWindowShape();
 
   return (
-    <View style={styles.actions}>
+    <View style={[styles.actions, isLow && styles.low]}>
       <View style={styles.buttons}>
         <IconButton
           icon="create-outline"
@@ -39,7 +35,7 @@ export default function CounterActions({ counter }) {
           label={t('tasbih.reset')}
           disabled={count === 0}
           style={styles.reset}
-          onPress={reset}
+          onPress={() => resetCounter(id)}
         />
         <IconButton
           icon="trash-outline"
@@ -48,7 +44,7 @@ export default function CounterActions({ counter }) {
           onPress={() => setDialog('delete')}
         />
       </View>
-      <Card flush>
+      <Card flush style={isLow && styles.beside}>
         <SwitchRow
           title={t('tasbih.vibrate')}
           value={counter.vibrate}
@@ -72,6 +68,8 @@ export default function CounterActions({ counter }) {
 
 const styles = StyleSheet.create({
   actions: { ...column, padding: space.lg, paddingTop: 0, gap: space.sm },
+  low: { flexDirection: 'row', paddingBottom: space.sm },
+  beside: { flex: 1 },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.lg },
   reset: { minWidth: 140, flexShrink: 1 },
 });

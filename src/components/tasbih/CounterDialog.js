@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
-import { useT } from '../../i18n';
+import { translate, useT } from '../../i18n';
+import { LANGUAGES } from '../../store/settings';
 import { addCounter, updateCounter, useTasbih } from '../../store/tasbih';
 import { counterName, LIMITS, readCounterForm } from '../../utils/tasbih/counter';
 import FormDialog from '../FormDialog';
@@ -19,9 +20,12 @@ export default function CounterDialog({ counter, onClose }) {
   const [triedToSave, setTriedToSave] = useState(false);
   const targetField = useRef(null);
 
+  // A starting counter has a name in each language, and the interface's may change.
   const otherNames = counters
     .filter(({ id }) => id !== counter?.id)
-    .flatMap((other) => [other.name, counterName(t, other)]);
+    .flatMap((other) =>
+      LANGUAGES.map((language) => counterName((key) => translate(language, key), other)),
+    );
   const { values, errors } = readCounterForm(typed, otherNames);
 
   function save() {

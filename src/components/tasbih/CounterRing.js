@@ -1,18 +1,18 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useT } from '../../i18n';
 import { countOne } from '../../store/tasbih';
 import { radius, space, useColors } from '../../theme';
 import { useWindowShape } from '../../theme/windowShape';
+import { clamp } from '../../utils/numbers';
 import { counterName } from '../../utils/tasbih/counter';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
-const SIZE = 220;
+const SIZE = { min: 144, max: 220 };
+/** The height that the rest of the screen needs, upright and on its side. */
+const REST_HEIGHT = { tall: 440, low: 240 };
 const STROKE = 10;
-const HALO = 20;
-const TRACK = { cx: SIZE / 2, cy: SIZE / 2, r: (SIZE - STROKE) / 2, strokeWidth: STROKE };
-const CIRCUMFERENCE = 2 * Math.PI * TRACK.r;
 
 /** The name, the ring and the count. All the space around them counts a tap too. */
 export default function CounterRing({ counter }) {
@@ -21,14 +21,23 @@ export default function CounterRing({ counter }) {
   const { id, count, target } = counter;
   const reached = count >= target;
   const tone = reached ? 'goldText' : 'accent';
-  const halo = { backgroundColor: reached ? colors.goldFill : colors.selected };
   const { isLow } = useWindowShape();
   const caption = isLow ? styles.beside : styles.stacked;
+  const room = useWindowDimensions().height - REST_HEIGHT[isLow ? 'low' : 'tall'];
+  const size = clamp(room, SIZE.min, SIZE.max);
+  const scale = size / SIZE.max;
+  const track = { cx: size / 2, cy: size / 2, r: (size - STROKE) / 2, strokeWidth: STROKE };
+  const circumference = 2 * Math.PI * track.r;
+  const halo = {
+    width: size * 1.18,
+    height: size * 1.18,
+    backgroundColor: reached ? colors.goldFill : colors.selected,
+  };
   return (
     <Pressable
       testID="tasbih-tap"
       role="button"
-      style={[styles.area, isLow && styles.low]}
+      style={[styles.area, { gap: scale < 1 ? space.xs : space.lg }, isLow && styles.low]}
       onPress={() => countOne(id)}
     >
       {({ pressed }) => (
@@ -43,22 +52,22 @@ export default function CounterRing({ counter }) {
             {counterName(t, counter)}
           </AppText>
           <View style={[styles.halo, halo, pressed && styles.pressed]}>
-            <Svg width={SIZE} height={SIZE} style={styles.ring}>
-              <Circle {...TRACK} fill={colors.card} stroke={colors.border} />
+            <Svg width={size} height={size} style={styles.ring}>
+              <Circle {...track} fill={colors.card} stroke={colors.border} />
               {count > 0 ? (
                 <Circle
-                  {...TRACK}
+                  {...track}
                   fill="none"
                   stroke={reached ? colors.gold : colors.accent}
                   strokeLinecap="round"
-                  strokeDasharray={[CIRCUMFERENCE * Math.min(1, count / target), CIRCUMFERENCE]}
+                  strokeDasharray={[circumference * Math.min(1, count / target), circumference]}
                 />
               ) : null}
             </Svg>
             <AppText
               testID="tasbih-count"
               variant="display"
-              size={count < 10_000 ? 56 : 42}
+              size={Math.round((count < 10_000 ? 56 : 42) * scale)}
               tone={tone}
               allowFontScaling={false}
               style={styles.count}
@@ -86,16 +95,14 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.lg,
-    padding: space.lg,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
     userSelect: 'none',
   },
-  low: { flexDirection: 'row', paddingTop: 0 },
+  low: { flexDirection: 'row' },
   beside: { flex: 1 },
   stacked: { alignSelf: 'stretch' },
   halo: {
-    width: SIZE + 2 * HALO,
-    height: SIZE + 2 * HALO,
     borderRadius: radius.pill,
     alignItems: 'center',
     justifyContent: 'center',

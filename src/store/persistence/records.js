@@ -1,6 +1,5 @@
 import { create } from 'zustand';
-import { readRows, writeRow } from '../../services/storage';
-import { watchRowChanges } from '../../services/storageChanges';
+import { eraseRows, readRows, watchRowChanges, writeRow } from '../../services/storage';
 import { decodeRecord, encodeRecord } from '../../utils/storage/record';
 
 const ASIDE_PREFIX = 'aside/';
@@ -88,11 +87,8 @@ export function flushRecords() {
 
 async function writeUnsaved() {
   const failed = new Set();
-  const next = () => [...unsaved].find(([, toText]) => !failed.has(toText));
-  // Changes made in one tick are written once.
-  await Promise.resolve();
-  for (let change = next(); change; change = next()) {
-    const [key, toText] = change;
+  const due = () => [...unsaved].filter(([, toText]) => !failed.has(toText));
+  async function write([key, toText]) {
     try {
       if (awaitingCopy.has(key)) await setAside(key);
       await putRow(key, toText());
@@ -101,6 +97,9 @@ async function writeUnsaved() {
       failed.add(toText);
     }
   }
+  // Changes made in one tick are written once, and all set out together in case the app closes.
+  await Promise.resolve();
+  while (due().length > 0) await Promise.all(due().map(write));
   saving = null;
   useStorageStatus.setState({ saveFailed: unsaved.size > 0 });
   return unsaved.size === 0;
@@ -129,13 +128,21 @@ function resetOwners() {
 export async function eraseRecords() {
   unsaved.clear();
   await saving;
-  for (const key of (await readRows()).keys()) await putRow(key, undefined);
+  await eraseRows();
+  rows = new Map();
   resetOwners();
 }
 
-watchRowChanges((key, text) => {
-  if (!isReady()) return;
+function takeChange(key, text) {
+  if (!isReady() || text === rows.get(key)) return;
   rememberRow(key, text);
   const owner = owners.find(({ owns }) => owns(key));
   if (owner && !unsaved.has(key)) owner.onChange(key, readRecord(key, owner));
-});
+}
+
+/** Loads the stores, and keeps them in step with other tabs. Returns a function that stops it. */
+export function startStores() {
+  const stop = watchRowChanges(takeChange);
+  loadStores();
+  return stop;
+}

@@ -1,22 +1,16 @@
 import { create } from 'zustand';
 import { registerOwner, saveRecord } from './records';
 
-/** Calls `save` on each change of the store, except those made through the function it returns. */
-function saveChanges(store, save) {
-  let restored;
-  store.subscribe((state, previous) => {
-    if (state !== restored) save(state, previous);
-  });
-  return (state) => {
-    restored = state;
-    store.setState(state, true);
-  };
-}
-
 /** A zustand store of plain data that is kept as one record. */
 export function createPersistedStore({ key, schema, defaults }) {
   const store = create(() => defaults);
-  const restore = saveChanges(store, (state) => saveRecord(key, schema, state));
+  const { setState } = store;
+  const restore = (state) => setState(state, true);
+  store.setState = (...change) => {
+    const before = store.getState();
+    setState(...change);
+    if (store.getState() !== before) saveRecord(key, schema, store.getState());
+  };
   registerOwner({
     schema,
     defaults,
@@ -30,9 +24,10 @@ export function createPersistedStore({ key, schema, defaults }) {
 /**
  * A zustand store of `{ [id]: data }` that keeps one record for each id, so that a write costs
  * one entry and damage costs one entry. Change it with `store.put(id, data)`, where undefined
- * removes the entry. `defaults` supplies the fields that an older entry lacks.
+ * removes the entry. `defaults` supplies the fields that an older entry lacks. When another tab
+ * writes an entry, `merge(ours, theirs)` can restore a change that the tab had not yet seen.
  */
-export function createPersistedCollection({ name, schema, defaults }) {
+export function createPersistedCollection({ name, schema, defaults, merge }) {
   const prefix = `${name}/`;
   const idOf = (key) => key.slice(prefix.length);
   // Ids come from catalogs and imported files, so `constructor` must be an id like any other.
@@ -50,6 +45,14 @@ export function createPersistedCollection({ name, schema, defaults }) {
     saveRecord(prefix + id, schema, data);
     setEntry(id, data);
   };
+
+  function takeEntry(id, theirs) {
+    const ours = store.getState()[id];
+    const merged = merge && ours && theirs ? merge(ours, theirs) : theirs;
+    if (merged === theirs) setEntry(id, theirs);
+    else store.put(id, merged);
+  }
+
   registerOwner({
     schema,
     defaults,
@@ -59,7 +62,7 @@ export function createPersistedCollection({ name, schema, defaults }) {
         byId(Object.fromEntries(entries.map(([key, data]) => [idOf(key), data]))),
         true,
       ),
-    onChange: (key, data) => setEntry(idOf(key), data),
+    onChange: (key, data) => takeEntry(idOf(key), data),
   });
   return store;
 }

@@ -3,7 +3,6 @@ import { Share } from 'react-native';
 import { toggleAyahBookmark } from '../../../src/store/bookmarks';
 import { deleteVolumes } from '../../../src/store/downloads';
 import { useSearch } from '../../../src/store/search';
-import { hideToast } from '../../../src/store/toast';
 import { bookmarksRecord, unlistedVolume } from '../../support/bookmarks';
 import { SEARCHABLE_BOOK, volumeWithText } from '../../support/searchableBook';
 import { storageDevice } from '../standins/asyncStorage';
@@ -25,8 +24,6 @@ async function openReader(page) {
   await launchApp(`/read/wells-1?page=${page}`);
   await pdfLoaded();
 }
-
-beforeEach(() => hideToast());
 
 test('a note is held to 200 characters, and is lost neither by Cancel nor by a double tap', async () => {
   await openReader(5);

@@ -45,6 +45,10 @@ export default {
     stored.set(key, text);
     storageDevice.writes.push([key, text]);
   },
+  async multiRemove(keys) {
+    const stored = await rows();
+    keys.forEach((key) => stored.delete(key));
+  },
   async removeItem(key) {
     (await rows()).delete(key);
   },

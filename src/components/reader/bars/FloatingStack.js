@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
 import { jumpToMatch } from '../../../store/reader/jumps';
 import { useToast } from '../../../store/toast';
-import { space, TOUCH_TARGET } from '../../../theme';
+import { space } from '../../../theme';
 import { chapterAt, labelAt } from '../../../utils/reader/place';
 import AppText from '../../AppText';
 import ChapterTitle from '../ChapterTitle';
@@ -35,7 +35,7 @@ export default function FloatingStack() {
   const showsMatch = useSitting((sitting) => sitting.lastMatch?.volumeId === volume.id);
   const overlay = useReader((state) => state.overlay);
   const isScrubbing = useReader((state) => state.scrubbedPage !== null);
-  const hasToast = useToast((state) => state.toast !== null);
+  const toastHeight = useToast((state) => state.height);
 
   function renderCards() {
     if (isScrubbing) return <ScrubberPreview />;
@@ -51,7 +51,11 @@ export default function FloatingStack() {
     );
   }
 
-  return <View style={[styles.stack, hasToast && styles.aboveToast]}>{renderCards()}</View>;
+  return (
+    <View style={[styles.stack, toastHeight > 0 && { paddingBottom: toastHeight + space.xl }]}>
+      {renderCards()}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -67,5 +71,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
-  aboveToast: { paddingBottom: TOUCH_TARGET + space.xl },
 });
