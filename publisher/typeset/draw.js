@@ -1,9 +1,9 @@
 import { PDFName } from '@cantoo/pdf-lib';
 import { plainBlock } from '../text/runs.js';
-import { EM } from './fonts.js';
 import { linesOf } from './lines.js';
+import { LINE_END } from './shape.js';
 import { HEAD, INKS, ORNAMENT_HEIGHT, PAGE } from './styles.js';
-import { embedFont, toThousandths } from './volumeFont.js';
+import { embedFont, widened, WIDENING } from './volumeFont.js';
 
 /** The share of a line's pitch that lies above its baseline. */
 const ABOVE_BASELINE = 0.66;
@@ -57,26 +57,27 @@ function layOut({ head, lines, spacing, drop = 0 }, height) {
 
 /** One operator shows a whole line, unless its ink changes. */
 function contentOf({ placed, rules }, strings) {
-  let content = `${FILLS.rule} ${rules.join(' ')} BT`;
+  let content = `${FILLS.rule} ${rules.join(' ')} BT ${100 / WIDENING} Tz`;
   const current = { x: 0, y: 0 };
   for (const { line, y: baseline } of placed) {
     if (line.size !== current.size) {
-      content += ` /F ${rounded((line.size * EM.embedded) / EM.source, 3)} Tf`;
+      content += ` /F ${rounded(line.size, 2)} Tf`;
     }
     const [x, y] = [rounded(line.left), rounded(baseline)];
     content += `\n${numbers(x - current.x, y - current.y)} Td`;
     Object.assign(current, { x, y, size: line.size });
 
-    const afterSpace = line.stretch ? `)${-toThousandths(line.stretch)}(` : '';
+    const afterSpace = line.stretch ? `)${-widened(line.stretch)}(` : '';
     for (const [at, { shaped, isSpace }] of line.pieces.entries()) {
       // A space goes with the word after it: PDFium drops a stretch that ends an operator.
       const { ink } = line.pieces[isSpace ? at + 1 : at] ?? current;
       const changesInk = ink !== current.ink;
       if (changesInk) content += `${at > 0 ? ')]TJ' : ''} ${FILLS[(current.ink = ink)]}`;
       if (changesInk || at === 0) content += '[(';
+      if (at === 0) content += strings.get(LINE_END);
       content += strings.get(shaped) + (isSpace ? afterSpace : '');
     }
-    content += ')]TJ';
+    content += `${strings.get(LINE_END)})]TJ`;
   }
   return Buffer.from(`${content} ET`, 'latin1');
 }
@@ -86,8 +87,10 @@ export function drawPages(document, pages, height) {
   const { context, catalog } = document;
   const layouts = pages.map((page) => layOut(page, height));
   const uses = new Map();
+  const use = (shaped) => uses.set(shaped, (uses.get(shaped) ?? 0) + 1);
   for (const { line } of layouts.flatMap(({ placed }) => placed)) {
-    for (const { shaped } of line.pieces) uses.set(shaped, (uses.get(shaped) ?? 0) + 1);
+    use(LINE_END);
+    for (const { shaped } of line.pieces) use(shaped);
   }
   const font = embedFont(context, uses);
   // The pages inherit their size and their font, which leaves little to read on the way to one.

@@ -2,12 +2,8 @@ import { readFileSync } from 'node:fs';
 import { createFont } from 'fonteditor-core';
 import * as harfbuzz from 'harfbuzzjs';
 
-/**
- * Font units to the em, in the source fonts and in a volume's own. PDFium caches glyphs only up to
- * 50 pixels to the em, which 19 pt passes on a phone. A smaller em at a smaller size draws the
- * same letters from that cache.
- */
-export const EM = { source: 1000, embedded: 625 };
+/** Font units to the em, in all of these fonts. A PDF gives widths in the same units. */
+export const EM = 1000;
 
 function faceOf(file) {
   const bytes = readFileSync(new URL(import.meta.resolve(`@expo-google-fonts/${file}.ttf`)));

@@ -105,7 +105,7 @@ function place(words, { space, room, unit }, style, isLast) {
  */
 export function linesOf(block, style = STYLES[block.kind]) {
   const text = textOf(block);
-  const unit = style.size / EM.source;
+  const unit = style.size / EM;
   const room = (PAGE.width - 2 * (PAGE.side + style.inset)) / unit;
   const space = shaperFor(style, style.rtl)(' ').width;
   const vowelled = text.match(VOWEL_MARKS)?.length > text.length * VOWELLED.share;

@@ -4,7 +4,7 @@ import { EM, FONTS } from './fonts.js';
 const MISSING_GLYPH = 0;
 const REMEMBERED_WORDS = 100_000;
 /** Poppler takes a character within a tenth of an em of the one before it for an overprint. */
-const LEAST_WIDTH = Math.ceil(EM.embedded * 0.11);
+const LEAST_WIDTH = EM * 0.105;
 
 const buffer = new harfbuzz.Buffer();
 const shapers = new Map();
@@ -16,6 +16,9 @@ function glyphOf(character, width, parts) {
   if (!knownGlyphs.has(key)) knownGlyphs.set(key, { character, width, parts });
   return knownGlyphs.get(key);
 }
+
+/** A space of no width for both ends of a line. PDFium joins lines that end in wide letters. */
+export const LINE_END = { glyphs: [glyphOf(' ', 0, [])], width: 0 };
 
 /** HarfBuzz's output as clusters `{ start, parts, right }`, from left to right. */
 function clustersOf(face) {

@@ -1,10 +1,11 @@
 // A volume has one font, made of the glyphs that it shows. Marks and kerning are part of those
 // glyphs, so a line is one string, and a reader has next to nothing to parse.
+import { hash } from 'node:crypto';
 import { PDFString } from '@cantoo/pdf-lib';
 import { createFont } from 'fonteditor-core';
 import { EM } from './fonts.js';
 
-const NAME = 'VOLUME+Typeset';
+const FAMILY = 'Typeset';
 const MOST_GLYPHS = 0xffff;
 /** The reach of a line above and below its baseline, in font units. A selection is this tall. */
 const [ASCENT, DESCENT] = [1000, -500];
@@ -12,8 +13,12 @@ const SYMBOLIC = 4;
 const CMAP_SECTION = 100;
 const NO_INK = { xMin: 0, yMin: 0, xMax: 0, yMax: 0, leftSideBearing: 0, advanceWidth: 0 };
 
-/** Font units as the thousandths of an em in which a PDF gives widths. */
-export const toThousandths = (units) => Math.round((units * 1000) / EM.embedded);
+/**
+ * Glyphs are stored this much too wide, and pages narrow them again. PDFium caches glyphs only
+ * while an em is at most 50 pixels wide, which 19 pt passes on a phone.
+ */
+export const WIDENING = 1.6;
+export const widened = (units) => Math.round(units * WIDENING);
 
 /** PDFium remembers the bounds of only the first 256 codes, and looks up widths from the first. */
 function commonestFirst(uses) {
@@ -24,46 +29,64 @@ function commonestFirst(uses) {
   return [...counts].sort((a, b) => b[1] - a[1]).map(([glyph]) => glyph);
 }
 
-/** A TrueType file: the missing glyph, then `glyphs`, then the outlines of which they are made. */
-function fontFile(glyphs) {
+function widenedOutline({ contours, xMin, yMin, xMax, yMax }) {
+  return {
+    contours: contours.map((points) => points.map((point) => ({ ...point, x: widened(point.x) }))),
+    ...{ xMin: widened(xMin), yMin, xMax: widened(xMax), yMax },
+    leftSideBearing: widened(xMin),
+    advanceWidth: 0,
+  };
+}
+
+/** The missing glyph, then `glyphs`, then the outlines of which those are made. */
+function glyphTable(glyphs) {
   const outlines = new Map();
+  function outlineOf(source) {
+    if (!outlines.has(source)) {
+      const glyphIndex = 1 + glyphs.length + outlines.size;
+      outlines.set(source, { ...widenedOutline(source), glyphIndex });
+    }
+    return outlines.get(source);
+  }
   function compose({ width, parts }) {
+    const advanceWidth = widened(width);
     const inked = parts
-      .map(({ face, id, x, y }) => ({ outline: face.tables.glyf[id], x, y }))
-      .filter(({ outline }) => outline.contours?.length > 0);
-    if (inked.length === 0) return { ...NO_INK, advanceWidth: width };
-    const glyfs = inked.map(({ outline, x, y }) => {
-      if (!outlines.has(outline)) outlines.set(outline, 1 + glyphs.length + outlines.size);
-      return {
-        glyphIndex: outlines.get(outline),
-        transform: { a: 1, b: 0, c: 0, d: 1, e: x, f: y },
-      };
-    });
+      .filter(({ face, id }) => face.tables.glyf[id].contours?.length > 0)
+      .map(({ face, id, x, y }) => ({
+        outline: outlineOf(face.tables.glyf[id]),
+        x: widened(x),
+        y,
+      }));
+    if (inked.length === 0) return { ...NO_INK, advanceWidth };
+    const glyfs = inked.map(({ outline: { glyphIndex }, x, y }) => ({
+      glyphIndex,
+      transform: { a: 1, b: 0, c: 0, d: 1, e: x, f: y },
+    }));
     const edges = (edge, axis) => inked.map((part) => part.outline[edge] + part[axis]);
     const [xMin, yMin] = [Math.min(...edges('xMin', 'x')), Math.min(...edges('yMin', 'y'))];
     const [xMax, yMax] = [Math.max(...edges('xMax', 'x')), Math.max(...edges('yMax', 'y'))];
-    const metrics = { xMin, yMin, xMax, yMax, leftSideBearing: xMin, advanceWidth: width };
-    return { compound: true, glyfs, ...metrics };
+    return { compound: true, glyfs, xMin, yMin, xMax, yMax, leftSideBearing: xMin, advanceWidth };
   }
+  return [NO_INK, ...glyphs.map(compose)].concat([...outlines.values()]);
+}
 
+function trueTypeFile(glyphs) {
   const font = createFont();
   const tables = font.get();
-  tables.glyf = [NO_INK, ...glyphs.map(compose)].concat(
-    [...outlines.keys()].map((outline) => ({ ...outline, unicode: undefined })),
-  );
+  tables.glyf = glyphTable(glyphs);
   if (tables.glyf.length > MOST_GLYPHS) {
     throw new Error(`a volume needs more than the ${MOST_GLYPHS} glyphs that a font holds`);
   }
   const faces = [...new Set(glyphs.flatMap(({ parts }) => parts.map(({ face }) => face)))];
   const notices = (field) => [...new Set(faces.map((face) => face.tables.name[field]))].join(' ');
   tables.name = {
-    fontFamily: NAME,
-    postScriptName: NAME,
+    fontFamily: FAMILY,
+    postScriptName: FAMILY,
     copyright: notices('copyright'),
     licence: notices('licence'),
   };
   const { created } = faces[0].tables.head;
-  Object.assign(tables.head, { unitsPerEm: EM.embedded, created, modified: created });
+  Object.assign(tables.head, { unitsPerEm: EM, created, modified: created });
   Object.assign(tables.hhea, { ascent: ASCENT, descent: DESCENT });
   // Format 3 names no glyphs.
   tables.post.format = 3;
@@ -90,17 +113,26 @@ function unicodeMap(glyphs) {
   ].join('\n');
 }
 
+/** Six capitals that tell this font from another volume's, for readers that cache fonts by name. */
+const subsetTag = (bytes) =>
+  String.fromCharCode(
+    ...hash('sha256', bytes, 'buffer')
+      .subarray(0, 6)
+      .map((byte) => 65 + (byte % 26)),
+  );
+
 function register(context, glyphs) {
-  const { bytes, bounds } = fontFile(glyphs);
+  const { bytes, bounds } = trueTypeFile(glyphs);
+  const name = `${subsetTag(bytes)}+${FAMILY}`;
   const add = (fields) => context.register(context.obj(fields));
   const descriptor = add({
     Type: 'FontDescriptor',
-    FontName: NAME,
+    FontName: name,
     Flags: SYMBOLIC,
-    FontBBox: [bounds.xMin, bounds.yMin, bounds.xMax, bounds.yMax].map(toThousandths),
-    Ascent: toThousandths(ASCENT),
-    Descent: toThousandths(DESCENT),
-    CapHeight: 1000,
+    FontBBox: [bounds.xMin, bounds.yMin, bounds.xMax, bounds.yMax],
+    Ascent: ASCENT,
+    Descent: DESCENT,
+    CapHeight: 650,
     ItalicAngle: 0,
     StemV: 80,
     // Not compressed: PDFium reads it anew whenever it loads a page while no other is open.
@@ -109,7 +141,7 @@ function register(context, glyphs) {
   const descendant = add({
     Type: 'Font',
     Subtype: 'CIDFontType2',
-    BaseFont: NAME,
+    BaseFont: name,
     CIDSystemInfo: {
       Registry: PDFString.of('Adobe'),
       Ordering: PDFString.of('Identity'),
@@ -117,12 +149,12 @@ function register(context, glyphs) {
     },
     FontDescriptor: descriptor,
     CIDToGIDMap: 'Identity',
-    W: [1, glyphs.map(({ width }) => toThousandths(width))],
+    W: [1, glyphs.map(({ width }) => widened(width))],
   });
   return add({
     Type: 'Font',
     Subtype: 'Type0',
-    BaseFont: NAME,
+    BaseFont: name,
     Encoding: 'Identity-H',
     DescendantFonts: [descendant],
     ToUnicode: context.register(context.flateStream(unicodeMap(glyphs))),
