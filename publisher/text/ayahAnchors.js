@@ -204,7 +204,7 @@ function breakBefore({ at, lead }, longestLead = LONGEST_LEAD) {
   if (sinceQuotation === lead && lead.length <= longestLead) return at - lead.length;
   const sentence = /[.؟] ([^.؟]*)$/.exec(sinceQuotation)?.[1];
   if (sentence?.length <= longestLead) return at - sentence.length;
-  return at - /(?<!\S)(?:و?قوله(?: تعالى)?:? |\S*)$/.exec(sinceQuotation)[0].length;
+  return at - /(?<!\S)(?:(?:إلى |و)?قوله(?: تعالى)?:? |\S*)$/.exec(sinceQuotation)[0].length;
 }
 
 /** Opens a paragraph at each anchor, so that a jump to an ayah shows no other in its place. */

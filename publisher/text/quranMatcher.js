@@ -122,6 +122,7 @@ export function createQuranMatcher(surahs) {
     for (; at < signs.length; from++, at++) {
       const isRead = from === letters.length;
       if (isRead && (signs[at] === ' ' || partEnds.has(at))) return at;
+      if (isRead && signs[at] === 'n') break;
       const sign = SIGNS[signs[at]];
       const fits = !isRead && (sign?.letters ?? signs[at]).includes(letters[from]);
       if (sign?.optional) {

@@ -15,6 +15,7 @@ const TELLING_LETTERS = 12;
 const RECENT_QUOTATIONS = 6;
 /** For each of its letters, a phrase may lie this many letters further on. */
 const SKIP_PER_LETTER = 15;
+const IN_DOUBT = /^"|^.[^و].$|^\P{L}*\p{L}\P{L}*[٠-٩]/u;
 const MOST_AYAT_ELIDED = 20;
 
 /** Where a quotation begins in the Quran. It has no place unless every part of it has one. */
@@ -41,7 +42,8 @@ function changesIn(text, match, isTafsir) {
     const isTelling = quoted.startsWith('﴿') || lettersOf(quoted).length >= TELLING_LETTERS;
     if (isTelling) return places.find(carriesOn) ?? places[0];
     // Two straight marks may as well be the end of one quotation and the start of the next.
-    return quoted.startsWith('"') ? undefined : places.find(carriesOn);
+    // A lone letter or a number is more likely an abbreviation or a call to a footnote.
+    return IN_DOUBT.test(quoted) ? undefined : places.find(carriesOn);
   }
 
   function reset(start, end, style, [opening, closing]) {

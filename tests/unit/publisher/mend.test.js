@@ -96,6 +96,19 @@ test("a tafsir's parentheses become Quran where they are, and a short word only 
   assert.equal(await quranIn(body), '');
 });
 
+test('an abbreviation after a quotation is not Quran', async () => {
+  const opening = ayah(2, 85, 0, -2);
+  assert.equal(await quranIn(`# (${opening}) عن خالد (ع) (و 2)`, {}, 'tafseer'), `﴿${opening}﴾`);
+});
+
+test('the number that a title or a lost footnote leaves behind goes', async () => {
+  assert.deepEqual(await textsOf('# ذهب 50 55\n# < <\n# | يونس : ( 50 ) رجع\n# ﴿قام﴾ (3.'), [
+    'ذهب',
+    'يونس: (٥٠) رجع',
+    '«قام».',
+  ]);
+});
+
 test('two ayat with a star between them are not set as verse', async () => {
   const blocks = await read(`# ${ayah(88, 4)} * ${ayah(88, 5)}`);
   assert.deepEqual(
