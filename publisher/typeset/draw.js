@@ -87,10 +87,10 @@ export function drawPages(document, pages, height) {
   const { context, catalog } = document;
   const layouts = pages.map((page) => layOut(page, height));
   const uses = new Map();
-  const use = (shaped) => uses.set(shaped, (uses.get(shaped) ?? 0) + 1);
+  const count = (shaped) => uses.set(shaped, (uses.get(shaped) ?? 0) + 1);
   for (const { line } of layouts.flatMap(({ placed }) => placed)) {
-    use(LINE_END);
-    for (const { shaped } of line.pieces) use(shaped);
+    count(LINE_END);
+    for (const { shaped } of line.pieces) count(shaped);
   }
   const font = embedFont(context, uses);
   // The pages inherit their size and their font, which leaves little to read on the way to one.
