@@ -9,7 +9,7 @@ import { WORKS } from './works.js';
 // Prints what each work's anchors reach. With --docs it also rewrites that table in the manual.
 
 const PAGE = path.join(ROOT, 'docs/book-sources.md');
-const TABLE = /(?<=<!-- coverage -->\n\n)(?:\|.*\n)*/;
+const TABLE = /(?<=<!-- coverage -->\n)\n?(?:\|.*\n)*/;
 
 const numbersCell = (numbers) =>
   numbers
@@ -26,7 +26,7 @@ try {
   const table = markdownTable([['work', 'numbers', 'ayat', 'narrators'], ...rows]);
   console.log(table);
   if (process.argv.includes('--docs')) {
-    await writeFile(PAGE, (await readFile(PAGE, 'utf8')).replace(TABLE, `${table}\n`));
+    await writeFile(PAGE, (await readFile(PAGE, 'utf8')).replace(TABLE, `\n${table}\n`));
   }
 } catch (error) {
   console.error(error.message);

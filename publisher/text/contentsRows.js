@@ -5,7 +5,8 @@ import { isNameless, openingWords } from './titles.js';
 const unvowelled = (text) => text.replace(/\p{M}/gu, '');
 
 /** A hadith's own words follow its chain of narrators, whose end some sources mark with a star. */
-const CHAIN = /^\P{L}*و?(?:حدثن|أخبرن|أنبأن|نا |ثنا |عن |[^:]{0,60}، عن )/u;
+const CHAIN =
+  /^\P{L}*و?(?:حدثن|أخبرن|أنبأن|نا |ثنا |عن |[^:]{0,60}، عن |[^:]{0,90} عن [^:]{0,60} عن )/u;
 const CHAIN_END = new RegExp(
   `${STAR}|عليه و(?:آله و)?سلم|عليهم?ا? السلام|رضي الله عنه[ما]{0,2}(?![ ،-]+عن )`,
 );
@@ -22,8 +23,10 @@ function afterChain(text) {
 }
 
 /** The number that a block opens with, if any, and the first words that tell it from others. */
-function openingOf(block) {
-  const [, number = '', rest] = /^([٠-٩]+ )?(?:٭ )?([^]*)/.exec(unvowelled(textOf(block)));
+export function openingOf(block) {
+  const [, number = '', rest] = /^((?:[٠-٩]+[a-z]*،? )+)?(?:٭ )?([^]*)/.exec(
+    unvowelled(textOf(block)),
+  );
   const text = afterChain(rest.replace(/^بسم الله الرحمن الرحيم\P{L}+(?=\p{L})/u, ''));
   const words = openingWords(text).replace(/[ ،:.؛٭-]+$/, '');
   return `${number}${words}${text.length > words.length + 1 ? '…' : ''}`;

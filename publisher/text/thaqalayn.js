@@ -1,3 +1,4 @@
+import { openingOf } from './contentsRows.js';
 import { numberAnchor } from './numbers.js';
 import { textOf } from './runs.js';
 import { headingBlocks, numberedBlocks, passageBlocks, withoutVowels } from './vowelled.js';
@@ -23,9 +24,9 @@ function inOrder(records) {
 }
 
 /** An untitled hadith or saying, listed by its number. */
-function itemBlocks(text, anchor) {
+function itemBlocks(text, anchor, titleOf = (block) => withoutVowels(textOf(block))) {
   const [opening, ...rest] = numberedBlocks(text.replace(BEFORE_TEXT, ''), [anchor]);
-  const title = withoutVowels(textOf(opening));
+  const title = titleOf(opening);
   return [{ ...opening, listings: [{ title, depth: 2, isItem: true }] }, ...rest];
 }
 
@@ -38,7 +39,7 @@ function titledBlocks(text, anchor) {
 /** Reads a book of Thaqalayn whose records are its hadith, as one volume. */
 export function readNumberedHadiths(source) {
   const blocks = inOrder(JSON.parse(source)).flatMap(({ arabicText }, at) =>
-    itemBlocks(arabicText, numberAnchor(at + 1)),
+    itemBlocks(arabicText, numberAnchor(at + 1), openingOf),
   );
   return [{ number: 1, sheets: [{ label: null, blocks }] }];
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { WORKS } from '../../../publisher/works.js';
+import { OTHER_NAMES, WORKS } from '../../../publisher/works.js';
 import { matchBooks, searchBooks } from '../../../src/utils/library/search.js';
 import { booksInSection, inTitleOrder } from '../../../src/utils/library/sections.js';
 
@@ -65,12 +65,19 @@ const EVERYDAY_NAMES = {
   'tafsir-al-jalalayn': ['Jalaluddin Suyuti'],
   'tafsir-abd-al-razzaq': ['عبدالرزاق', 'Abdul Razzaq', 'Abdurrazzaq'],
   'sirat-ibn-hisham': ['Sirat Ibn Hisham', 'سیرت ابن ہشام'],
-  'usul-al-kafi': ['Kitab al-Kafi'],
+  'usul-al-kafi': ['Kitab al-Kafi', 'al-Kafi', 'الکافی', 'اصول کافی'],
+  'sunan-abi-dawud': ['Abu Dawood', 'ابو داؤد'],
+  'arbaun-al-nawawi': ['40 hadith', 'اربعین نووی'],
+  'sahifa-sajjadiyya': ['صحیفہ کاملہ', 'Sahifa Sajjadia'],
   'sunan-al-nasai': ['Sunan an Nasai'],
   'riyad-al-salihin': ['Riyadus Salihin'],
-  'jami-al-tirmidhi': ['Sunan al-Tirmidhi', 'جامع الترمذي'],
+  'jami-al-tirmidhi': ['Sunan al-Tirmidhi', 'جامع الترمذي', 'Tirmidhi', 'Tirmizi'],
 };
-const LIBRARY = inTitleOrder(WORKS);
+const LIBRARY = inTitleOrder(WORKS.map((work) => ({ ...work, otherNames: OTHER_NAMES[work.id] })));
+
+test('every other name belongs to a work', () => {
+  assert.equal(LIBRARY.filter((book) => book.otherNames).length, Object.keys(OTHER_NAMES).length);
+});
 
 test('the names that people use put their work first', () => {
   for (const [id, names] of Object.entries(EVERYDAY_NAMES)) {

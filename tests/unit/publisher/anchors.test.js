@@ -169,6 +169,19 @@ test('a cited number reaches its hadith', { skip }, async () => {
   }
 });
 
+test('the contents of the numbered works say what each row holds', { skip }, async () => {
+  const rowsOf = async (id) =>
+    blocksOf(await volumesOf(id)).flatMap((block) => block.listings.map(({ title }) => title));
+  for (const id of ['sahih-al-bukhari', 'sahih-muslim', 'nahj-al-balagha-numbered']) {
+    const bare = /^\P{L}*(?:باب|(?:وقال|ومن خطبة له) \(عليه السلام\))\P{L}*$/u;
+    assert.deepEqual(
+      (await rowsOf(id)).filter((title) => bare.test(title)),
+      [],
+    );
+  }
+  assert.match((await rowsOf('rawdat-al-kafi'))[298], /^٢٩٩ إن /);
+});
+
 const LAST_NUMBERS = {
   'sunan-abi-dawud': 5274,
   'jami-al-tirmidhi': 3956,
