@@ -1,24 +1,24 @@
 import { create } from 'zustand';
-import { compileQuery } from '../utils/search/pattern';
-import { pageText } from '../utils/volumeIndex/blocks';
-import { searchVolumes } from '../services/search/searchVolumes';
+import { listHits } from '../utils/search/hits';
+import { parseQuery } from '../utils/search/query';
 import { useShelf } from './shelf';
-import { openVolumeIndex } from './volumeIndex';
+import { searchShelf } from './volumeIndex';
 
-const NO_RESULTS = { status: 'idle', results: [], skipped: [], fraction: 0, current: null };
+const NO_RESULTS = {
+  status: 'idle',
+  sought: null,
+  results: [],
+  skipped: [],
+  fraction: 0,
+  current: null,
+};
 
 /**
  * The one search inside a book, which outlives the drawer and a change of volume. `status` is
- * 'idle', 'searching', 'stopped' or 'done'; `current` is the position of the result that is open.
+ * 'idle', 'searching', 'stopped' or 'done'; `sought` is the parsed `query`; a result is
+ * `{ volumeId, volumeNumber, page, kind }`; `current` is the position of the one that is open.
  */
 export const useSearch = create(() => ({ bookId: null, query: '', volumeIds: [], ...NO_RESULTS }));
-
-async function loadVolumeIndex(volumeId) {
-  const { labels, pageCount, blocksOf } = await openVolumeIndex(volumeId);
-  const pages = [];
-  for (let page = 1; page <= pageCount; page++) pages.push(pageText(await blocksOf(page)));
-  return { labels, pages };
-}
 
 let cancel = () => {};
 
@@ -33,21 +33,36 @@ function dropOutdated(shelf, previous) {
 /** Keeps the search true to the shelf. Returns a function that stops. */
 export const watchSearchedVolumes = () => useShelf.subscribe(dropOutdated);
 
+function showProgress(volumes, { found, skipped, searched, done }) {
+  const numbers = new Map(volumes.map(({ id, number }) => [id, number]));
+  const numbered = (item) => ({ ...item, volumeNumber: numbers.get(item.volumeId) });
+  const results = listHits(found).map(numbered);
+  // A later volume's better results come before the one that is open.
+  const open = useSearch.getState().results[useSearch.getState().current];
+  const isOpen = ({ volumeId, page }) => volumeId === open.volumeId && page === open.page;
+  useSearch.setState({
+    results,
+    current: open ? results.findIndex(isOpen) : null,
+    skipped: skipped.map(numbered),
+    fraction: searched / volumes.length,
+    status: done ? 'done' : 'searching',
+  });
+}
+
 /** Searches `volumes` of a book after `delayMs`, in place of any earlier search. */
 export function startSearch({ bookId, query, volumes, delayMs = 0 }) {
   cancel();
-  const pattern = compileQuery(query);
+  const sought = parseQuery(query);
   const volumeIds = volumes.map(({ id }) => id);
-  const status = pattern ? 'searching' : 'idle';
-  useSearch.setState({ ...NO_RESULTS, bookId, query, volumeIds, status });
-  if (!pattern) return;
+  const status = sought ? 'searching' : 'idle';
+  useSearch.setState({ ...NO_RESULTS, bookId, query, sought, volumeIds, status });
+  if (!sought) return;
 
   const controller = new AbortController();
-  const report = ({ done, ...found }) =>
-    useSearch.setState({ ...found, status: done ? 'done' : 'searching' });
   const { signal } = controller;
+  const report = (progress) => showProgress(volumes, progress);
   const timer = setTimeout(
-    () => searchVolumes({ volumes, pattern, loadIndex: loadVolumeIndex, signal, report }),
+    () => searchShelf({ query: sought, volumeIds, inBook: true, signal, report }),
     delayMs,
   );
   cancel = () => {

@@ -1,25 +1,81 @@
 import { readRanges, readText } from '../services/files';
 import { paced } from '../services/pace';
+import { searchVolumes } from '../services/search/searchVolumes';
+import { labelAt } from '../utils/reader/place';
+import { passageOf } from '../utils/search/marks';
 import { openIndex, remembering } from '../utils/volumeIndex/open';
+import { checkVolume } from './downloads';
 import { useShelf } from './shelf';
 
 /** An index of version 1 holds a volume's whole text, so only a few stay open. */
 const KEPT_INDEXES = 4;
 
-const openFile = remembering(async (name) => {
-  const index = await openIndex({
-    readRanges: (ranges) => readRanges(name, ranges),
-    readText: () => readText(name),
-    paced,
-  });
-  return { ...index, labels: await index.readLabels() };
-}, KEPT_INDEXES);
+/** A file that failed may be mended or fetched again under its name, so it is opened anew. */
+let openFile;
+function forgetFiles() {
+  openFile = remembering(
+    (name) =>
+      openIndex({
+        readRanges: (ranges) => readRanges(name, ranges),
+        readText: () => readText(name),
+        paced,
+      }),
+    KEPT_INDEXES,
+  );
+}
+forgetFiles();
+
+function reportFailure(volumeId) {
+  forgetFiles();
+  checkVolume(volumeId);
+}
 
 /**
  * Resolves to the index of a downloaded volume, or to null if it has none that can be opened:
- * `{ version, pageCount, hasText, labels, contents(), blocksOf(page), anchors() }`.
+ * `{ version, pageCount, hasText, labels, contents(), blocksOf(page), anchors() }`. The functions
+ * reject if the file is damaged, which is then fetched again.
  */
 export async function openVolumeIndex(volumeId) {
   const name = useShelf.getState()[volumeId]?.indexPath;
-  return name ? openFile(name).catch(() => null) : null;
+  if (!name) return null;
+  const reporting = (read) => (page) =>
+    read(page).catch((error) => {
+      reportFailure(volumeId);
+      throw error;
+    });
+  try {
+    const { version, pageCount, hasText, ...index } = await openFile(name);
+    return {
+      version,
+      pageCount,
+      hasText,
+      labels: await index.readLabels(),
+      contents: reporting(index.contents),
+      blocksOf: reporting(index.blocksOf),
+      anchors: reporting(index.anchors),
+    };
+  } catch {
+    reportFailure(volumeId);
+    return null;
+  }
+}
+
+function openForSearch(volumeId) {
+  const entry = useShelf.getState()[volumeId];
+  if (entry?.indexPath) return openFile(entry.indexPath);
+  return entry && !entry.volume.index ? 'noText' : 'notLoaded';
+}
+
+/** Searches downloaded volumes: `searchVolumes` has the options. */
+export const searchShelf = (options) =>
+  searchVolumes({ ...options, openIndex: openForSearch, onDamaged: reportFailure });
+
+/** Resolves to a hit's `{ label, block, offset, parts }`, or to null if it cannot be read. */
+export async function readPassage({ volumeId, page, kind }, query) {
+  const index = await openVolumeIndex(volumeId);
+  const pages = index && Promise.all([page - 1, page, page + 1].map(index.blocksOf));
+  const [before, blocks, after] = (await pages?.catch(() => null)) ?? [];
+  if (!blocks) return null;
+  const passage = await paced(() => passageOf(blocks, query, { kind, before, after }));
+  return { ...passage, label: labelAt(index.labels, page) };
 }

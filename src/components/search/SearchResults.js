@@ -12,21 +12,35 @@ import EmptyState from '../EmptyState';
 import ProgressBar from '../ProgressBar';
 import UnevenList from '../UnevenList';
 import Snippet from './Snippet';
+import usePassage from './usePassage';
 
-const ResultCard = memo(function ResultCard({ result, position, language, onJump }) {
+/** About as tall as a snippet, so that the list holds still while they are read. */
+const SNIPPET_ROOM = 96;
+
+const ResultCard = memo(function ResultCard({ result, sought, position, language, onJump }) {
   const nameOf = usePlaceName();
   const t = useT();
   const isCurrent = useSearch((state) => state.current === position);
+  const passage = usePassage(result, sought);
+  const place = nameOf({ page: result.page, label: passage?.label });
   function open() {
     Keyboard.dismiss();
     onJump(openResult(position));
   }
   return (
     <Card testID="search-result" selected={isCurrent} style={styles.card} onPress={open}>
-      <AppText variant="label" tone="accent">
-        {t('search.place', { number: result.volumeNumber, place: nameOf(result) })}
-      </AppText>
-      <Snippet result={result} language={language} />
+      <View style={styles.heading}>
+        <AppText variant="label" tone="accent">
+          {t('search.place', { number: result.volumeNumber, place })}
+        </AppText>
+        {result.kind === 'exact' ? null : (
+          <AppText testID="search-kind" variant="detail" tone="muted">
+            {t(`search.kind.${result.kind}`)}
+          </AppText>
+        )}
+      </View>
+      {passage ? <Snippet parts={passage.parts} language={language} /> : null}
+      {passage === undefined ? <View style={styles.awaited} /> : null}
     </Card>
   );
 });
@@ -91,6 +105,7 @@ function NothingFound({ onWiden }) {
 function ResultList({ results, language, onJump }) {
   // The drawer reopens at the result that is being read.
   const [openedAt] = useState(() => useSearch.getState().current ?? 0);
+  const sought = useSearch((state) => state.sought);
   return (
     <UnevenList
       screenful={4}
@@ -98,7 +113,13 @@ function ResultList({ results, language, onJump }) {
       firstIndex={openedAt}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
-        <ResultCard result={item} position={index} language={language} onJump={onJump} />
+        <ResultCard
+          result={item}
+          sought={sought}
+          position={index}
+          language={language}
+          onJump={onJump}
+        />
       )}
       ListHeaderComponent={SkippedVolumes}
       contentContainerStyle={styles.list}
@@ -124,6 +145,14 @@ export default function SearchResults({ language, onJump, onRestart, onWiden }) 
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, marginBottom: space.sm, padding: space.md },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  awaited: { height: SNIPPET_ROOM },
   status: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

@@ -1,55 +1,54 @@
-import { labelAt } from '../../utils/reader/place.js';
-import { scanPages } from '../../utils/search/scan.js';
+import { countHits } from '../../utils/search/hits.js';
+import { createLookUp } from '../../utils/search/lookUp.js';
+import { createScan } from '../../utils/search/scan.js';
+import { paced, pacedSteps } from '../pace.js';
 
-const SLICE_MS = 6;
 /** Each report redraws the list, so after the first results they are spaced out. */
 const REPORT_MS = 200;
 
-const nextTurn = () => new Promise((resolve) => setTimeout(resolve, 0));
-
-/** The volume's index, or why it cannot be searched. */
-async function readVolume(volume, loadIndex) {
-  const index = await loadIndex(volume.id).catch(() => null);
-  if (!index) return { problem: volume.index ? 'notLoaded' : 'noText' };
-  return index.pages.some((text) => text.trim()) ? { index } : { problem: 'noText' };
-}
-
 /**
- * Searches `volumes` in order, in slices that leave the screen live. `report` is given
- * `{ results, skipped, fraction, done }` as results are found, and never after `signal` aborts.
+ * Searches `volumeIds` in order, in slices that leave the screen live. `openIndex(id)` resolves to
+ * an open index or to why there is none ('noText' or 'notLoaded'), and rejects if it is damaged,
+ * which `onDamaged(id)` is told. One or two letters are found inside longer words only `inBook`.
+ *
+ * `report` is given `{ found, skipped, searched, done }` as results come, and never after `signal`
+ * aborts. `found` has `{ volumeId, count, counts, kinds }` for each volume with a hit, counted in
+ * pages, and `skipped` has `{ volumeId, problem }`.
  */
-export async function searchVolumes({ volumes, pattern, loadIndex, signal, report }) {
-  const results = [];
+export async function searchVolumes(options) {
+  const { query, volumeIds, inBook, openIndex, onDamaged, signal, report } = options;
+  const runSteps = (steps) => pacedSteps(steps, signal);
+  const lookUp = createLookUp(query, { inBook, runSteps });
+  let scan;
+  const found = [];
   const skipped = [];
   let reported = { at: Date.now(), count: 0 };
 
-  function send(fraction, done) {
-    reported = { at: Date.now(), count: results.length };
-    report({ results: [...results], skipped: [...skipped], fraction, done });
+  async function search(volumeId) {
+    const index = await paced(() => openIndex(volumeId));
+    if (typeof index === 'string') return { problem: index };
+    if (!index.hasText) return { problem: 'noText' };
+    if (index.version > 1) return { kinds: await lookUp(index) };
+    scan ??= createScan(query);
+    return { kinds: await runSteps(scan(index.texts)) };
   }
 
-  for (const [position, volume] of volumes.entries()) {
-    const { index, problem } = await readVolume(volume, loadIndex);
-    await nextTurn();
-    if (signal.aborted) return;
-    if (problem) {
-      skipped.push({ volumeNumber: volume.number, problem });
-      continue;
-    }
-    let sliceEnd = Date.now() + SLICE_MS;
-    for (const { hits, pagesDone } of scanPages(index.pages, pattern)) {
-      for (const hit of hits) {
-        const label = labelAt(index.labels, hit.page);
-        results.push({ volumeId: volume.id, volumeNumber: volume.number, label, ...hit });
-      }
-      const areFirst = reported.count === 0 && results.length > 0;
-      if (areFirst || Date.now() - reported.at >= REPORT_MS) {
-        send((position + pagesDone / index.pages.length) / volumes.length, false);
-      } else if (Date.now() < sliceEnd) continue;
-      await nextTurn();
-      if (signal.aborted) return;
-      sliceEnd = Date.now() + SLICE_MS;
-    }
+  function send(searched) {
+    reported = { at: Date.now(), count: found.length };
+    const done = searched === volumeIds.length;
+    report({ found: [...found], skipped: [...skipped], searched, done });
   }
-  send(1, true);
+
+  for (let at = 0; at < volumeIds.length; at++) {
+    const areFirst = reported.count === 0 && found.length > 0;
+    if (areFirst || Date.now() - reported.at >= REPORT_MS) send(at);
+    const volumeId = volumeIds[at];
+    const { kinds, problem } = await search(volumeId).catch(() => ({ problem: 'damaged' }));
+    if (signal.aborted) return;
+    if (problem === 'damaged') onDamaged(volumeId);
+    const hits = kinds && countHits(kinds);
+    if (problem) skipped.push({ volumeId, problem });
+    else if (hits.count > 0) found.push({ volumeId, ...hits, kinds });
+  }
+  send(volumeIds.length);
 }

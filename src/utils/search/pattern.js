@@ -1,4 +1,5 @@
 import { IGNORED, normalize, SEPARATORS, wordsOf } from '../text/normalize.js';
+import { splitNames } from '../volumeIndex/words.js';
 
 /** The blocks that hold other forms of a Latin or Arabic letter or digit. */
 const BLOCKS = [
@@ -47,8 +48,7 @@ const wordPattern = (word) => word.split('').map(letterPattern).join('');
  * spares a phone, which interprets JavaScript, from normalising megabytes of pages.
  */
 export function compileQuery(query) {
-  // Names such as عبد الله are written both apart and joined.
-  const words = wordsOf(query).flatMap((word) => word.replace(/عبد(?=ال)/, '$& ').split(' '));
+  const words = wordsOf(query).flatMap(splitNames);
   if (words.length === 0) return null;
   const parts = words.map((word, at) => {
     if (at === 0) return wordPattern(word);
@@ -57,3 +57,6 @@ export function compileQuery(query) {
   });
   return new RegExp(parts.join(''), 'g');
 }
+
+/** A pattern that finds any of these normalised words in text as it is printed. */
+export const compileWords = (words) => new RegExp(words.map(wordPattern).join('|'), 'g');

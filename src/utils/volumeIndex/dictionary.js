@@ -6,11 +6,12 @@
 //
 // To find part of a word, each run of three characters of a list, spaces included, is hashed to a
 // row, in which a bit stands for the bucket.
-import { bytesOf, pack } from './packing.js';
+import { bytesOf, pack, stringOf } from './packing.js';
+import { wordsIn } from './parts.js';
 
 const WORDS_A_BUCKET = 40;
 const ROW_COUNT = 1021;
-export const ROWS_A_PART = 8;
+const ROWS_A_PART = 8;
 const FAMILY = /^[وفبكلا]*(.+?)[هاتينومك]*$/;
 
 function hashOf(text) {
@@ -27,7 +28,7 @@ export const rowsOf = (text) =>
   Array.from({ length: text.length - 2 }, (_, at) => hashOf(text.slice(at, at + 3)) % ROW_COUNT);
 
 /** In 32-bit words. */
-export const rowLength = (bucketCount) => Math.ceil(bucketCount / 32);
+const rowLength = (bucketCount) => Math.ceil(bucketCount / 32);
 
 function writeNumber(bytes, number) {
   let rest = number;
@@ -66,5 +67,87 @@ export function encodeDictionary(positionsOf) {
   return {
     rows: rows.map((_, at) => new Uint8Array(bits.buffer, at * partLength * 4, partLength * 4)),
     buckets: buckets.map((words) => encodeBucket(words, positionsOf)),
+  };
+}
+
+export const rowPartOf = (row) => Math.floor(row / ROWS_A_PART);
+
+/** The buckets that have their bit in all of `rows`. `partWith(row)` gives a row's part. */
+export function bucketsWithBits(rows, partWith, bucketCount) {
+  const length = rowLength(bucketCount);
+  const shared = Array(length).fill(-1);
+  for (const row of rows) {
+    const bits = wordsIn(partWith(row));
+    const first = (row % ROWS_A_PART) * length;
+    for (let at = 0; at < length; at++) shared[at] &= bits[first + at];
+  }
+  const buckets = [];
+  for (let at = 0; at < length; at++) {
+    for (let bits = shared[at]; bits !== 0; bits &= bits - 1) {
+      const bucket = at * 32 + 31 - Math.clz32(bits & -bits);
+      if (bucket < bucketCount) buckets.push(bucket);
+    }
+  }
+  return buckets;
+}
+
+/** Reads numbers from `bytes[start]` up to `end`, or `most` of them, each added to the one before. */
+function readSums(bytes, start, end, most) {
+  const sums = [];
+  let count = 0;
+  let sum = 0;
+  let at = start;
+  while (at < end && count < most) {
+    let byte = bytes[at++];
+    sum += byte & 0x7f;
+    for (let shift = 7; byte > 0x7f; shift += 7) {
+      byte = bytes[at++];
+      sum += (byte & 0x7f) << shift;
+    }
+    sums[count++] = sum;
+  }
+  return { sums, end: at };
+}
+
+/**
+ * Its `collect` adds `{ fit, size, positions() }` to `found` for each word that holds one of the
+ * packed `needles` and has a fit. `size` is roughly the number of its positions.
+ */
+export function openBucket(bytes) {
+  const opening = readSums(bytes, 0, bytes.length, 1);
+  const listEnd = opening.end + opening.sums[0];
+  const list = stringOf(bytes.subarray(opening.end, listEnd));
+  let words;
+  let ends;
+  let decoded;
+
+  function groupOf(word, fit) {
+    if (!words) {
+      words = list.slice(1, -1).split(' ');
+      ends = readSums(bytes, listEnd, bytes.length, words.length);
+      decoded = [];
+    }
+    const at = words.indexOf(word);
+    const start = ends.end + (at > 0 ? ends.sums[at - 1] : 0);
+    const end = ends.end + ends.sums[at];
+    const positions = () => (decoded[at] ??= readSums(bytes, start, end, end).sums);
+    return { fit, size: end - start, positions };
+  }
+
+  return {
+    collect({ needles, fitOf }, found) {
+      const seen = [];
+      for (let next = 0; next < needles.length; next++) {
+        const needle = needles[next];
+        for (let at = list.indexOf(needle); at >= 0;) {
+          const end = list.indexOf(' ', at + 1);
+          const word = list.slice(list.lastIndexOf(' ', at) + 1, end);
+          const fit = next > 0 && seen.includes(word) ? 0 : fitOf(word);
+          seen.push(word);
+          if (fit) found.push(groupOf(word, fit));
+          at = list.indexOf(needle, end);
+        }
+      }
+    },
   };
 }

@@ -16,12 +16,12 @@ function readingsOf(printed) {
     let at = 0;
     return printed.replace(DAGGER_ALEF, () => ((chosen >> (at++ % daggers)) & 1 ? 'ا' : ''));
   });
-  return [...readings, printed.replace(/[وى]?\u0670/g, 'ا')];
+  return [...readings, printed.replace(/[وىی]?\u0670/g, 'ا')];
 }
 
 /** The spellings of each word that is printed as one: mostly one word, but four for ﷺ. */
 function spell(printed) {
-  const [words, ...others] = readingsOf(printed).map(wordsOf);
+  const [words, ...others] = readingsOf(printed.replace(/ﷺ/g, ' ﷺ ')).map(wordsOf);
   if (others.length === 0 && words.length === 1 && !words[0].includes('عبدال')) return [words];
   const readings = others.filter(({ length }) => length === words.length);
   return words.flatMap((word, at) => {

@@ -3,10 +3,15 @@ export default {
   'search.close': 'Hide the results',
   'search.listSeparator': ', ',
   'search.place': 'Vol. {number} · {place}',
+  'search.damaged': 'The text of this volume was damaged, and is being downloaded again.',
   'search.done': 'Found on {count} pages',
   'search.done.one': 'Found on 1 page',
   'search.field': 'Search in this book',
-  'search.hint': 'Type a word or a phrase. Vowel marks, hamza and punctuation need not match.',
+  'search.hint':
+    'Type a word or a phrase. Vowel marks, hamza and punctuation need not match. Quotation marks ask for the phrase alone.',
+  'search.kind.entry': 'Own entry',
+  'search.kind.near': 'Near match',
+  'search.kind.part': 'Part of a word',
   'search.next': 'Next result',
   'search.noResults': 'Not found. Try fewer words, or another spelling.',
   'search.noText': 'This volume has no text to search.',
@@ -17,6 +22,10 @@ export default {
   'search.restart': 'Search again',
   'search.scope': 'Where to search',
   'search.searching': 'Searching',
+  'search.skipped.damaged':
+    'The text of volumes {numbers} was damaged, and is being downloaded again.',
+  'search.skipped.damaged.one':
+    'The text of volume {numbers} was damaged, and is being downloaded again.',
   'search.skipped.noText': 'Volumes {numbers} have no text to search.',
   'search.skipped.noText.one': 'Volume {numbers} has no text to search.',
   'search.skipped.notLoaded': 'The text of volumes {numbers} is not on the device yet.',

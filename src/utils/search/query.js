@@ -1,0 +1,132 @@
+import { SEPARATORS, wordsOf } from '../text/normalize.js';
+import { splitNames } from '../volumeIndex/words.js';
+import {
+  ENDINGS,
+  ordinaryWords,
+  otherSeats,
+  PREFIXES,
+  QURANIC_SIGN,
+  stemsOf,
+} from './spellings.js';
+
+/** How a word of a book answers a typed one, as bits: as it is, inside it, or in another form. */
+export const WHOLE = 1;
+export const INSIDE = 2;
+export const FORM = 4;
+
+/** As many characters as a search field takes. */
+const LONGEST_QUERY = 200;
+const TYPED_WORD = new RegExp(`[^${SEPARATORS}]+`, 'g');
+const QUOTED = /^[\s\u200e\u200f]*["“”„«»]/;
+/** Books word the blessing in many ways, so it stands for any few words, or none. */
+const BLESSING = 'ﷺ';
+const LEAD = new RegExp(`^${PREFIXES}$`);
+const ENDING = `(?:${ENDINGS.join('|')})`;
+
+const unique = (list) => [...new Set(list)];
+const plainWords = (typed) => wordsOf(typed).flatMap(splitNames);
+
+/** A term of a phrase. The first may be the end of a longer word, and the last its beginning. */
+function phraseTerm(spellings, isFirst, isLast) {
+  const needles = spellings.map((word) => (isFirst ? '' : ' ') + word + (isLast ? '' : ' '));
+  const isLed = (word, end) => word.endsWith(end) && LEAD.test(word.slice(0, -end.length));
+  return {
+    length: spellings[0].length,
+    needles,
+    openNeedles: isFirst || isLast ? needles : [],
+    relatives: spellings,
+    fitOf(word) {
+      const isWhole = spellings.some((one) => word === one || (isFirst && isLed(word, one)));
+      if (isWhole) return WHOLE;
+      return needles.some((needle) => ` ${word} `.includes(needle)) ? INSIDE : 0;
+    },
+  };
+}
+
+const escaped = (word) => word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+
+/** A term of a near match: any of `spellings`, with any prefixes and ending. */
+function formTerm(spellings) {
+  const stems = unique(spellings.flatMap(stemsOf));
+  const hasForms = spellings[0].length > 1;
+  const stem = `(?:${stems.map(escaped).join('|')})`;
+  const form = new RegExp(hasForms ? `^${PREFIXES}${stem}${ENDING}$` : `^${stem}$`);
+  return {
+    length: spellings[0].length,
+    needles: stems.filter((one) => !stems.some((other) => other !== one && one.includes(other))),
+    openNeedles: [],
+    relatives: stems,
+    endings: ENDINGS,
+    fitOf: (word) => (form.test(word) ? FORM : 0),
+  };
+}
+
+/** `stretches` are the words between blessings, each word as its spellings. */
+const phraseOf = (stretches) =>
+  stretches.map((words, stretch) =>
+    words.map((spellings, at) =>
+      phraseTerm(
+        spellings,
+        stretch === 0 && at === 0,
+        stretch === stretches.length - 1 && at === words.length - 1,
+      ),
+    ),
+  );
+
+/** The longest word comes first: a near match is found, and placed, by it. */
+function nearTerms(words) {
+  const distinct = [...new Map(words.map((spellings) => [spellings[0], spellings])).values()];
+  const telling = distinct.filter(([word]) => word.length > 1);
+  return (telling.length > 0 ? telling : distinct)
+    .map((spellings, at) => ({ ...formTerm(spellings), at }))
+    .sort((a, b) => b.length - a.length || a.at - b.at);
+}
+
+function ordinarySpellings(typed, isQuranic) {
+  const plain = plainWords(typed);
+  if (!isQuranic || plain.length !== 1) return plain.map((word) => [word]);
+  return ordinaryWords(typed).filter(([word]) => word);
+}
+
+/**
+ * What the engine looks for, or null if `given` has no letter.
+ *
+ * - `phrases`: each `{ stretches, isNear }`, where a stretch is terms that follow one another.
+ * - `near`: terms that may stand in any order, up to `reach` words from the first.
+ *
+ * A term's `fitOf(word)` says how a normalised word answers it. Every word that does holds one of
+ * its `needles`, and either is of the family of one of its `relatives` (with one of its `endings`),
+ * or holds one of its `openNeedles`.
+ */
+export function parseQuery(given) {
+  // A longer paste is cut by the field, perhaps in the middle of a word.
+  const text =
+    given.length < LONGEST_QUERY ? given : given.slice(0, LONGEST_QUERY).replace(/\s+\S*$/, '');
+  const typedIn = (part) => (part.match(TYPED_WORD) ?? []).filter((word) => wordsOf(word).length);
+  const between = text
+    .split(BLESSING)
+    .map(typedIn)
+    .filter((words) => words.length > 0);
+  const typed = between.length > 0 ? between : [typedIn(text)];
+  if (typed[0].length === 0) return null;
+
+  const isQuranic = QURANIC_SIGN.test(text);
+  const spelt = (words) => words.flatMap((word) => ordinarySpellings(word, isQuranic));
+  const stretches = typed.map(spelt);
+  const words = stretches.flat();
+  const phrases = [{ stretches: phraseOf(stretches), isNear: false }];
+  // A book may spell a word as the rules do not foresee.
+  const literal = typed.map((part) => part.flatMap(plainWords).map((word) => [word]));
+  if (literal.flat().some(([word], at) => !words[at]?.includes(word))) {
+    phrases.push({ stretches: phraseOf(literal), isNear: true });
+  }
+
+  const seats = new Map(typed.flat().map((word) => [plainWords(word).join(), otherSeats(word)]));
+  const seated = words.map((spellings) => [...spellings, ...(seats.get(spellings[0]) ?? [])]);
+  return {
+    text,
+    phrases,
+    near: QUOTED.test(text) ? [] : nearTerms(seated),
+    reach: Math.ceil(words.length * 1.5) + 3,
+  };
+}
