@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFreshCatalog } from '../components/books/useFreshCatalog';
@@ -9,16 +10,16 @@ import VolumeRow from '../components/downloads/VolumeRow';
 import EmptyState from '../components/EmptyState';
 import Loading from '../components/Loading';
 import Screen from '../components/Screen';
-import UnevenList from '../components/UnevenList';
 import { useT } from '../i18n';
 import { useShelfChecked } from '../store/books';
 import { useCatalog } from '../store/catalog';
 import { useJobs } from '../store/downloads';
 import { useShelf } from '../store/shelf';
-import { listContent, space } from '../theme';
+import { column, space } from '../theme';
 import { groupByBook } from '../utils/downloads/groups';
 
-const SCREENFUL = 12;
+/** A finished book moves down the list, and the view must not go with it. */
+const STAY_PUT = { disabled: true };
 
 const rowsOf = (groups) =>
   groups.flatMap((group) => [
@@ -26,12 +27,18 @@ const rowsOf = (groups) =>
     ...group.volumes.map((volume) => ({ key: `volume/${volume.id}`, book: group.book, volume })),
   ]);
 
-const renderRow = ({ item: { group, book, volume } }) =>
-  group ? <StoredBookRow {...group} /> : <VolumeRow book={book} volume={volume} />;
+const keyOf = ({ key }) => key;
+
+// The key keeps a row's open question or refusal from being recycled into another volume's.
+const renderRow = ({ item: { key, group, book, volume } }) => (
+  <View key={key} style={styles.row}>
+    {group ? <StoredBookRow {...group} /> : <VolumeRow book={book} volume={volume} />}
+  </View>
+);
 
 function Header() {
   return (
-    <View style={styles.group}>
+    <View style={[styles.group, styles.row]}>
       <StorageCard />
       <UpdateAll />
     </View>
@@ -83,16 +90,22 @@ export default function DownloadsScreen({ navigation }) {
 
   return (
     <Screen title={t('tab.downloads')} scroll={false} footer={<QueueBar />}>
-      <UnevenList
+      <FlashList
         data={rows}
         renderItem={renderRow}
-        screenful={SCREENFUL}
-        contentContainerStyle={listContent}
+        keyExtractor={keyOf}
+        maintainVisibleContentPosition={STAY_PUT}
+        contentContainerStyle={styles.content}
         ListHeaderComponent={Header}
         ListFooterComponent={WholeLibrary}
+        ListFooterComponentStyle={styles.row}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: space.sm } });
+const styles = StyleSheet.create({
+  content: { paddingVertical: space.lg },
+  row: { ...column, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  group: { gap: space.sm },
+});

@@ -14,6 +14,8 @@ export default function StorageCard() {
   const jobs = useJobs();
   const entries = Object.values(shelf);
   const unfinished = useProgress((progress) => unfinishedBytes(jobs, shelf, progress));
+  // While files come and go, naming them would make the card jump.
+  const isResting = Object.values(jobs).every(({ state }) => state !== 'queued');
   return (
     <Card flush>
       <ListRow
@@ -24,7 +26,9 @@ export default function StorageCard() {
         })}
         detail={joinFacts([
           t('download.storedVolumes', { count: entries.length }),
-          unfinished > 0 && t('download.unfinished', { size: formatSize(t, unfinished) }),
+          unfinished > 0 &&
+            isResting &&
+            t('download.unfinished', { size: formatSize(t, unfinished) }),
         ])}
       />
       <WifiOnlyRow />
