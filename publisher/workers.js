@@ -1,7 +1,7 @@
 import { availableParallelism, totalmem } from 'node:os';
 import Tinypool from 'tinypool';
 
-/** One for each core, unless memory is short: a worker needs up to 0.8 GB. */
+/** One for each core, unless memory is short: a worker takes a little over 1 GB. */
 const DEFAULT_WORKERS = Math.min(availableParallelism(), Math.ceil(totalmem() / 2 ** 31));
 
 /**
