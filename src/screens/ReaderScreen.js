@@ -6,7 +6,7 @@ import { useShelf } from '../store/shelf';
 import { palettes, ThemeContext, useColors } from '../theme';
 
 export default function ReaderScreen({ route }) {
-  const { volumeId, page } = route.params;
+  const { volumeId } = route.params;
   const stored = useShelf((shelf) => shelf[volumeId]);
   const appColors = useColors();
   const isNight = usePaper() === 'night';
@@ -14,7 +14,7 @@ export default function ReaderScreen({ route }) {
   if (!stored) return <VolumeUnavailable volumeId={volumeId} />;
   return (
     <ThemeContext value={isNight ? palettes.dark : appColors}>
-      <BookReader key={stored.book.id} stored={stored} linkedPage={page} />
+      <BookReader key={stored.book.id} stored={stored} params={route.params} />
     </ThemeContext>
   );
 }

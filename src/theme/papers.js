@@ -1,11 +1,29 @@
+const DAY_INKS = { lapis: '#17457a', ochre: '#80591a', hit: '#f7d774', highlight: '#d3ebd6' };
+
 /**
  * The Reader's papers. Pages are drawn black on white, then `inverted`, then veiled with `tint`.
- * `color` and `ink` are the colours that result, for swatches and for whatever stands in for a page.
+ * `color`, `ink`, `lapis` and `ochre` are the colours that result, for swatches and the text view,
+ * where `hit` and `highlight` lie behind marked words.
  */
 export const PAPERS = {
-  white: { inverted: false, tint: 'transparent', color: '#ffffff', ink: '#000000' },
-  sepia: { inverted: false, tint: 'rgba(196, 150, 60, 0.2)', color: '#f3ead8', ink: '#271e0c' },
-  night: { inverted: true, tint: 'rgba(110, 110, 150, 0.12)', color: '#0d0d12', ink: '#eeeef2' },
+  white: { inverted: false, tint: 'transparent', color: '#ffffff', ink: '#16161a', ...DAY_INKS },
+  sepia: {
+    inverted: false,
+    tint: 'rgba(196, 150, 60, 0.2)',
+    color: '#f3ead8',
+    ink: '#271e0c',
+    ...DAY_INKS,
+  },
+  night: {
+    inverted: true,
+    tint: 'rgba(110, 110, 150, 0.12)',
+    color: '#0d0d12',
+    ink: '#dcdce2',
+    lapis: '#e0b888',
+    ochre: '#8aaae6',
+    hit: '#5c4716',
+    highlight: '#1a3a2e',
+  },
 };
 
 /** What lies between and around the pages, before a paper is applied. */

@@ -13,15 +13,16 @@ function ListedBookmark({ volumeId, mark }) {
   const t = useT();
   const navigation = useNavigation();
   const openReader = useOpenReader();
-  const sha256 = useShelf((shelf) => shelf[volumeId]?.volume.sha256);
+  const volume = useShelf((shelf) => shelf[volumeId]?.volume);
+  const sha256 = volume?.sha256;
 
   async function open() {
     if (mark.surah) return navigation.navigate('Surah', { surah: mark.surah, ayah: mark.ayah });
     if (!sha256) return showToast(t('bookmarks.downloadFirst'));
     const index = mark.sha256 === sha256 ? null : await openVolumeIndex(volumeId);
-    const { page, fromEarlierFile } = followPlace(mark, { sha256, labels: index?.labels });
+    const { page, fromEarlierFile } = followPlace(mark, { ...volume, labels: index?.labels });
     if (fromEarlierFile) showToast(t('bookmarks.earlierFileOpened'));
-    return openReader(volumeId, page);
+    return openReader(volumeId, { page });
   }
 
   function detail() {

@@ -1,16 +1,18 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useT } from '../../i18n';
 import { useStayAwake } from '../../services/keepAwake';
-import { createSitting, followLink } from '../../store/reader/jumps';
-import { usePaper, useReaderLook } from '../../store/reader/preferences';
-import { createSession, followEarlierPlace, loadIndex } from '../../store/reader/session';
+import { createSitting, jumpToTarget, settleOpening } from '../../store/reader/jumps';
+import { useChosenView, usePaper, useReaderLook } from '../../store/reader/preferences';
+import { createSession, findOpeningPlace, loadIndex, openIndex } from '../../store/reader/session';
+import { closeResult } from '../../store/search';
 import { showToast } from '../../store/toast';
 import { useColors } from '../../theme';
 import { PAPERS } from '../../theme/papers';
+import { NO_LINK, targetOfLink } from '../../utils/reader/target';
 import ReaderBars from './bars/ReaderBars';
 import PageSurface from './page/PageSurface';
 import ReaderFailure from './page/ReaderFailure';
@@ -18,24 +20,33 @@ import { paletteOn } from './look';
 import ReaderOverlays from './ReaderOverlays';
 import { SessionContext, useReader } from './session';
 
-/** The steps around the first page: find it in an updated file, settle a link, then load the index. */
-function useOpening(session, linkedPage, indexPath) {
+/** The steps around the first page: find it, settle the link that led to it, then load the index. */
+function useOpening(session, link, { book, indexPath }) {
   const t = useT();
   const navigation = useNavigation();
   const hasShownPage = useStore(session, (state) => state.hasShownPage);
+  const wantsText = useChosenView(book.id) === 'text';
   const sayFileChanged = useEffectEvent(() => showToast(t('reader.fileChanged')));
 
   useEffect(() => {
-    if (!session.getState().earlierPlace) return;
-    followEarlierPlace(session).then(({ fromEarlierFile }) => fromEarlierFile && sayFileChanged());
+    if (session.getState().isPlaceKnown) return;
+    findOpeningPlace(session).then((isLost) => isLost && sayFileChanged());
   }, [session]);
 
   useEffect(() => {
-    if (!hasShownPage || linkedPage === undefined) return;
-    followLink(session, linkedPage);
-    // The address loses its page, so that a reload comes back to the last page read.
-    navigation.setParams({ page: undefined });
-  }, [session, navigation, hasShownPage, linkedPage]);
+    if (wantsText && indexPath) openIndex(session);
+  }, [session, wantsText, indexPath]);
+
+  useEffect(() => {
+    if (hasShownPage) settleOpening(session);
+  }, [session, hasShownPage]);
+
+  useEffect(() => {
+    if (!hasShownPage || !link) return;
+    if (link !== session.getState().target) jumpToTarget(session, link);
+    // The address loses its place, so that a reload comes back to the last page read.
+    navigation.setParams(NO_LINK);
+  }, [session, navigation, hasShownPage, link]);
 
   // An index downloads after its PDF, so it can arrive while the volume is being read.
   useEffect(() => {
@@ -62,12 +73,14 @@ function ReaderStatusBar() {
   return useIsFocused() ? <StatusBar style={isDark ? 'light' : 'dark'} /> : null;
 }
 
-function VolumeReader({ stored, linkedPage, sitting }) {
-  const [session] = useState(() => createSession({ stored, linkedPage, sitting }));
+function VolumeReader({ stored, link, sitting }) {
+  const [session] = useState(() =>
+    createSession({ stored, sitting, target: link ?? sitting.getState().arrival }),
+  );
   const failure = useStore(session, (state) => state.failure);
-  const isPlaceKnown = useStore(session, (state) => state.earlierPlace === null);
+  const isPlaceKnown = useStore(session, (state) => state.isPlaceKnown);
   const backgroundColor = PAPERS[usePaper()].color;
-  useOpening(session, linkedPage, stored.indexPath);
+  useOpening(session, link, stored);
   useStayAwake(!failure);
   return (
     <SessionContext value={session}>
@@ -87,13 +100,13 @@ function VolumeReader({ stored, linkedPage, sitting }) {
 }
 
 /** Keeps the history of jumps while one volume of a book replaces another. */
-export default function BookReader({ stored, linkedPage }) {
+export default function BookReader({ stored, params }) {
   const navigation = useNavigation();
-  const [sitting] = useState(() =>
-    createSitting({ volume: stored.volume, linkedPage, openVolume: navigation.setParams }),
-  );
+  const [sitting] = useState(() => createSitting(navigation.setParams));
+  const link = useMemo(() => targetOfLink(params), [params]);
+  useEffect(() => closeResult, []);
   const file = `${stored.volume.id} ${stored.localPath}`;
-  return <VolumeReader key={file} stored={stored} linkedPage={linkedPage} sitting={sitting} />;
+  return <VolumeReader key={file} stored={stored} link={link} sitting={sitting} />;
 }
 
 const styles = StyleSheet.create({

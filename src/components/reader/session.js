@@ -1,7 +1,8 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { useVolume } from '../../store/books';
-import { mayHaveLabels } from '../../store/reader/session';
+import { useChosenView } from '../../store/reader/preferences';
+import { setCover } from '../../store/reader/session';
 
 export const SessionContext = createContext(null);
 
@@ -19,8 +20,18 @@ export const useSitting = (selector) =>
 /** The open volume's book as the library lists it now, with all its volumes. */
 export const useWholeBook = () => useVolume(useReader((state) => state.stored.volume.id)).book;
 
-/** Whether the page field means printed pages. The choice lapses in a volume that has none. */
-export function useCountsPrinted() {
-  const isChosen = useSitting((sitting) => sitting.countsPrinted);
-  return useReader(mayHaveLabels) && isChosen;
+/** 'pdf' or 'text', or null while it is not known whether the chosen text is there. */
+export function useShownView() {
+  const chosen = useChosenView(useReader((state) => state.stored.book.id));
+  return useReader(({ hasText }) => {
+    if (chosen === 'pdf' || hasText === false) return 'pdf';
+    return hasText && 'text';
+  });
+}
+
+/** An `onLayout` that tells the session how much of the page `part` covers. Hidden bars have no width. */
+export function useCoverLayout(part) {
+  const session = useSession();
+  return ({ nativeEvent: { layout } }) =>
+    layout.width > 0 && setCover(session, part, layout.height);
 }

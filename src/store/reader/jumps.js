@@ -1,120 +1,136 @@
 import { createStore } from 'zustand';
 import { isSamePlace, rememberPlace } from '../../utils/reader/history';
-import { findTypedPrintedPages, parsePage, parseLabel } from '../../utils/reader/typedPage';
-import { usePositions } from '../positions';
-import { loadIndex, setPage } from './session';
-
-/** The place that a link draws the reader away from, so that they can go back to it. */
-function placesBeforeLink({ id, sha256, pageCount }, linkedPage) {
-  const saved = usePositions.getState()[id];
-  const linked = parsePage(linkedPage, pageCount);
-  const isLeft = linked && saved?.sha256 === sha256 && saved.page !== linked;
-  return isLeft ? [{ volumeId: id, page: saved.page }] : [];
-}
+import { labelAt } from '../../utils/reader/place';
+import { parsePage } from '../../utils/reader/typedPage';
+import { savedPlaceIn } from '../positions';
+import { locate } from '../references';
+import { savePlace, setPlace, visitOf, wholeBookOf } from './session';
 
 /**
  * What lasts while the reader moves among the volumes of one book. `history` holds the places that
- * jumps have left, and `openVolume({ volumeId, page })` replaces the open volume.
+ * jumps have left. `openVolume({ volumeId })` replaces the open volume, which then opens for `arrival`.
  */
-export const createSitting = ({ volume, linkedPage, openVolume }) =>
+export const createSitting = (openVolume) =>
   createStore(() => ({
     openVolume,
-    history: placesBeforeLink(volume, linkedPage),
-    /** The search result that was opened last, and whether the history has its starting point. */
-    lastMatch: null,
-    isWalking: false,
-    countsPrinted: false,
+    arrival: undefined,
+    history: [],
+    counting: 'page',
     drawerTab: 'contents',
   }));
 
 function currentPlace(session) {
-  const { stored, page } = session.getState();
-  return { volumeId: stored.volume.id, page };
+  const { stored, page, line, label, visit } = session.getState();
+  return { volumeId: stored.volume.id, page, line, label, isVisit: Boolean(visit) };
 }
 
 function remember(session, place) {
-  session
-    .getState()
-    .sitting.setState(({ history }) => ({ history: rememberPlace(history, place) }));
+  const { sitting } = session.getState();
+  sitting.setState(({ history }) => ({ history: rememberPlace(history, place) }));
 }
 
-/** Goes to a place without a step in the history. Another volume with no `page` opens where it was left. */
-function showPlace(session, { volumeId, page, chapter }) {
+/** Goes to a target without a step in the history. Another volume with no `page` opens where it was left. */
+function show(session, target) {
   const { stored, view, sitting, pageCount } = session.getState();
-  if (volumeId && volumeId !== stored.volume.id) {
-    sitting.getState().openVolume({ volumeId, page });
+  const { volumeId = stored.volume.id, line, query } = target;
+  if (volumeId !== stored.volume.id) {
+    sitting.setState({ arrival: target });
+    sitting.getState().openVolume({ volumeId });
     return;
   }
-  const shownPage = Math.min(page, pageCount);
-  // The view is asked first, so that it draws while the bars are updated.
-  view?.goToPage(shownPage);
-  setPage(session, shownPage, chapter);
-  session.setState({ overlay: null, pageError: null });
+  const page = Math.min(target.page, pageCount);
+  session.setState({ overlay: null, pageError: null, ...(query && { query }) });
+  setPlace(session, { ...target, page }, visitOf(stored.volume, target, page));
+  view?.goToPage(page, { line, query });
 }
 
-/** `chapter` tells apart the entries of the contents that begin on one page. */
+/** Leaves a step in the history, except from one hit to the next: a walk through them is one step. */
 export function jumpTo(session, target) {
   const here = currentPlace(session);
-  if (!isSamePlace(here, { volumeId: here.volumeId, ...target })) remember(session, here);
-  showPlace(session, target);
+  const isWalking = target.query && session.getState().visit?.isHit;
+  if (!isWalking && !isSamePlace(here, { volumeId: here.volumeId, ...target })) {
+    remember(session, here);
+  }
+  show(session, target);
 }
 
-function rejectPage(session) {
+/** Looks up a search result, `{ volumeId, page }`, and marks `query` there. */
+export const jumpToHit = (session, { volumeId, page }, query) =>
+  jumpTo(session, { volumeId, page, query, isVisit: true });
+
+/** Shows `pageError` beside the page field, and gives false. */
+export function refuse(session, pageError) {
+  session.setState({ pageError, barsShown: true });
+  return false;
+}
+
+/** Jumps to a typed or linked page of the file, or refuses it. Says whether it went. */
+export function jumpToPage(session, target) {
   const { pageCount } = session.getState();
-  session.setState({ pageError: { key: 'reader.noSuchPage', values: { pageCount } } });
+  const page = parsePage(target.page, pageCount);
+  if (!page) return refuse(session, { key: 'reader.noSuchPage', values: { pageCount } });
+  jumpTo(session, { ...target, page });
+  return true;
 }
 
-function rejectLabel(session, label) {
-  const { labels } = session.getState();
-  const values = { label, first: labels.find(Boolean), last: labels.findLast(Boolean) };
-  session.setState({ pageError: { key: 'reader.noSuchPrinted', values } });
+/** Looks up a hadith or an ayah in any volume of the book, or says why not. Resolves to whether it went. */
+export async function jumpToReference(session, reference) {
+  const kind = reference.ayah ? 'ayah' : 'number';
+  if (!(reference.ayah ?? [reference.hadith]).every(Number.isInteger)) {
+    return refuse(session, { key: `reader.${kind}.invalid` });
+  }
+  let found;
+  try {
+    found = await locate(wholeBookOf(session), reference);
+  } catch {
+    return refuse(session, { key: 'reader.reference.failed' });
+  }
+  if (!found) return refuse(session, { key: `reader.${kind}.none` });
+  const { volume, anchor, isExact } = found;
+  const target = { volumeId: volume.id, reference: found.reference, isVisit: true };
+  if (!isExact)
+    return refuse(session, { key: `reader.${kind}.absent`, reference, nearest: target });
+  if (!anchor)
+    return refuse(session, { key: 'reader.reference.missing', reference, missing: target });
+  jumpTo(session, { ...target, page: anchor.page, line: { block: anchor.block, offset: 0 } });
+  return true;
 }
 
-/** Checks a link's page against the opened file, whose page count wins over the catalog's. */
-export function followLink(session, linkedPage) {
-  const { page, pageCount } = session.getState();
-  const linked = parsePage(linkedPage, pageCount);
-  if (!linked) rejectPage(session);
-  else if (linked !== page) showPlace(session, { page: linked });
-}
+/** Goes to a target that has yet to be checked against the file or the index. */
+export const jumpToTarget = (session, target) =>
+  target.reference ? jumpToReference(session, target.reference) : jumpToPage(session, target);
 
 /**
- * Jumps to what was typed in the page field, or sets the field's error. Resolves to the file pages
- * that the text can mean, the one that is shown first.
+ * Once the first page shows: tries again a target that the volume could not open at, as the file's
+ * page count wins over the catalog's, or else keeps the way back from a link to the saved place.
  */
-export async function jumpToTypedPage(session, typed) {
-  const { sitting, indexStatus } = session.getState();
-  const { countsPrinted } = sitting.getState();
-  if (countsPrinted && indexStatus === 'pending') await loadIndex(session);
-  const { labels, page, pageCount } = session.getState();
-  const meansPrinted = countsPrinted && labels !== null;
-  const pages = meansPrinted
-    ? findTypedPrintedPages(typed, labels, page)
-    : [parsePage(typed, pageCount)].filter(Boolean);
-  if (pages.length > 0) jumpTo(session, { page: pages[0] });
-  else if (meansPrinted) rejectLabel(session, parseLabel(typed));
-  else rejectPage(session);
-  return pages;
+export function settleOpening(session) {
+  const { stored, sitting, target, isAtTarget, page } = session.getState();
+  sitting.setState({ arrival: undefined });
+  if (target?.page === undefined && !target?.reference) return;
+  const saved = savedPlaceIn(stored.volume);
+  if (!isAtTarget) jumpToTarget(session, target);
+  else if (target.isLink && saved && saved.page !== page) {
+    const { line, label } = saved;
+    remember(session, { volumeId: stored.volume.id, page: saved.page, line, label });
+  }
 }
 
-/** A walk from one search result to the next takes one step of the history, not one each. */
-export function jumpToMatch(session, match) {
-  const { sitting } = session.getState();
-  const { lastMatch, isWalking } = sitting.getState();
-  const go = isWalking && isSamePlace(lastMatch, currentPlace(session)) ? showPlace : jumpTo;
-  sitting.setState({ lastMatch: match, isWalking: true });
-  go(session, match);
+export function noteLinkJump(session, page) {
+  const label = labelAt(session.getState().labels, page);
+  remember(session, { ...currentPlace(session), page, line: null, label });
 }
-
-export const noteLinkJump = (session, fromPage) =>
-  remember(session, { ...currentPlace(session), page: fromPage });
 
 export function jumpBack(session) {
   const { sitting } = session.getState();
   const { history } = sitting.getState();
-  sitting.setState({ history: history.slice(0, -1), isWalking: false });
-  showPlace(session, history.at(-1));
+  sitting.setState({ history: history.slice(0, -1) });
+  show(session, history.at(-1));
 }
 
-export const forgetJumps = (session) =>
-  session.getState().sitting.setState({ history: [], isWalking: false });
+/** Forgets the way back, which makes this the reader's place. */
+export function stayHere(session) {
+  session.getState().sitting.setState({ history: [] });
+  session.setState({ visit: null });
+  savePlace(session);
+}

@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { clamp } from '../../utils/numbers';
+import { wholeNumber } from '../../utils/wholeNumber';
 import { createPersistedCollection, createPersistedStore } from '../persistence/stores';
 
 export const MODES = ['scroll', 'paged'];
@@ -25,17 +27,48 @@ export const toggleNight = () => useReaderLook.setState((look) => ({ night: !loo
 
 export const setBrightness = (brightness) => useReaderLook.setState({ brightness });
 
-const DEFAULT_LAYOUT = { mode: 'scroll', zoom: 1 };
+export const TEXT_SIZE = { min: 16, max: 40 };
+export const SPACINGS = ['close', 'normal', 'wide'];
+
+/** How the text view is set, in every book. */
+export const useTextLook = createPersistedStore({
+  key: 'textLook',
+  schema: v.object({
+    size: wholeNumber(TEXT_SIZE.min, TEXT_SIZE.max),
+    spacing: v.picklist(SPACINGS),
+    showsVowels: v.boolean(),
+  }),
+  defaults: { size: 22, spacing: 'normal', showsVowels: true },
+});
+
+export const setTextSize = (size) =>
+  useTextLook.setState({ size: clamp(size, TEXT_SIZE.min, TEXT_SIZE.max) });
+
+export const setSpacing = (spacing) => useTextLook.setState({ spacing });
+
+export const setShowsVowels = (showsVowels) => useTextLook.setState({ showsVowels });
+
+const DEFAULT_LAYOUT = { view: 'pdf', mode: 'scroll', zoom: 1 };
 
 const useLayouts = createPersistedCollection({
   name: 'bookLayout',
-  schema: v.object({ mode: v.picklist(MODES), zoom: v.pipe(v.number(), v.gtValue(0)) }),
+  schema: v.object({
+    view: v.picklist(['pdf', 'text']),
+    mode: v.picklist(MODES),
+    zoom: v.pipe(v.number(), v.gtValue(0)),
+  }),
+  defaults: { view: 'pdf' },
 });
 
 export const layoutOf = (bookId) => useLayouts.getState()[bookId] ?? DEFAULT_LAYOUT;
 
 export const useMode = (bookId) =>
   useLayouts((layouts) => (layouts[bookId] ?? DEFAULT_LAYOUT).mode);
+
+export const useChosenView = (bookId) =>
+  useLayouts((layouts) => (layouts[bookId] ?? DEFAULT_LAYOUT).view);
+
+export const chooseView = (bookId, view) => useLayouts.put(bookId, { ...layoutOf(bookId), view });
 
 export const setMode = (bookId, mode) => useLayouts.put(bookId, { ...layoutOf(bookId), mode });
 

@@ -1,41 +1,68 @@
 import { createStore } from 'zustand';
 import { chapterAt, countedLabels, followPlace, labelAt } from '../../utils/reader/place';
+import { visitAfterTurn } from '../../utils/reader/target';
 import { parsePage } from '../../utils/reader/typedPage';
+import { findVolume } from '../books';
 import { setPageCount } from '../downloads';
 import { numberingOf, saveNumbering } from '../numbering';
-import { savePosition, usePositions } from '../positions';
+import { savedPlaceIn, savePosition, usePositions } from '../positions';
+import { locate } from '../references';
 import { useShelf } from '../shelf';
 import { openVolumeIndex } from '../volumeIndex';
+import { layoutOf } from './preferences';
 
-/** The page to open at: the link's, or else the last one read, which may lie in an earlier file. */
-function startOf(volume, linkedPage) {
-  const saved = usePositions.getState()[volume.id];
-  const linked = parsePage(linkedPage, volume.pageCount);
-  const isSameFile = saved?.sha256 === volume.sha256;
-  const page = linked ?? (isSameFile ? saved.page : 1);
+/** Where a volume opens without its index: at the target's page, or else at the last one read. */
+function startOf(volume, target) {
+  const saved = savedPlaceIn(volume);
+  const page = parsePage(target?.page, volume.pageCount);
+  if (page) {
+    const label = page === saved?.page ? saved.label : null;
+    return { page, line: target.line ?? null, label, isAtTarget: true, isPlaceKnown: true };
+  }
+  const isInEarlierFile = !saved && volume.id in usePositions.getState();
   return {
-    page,
-    label: isSameFile && page === saved.page ? saved.label : null,
-    earlierPlace: saved && !isSameFile && !linked ? saved : null,
+    page: saved?.page ?? 1,
+    line: saved?.line ?? null,
+    label: saved?.label ?? null,
+    isAtTarget: false,
+    isPlaceKnown: !isInEarlierFile && !target?.reference,
   };
 }
 
-/** The file and the page that the Reader will open a downloaded volume at. */
-export function openingOf(volumeId, linkedPage) {
-  const { volume, localPath } = useShelf.getState()[volumeId];
-  return { localPath, page: startOf(volume, linkedPage).page };
+/** The file and the page that the Reader will draw first, unless it will not open on a known PDF page. */
+export function openingOf(volumeId, target) {
+  const stored = useShelf.getState()[volumeId];
+  if (!stored || layoutOf(stored.book.id).view === 'text') return undefined;
+  const { page, isPlaceKnown } = startOf(stored.volume, target);
+  return isPlaceKnown ? { localPath: stored.localPath, page } : undefined;
+}
+
+/** The visit that going to `target` on `page` begins, or null if the reader means to be there. */
+export function visitOf(volume, target, page) {
+  if (!target?.isVisit) return null;
+  const isUnread = !(volume.id in usePositions.getState());
+  const isHit = Boolean(target.query);
+  return { from: page, isHit, startsPlace: isUnread && !isHit && !target.reference };
 }
 
 /**
- * The state of one open volume, whose shelf entry is `stored`. It lives outside React, so that a
- * page turn redraws only the parts that select the page.
+ * The state of one open volume, whose shelf entry is `stored`, opened for `target` (see
+ * utils/reader/target.js) if there is one. It lives outside React, so that a page turn redraws only
+ * the parts that select the page.
  */
-export const createSession = ({ stored, linkedPage, sitting }) =>
-  createStore(() => ({
-    ...startOf(stored.volume, linkedPage),
+export function createSession({ stored, target, sitting }) {
+  const start = startOf(stored.volume, target);
+  return createStore(() => ({
+    /** `page`, its `label`, and the `line` on it, `{ block, offset }`, which is null for its top. */
+    ...start,
     stored,
+    target,
     sitting,
-    /** The `PdfView`, while it is mounted. */
+    /** While this is set, the reader is only looking something up, and the saved place stays. */
+    visit: visitOf(stored.volume, target, start.page),
+    /** The words that the text view marks. */
+    query: target?.query ?? null,
+    /** The `PdfView` or the `TextView`, while one is mounted. */
     view: null,
     isLoaded: false,
     /** A `PdfView` error, or null. */
@@ -46,50 +73,73 @@ export const createSession = ({ stored, linkedPage, sitting }) =>
     /** 'pending', 'ready', 'none' or 'failed'. */
     indexStatus: stored.indexPath ? 'pending' : 'none',
     index: null,
+    indexContents: [],
+    /** Whether the text view can be shown. Null until the index has been opened. */
+    hasText: stored.indexPath ? null : false,
     labels: null,
     isNumberedByHand: false,
     contents: [],
     chapter: null,
     hasShownPage: false,
-    /** The page field's complaint, as `{ key, values }`. */
+    /** The page field's complaint, `{ key, values }`, which may have a `nearest` or a `missing` target. */
     pageError: null,
     /** The page under the scrubber's thumb, while it is held. */
     scrubbedPage: null,
     barsShown: true,
+    /** The heights of what floats over the page while the bars are shown. */
+    covers: { topBar: 0, cards: 0, bottomBar: 0 },
     /** 'drawer', 'display', 'volumes', 'numbering' or null. */
     overlay: null,
     webLink: null,
   }));
+}
 
 export const mayHaveLabels = (state) => state.labels !== null || state.indexStatus === 'pending';
 
-/** Notes and saves the page that is being read. */
-export function setPage(session, page, chapter) {
+export function savePlace(session) {
+  const { stored, page, line, label, visit, hasShownPage } = session.getState();
+  if (!hasShownPage || (visit && !visit.startsPlace)) return;
+  // A visit may give an unread volume its first place, but does not make it the one read last.
+  savePosition(stored.volume, { page, line, label, updatedAt: visit ? 0 : Date.now() });
+}
+
+/** Notes and saves a place. `chapter` tells apart the entries of the contents that begin on one page. */
+export function setPlace(session, { page, line = null, chapter }, visit) {
   const state = session.getState();
-  if (state.hasShownPage && page === state.page && !chapter) return;
+  const isSamePage = page === state.page;
   session.setState({
     page,
+    line,
+    visit,
     // Until the index has loaded, the opening page keeps the label that was saved with it.
-    label: labelAt(state.labels, page) ?? (page === state.page ? state.label : null),
+    label: labelAt(state.labels, page) ?? (isSamePage ? state.label : null),
     chapter: chapter ?? chapterAt(state.contents, page),
     hasShownPage: true,
   });
   savePlace(session);
 }
 
-function savePlace(session) {
-  const { stored, page, label, hasShownPage } = session.getState();
-  if (hasShownPage) savePosition(stored.volume, page, label);
+/** Follows a view to the place that it shows. One that gives no `line` keeps it while the page stays. */
+export function followView(session, page, line) {
+  const state = session.getState();
+  const isSamePage = page === state.page;
+  const shownLine = line ?? (isSamePage ? state.line : null);
+  const isSameLine =
+    shownLine?.block === state.line?.block && shownLine?.offset === state.line?.offset;
+  if (state.hasShownPage && isSamePage && isSameLine) return;
+  const chapter = isSamePage ? state.chapter : null;
+  setPlace(session, { page, line: shownLine, chapter }, visitAfterTurn(state.visit, page));
 }
 
 /** Chooses the labels and contents: the index's, or else the reader's numbering and the outline. */
 function chooseGuides(session) {
-  const { stored, index, indexStatus, outline, pageCount, page, label } = session.getState();
+  const { stored, index, indexContents, indexStatus, outline, pageCount, page, label } =
+    session.getState();
   if (indexStatus === 'pending') return;
   const published = index?.labels.some(Boolean) ? index.labels.slice(0, pageCount) : null;
   const numbering = published ? undefined : numberingOf(stored.volume);
   const labels = numbering ? countedLabels(numbering, pageCount) : published;
-  const contents = index?.contents.length ? index.contents : outline;
+  const contents = indexContents.length > 0 ? indexContents : outline;
   session.setState({
     labels,
     contents,
@@ -107,29 +157,64 @@ export function setDocument(session, { pageCount, outline }) {
   chooseGuides(session);
 }
 
+/** The text view has shown a place, perhaps before the PDF was ever opened. */
+export function followText(session, { page, block, offset }) {
+  if (!session.getState().isLoaded) session.setState({ isLoaded: true });
+  followView(session, page, { block, offset });
+}
+
 export const attachView = (session, view) => session.setState({ view });
 
 export const failOpening = (session, failure) => session.setState({ failure });
 
+/** The PDF takes the place of text that cannot be read. */
+export const failText = (session) => session.setState({ hasText: false });
+
 export const retryOpening = (session) => session.setState({ failure: null });
 
+export async function openIndex(session) {
+  const index = await openVolumeIndex(session.getState().stored.volume.id);
+  session.setState({ index, hasText: Boolean(index?.hasText) });
+  return index;
+}
+
 export async function loadIndex(session) {
-  const loaded = await openVolumeIndex(session.getState().stored.volume.id);
-  const contents = await loaded?.contents().catch(() => null);
-  session.setState({
-    index: contents ? { labels: loaded.labels, contents } : null,
-    indexStatus: contents ? 'ready' : 'failed',
-  });
+  const index = await openIndex(session);
+  const contents = await index?.contents().catch(() => null);
+  session.setState({ indexContents: contents ?? [], indexStatus: contents ? 'ready' : 'failed' });
   chooseGuides(session);
 }
 
-/** Finds the saved place in a file that has been updated since. Resolves to what `followPlace` gives. */
-export async function followEarlierPlace(session) {
-  const { stored, earlierPlace } = session.getState();
-  const index = await openVolumeIndex(stored.volume.id);
-  const place = followPlace(earlierPlace, { sha256: stored.volume.sha256, labels: index?.labels });
-  session.setState({ page: place.page, earlierPlace: null });
-  return place;
+/** The open volume's book as the library lists it now, with all its volumes. */
+export const wholeBookOf = (session) => findVolume(session.getState().stored.volume.id).book;
+
+async function referencedPlace(session) {
+  const { stored, target } = session.getState();
+  if (!target?.reference) return undefined;
+  const found = await locate(wholeBookOf(session), target.reference).catch(() => null);
+  if (!found?.isExact || !found.anchor || found.volume.id !== stored.volume.id) return undefined;
+  const { page, block } = found.anchor;
+  return { page, line: { block, offset: 0 }, label: null, isAtTarget: true };
+}
+
+async function followedPlace({ id, sha256, pageCount }) {
+  const saved = usePositions.getState()[id];
+  if (!saved) return { page: 1 };
+  const index = await openVolumeIndex(id);
+  return followPlace(saved, { sha256, labels: index?.labels, pageCount });
+}
+
+/**
+ * Finds a first page that takes the index: a reference's, or one saved in an earlier file. Resolves
+ * to whether that place could not be followed into this file.
+ */
+export async function findOpeningPlace(session) {
+  const { stored, target } = session.getState();
+  const { fromEarlierFile, ...place } =
+    (await referencedPlace(session)) ?? (await followedPlace(stored.volume));
+  const visit = visitOf(stored.volume, target, place.page);
+  session.setState({ ...place, visit, isPlaceKnown: true });
+  return Boolean(fromEarlierFile);
 }
 
 /** Says that the current page is printed `printed`. Undefined removes the numbering. */
@@ -137,16 +222,21 @@ export function setPrintedNumber(session, printed) {
   const { stored, page } = session.getState();
   saveNumbering(stored.volume, printed && { page, printed });
   chooseGuides(session);
-  countPrinted(session, Boolean(printed));
+  countBy(session, printed ? 'printed' : 'page');
 }
 
-export const countPrinted = (session, countsPrinted) =>
-  session.getState().sitting.setState({ countsPrinted });
+/** Sets what the page field counts: one of `countingsOf`. */
+export const countBy = (session, counting) => session.getState().sitting.setState({ counting });
 
 export const clearPageError = (session) => session.setState({ pageError: null });
 
+export const clearQuery = (session) => session.setState({ query: null });
+
 /** Null lets go of the scrubber. */
 export const scrubTo = (session, scrubbedPage) => session.setState({ scrubbedPage });
+
+export const setCover = (session, part, height) =>
+  session.setState(({ covers }) => ({ covers: { ...covers, [part]: Math.round(height) } }));
 
 /** Null withdraws the question. */
 export const askAboutLink = (session, webLink) => session.setState({ webLink });

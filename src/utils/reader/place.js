@@ -12,17 +12,28 @@ export function findPrintedPages(labels, label, nearPage) {
   return pages.sort((a, b) => Math.abs(a - nearPage) - Math.abs(b - nearPage));
 }
 
+/** The `{ page, label }` whose printed number is nearest to `label`, if that is a number. */
+export function nearestLabel(labels, label) {
+  let nearest;
+  let least = Infinity;
+  labels.forEach((printed, at) => {
+    const distance = /^\d+$/.test(label) && printed ? Math.abs(printed - label) : NaN;
+    if (distance < least) [nearest, least] = [{ page: at + 1, label: printed }, distance];
+  });
+  return nearest;
+}
+
 /**
- * Where a saved `{ page, sha256, label }` lies in the file `{ sha256, labels }`, whose labels may
- * be missing. `fromEarlierFile` says that the file has changed and the printed page was not found,
- * so `page` is only the old position and may be past the end.
+ * Where a saved `{ page, sha256, label }` lies in the file `{ sha256, labels, pageCount }`, whose
+ * labels may be missing. `fromEarlierFile` says that the file has changed and the printed page was
+ * not found, so `page` is only the old position, or the last page if that is past the end.
  */
 export function followPlace({ page, sha256, label }, file) {
   if (sha256 === file.sha256 || (label && labelAt(file.labels, page) === label)) {
     return { page, fromEarlierFile: false };
   }
   const [found] = label && file.labels ? findPrintedPages(file.labels, label, page) : [];
-  return { page: found ?? page, fromEarlierFile: !found };
+  return { page: found ?? Math.min(page, file.pageCount || page), fromEarlierFile: !found };
 }
 
 /** The labels of a file in which `page` is printed `printed` and no number is skipped. */

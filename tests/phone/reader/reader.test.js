@@ -23,39 +23,15 @@ import {
   returnFromAnotherScreen,
   rotatePhone,
   scrollToPage,
-  shownPage,
   swipePage,
   tapPage,
   tapPageLink,
   tapWebLink,
 } from '../support/pdf';
+import { byId, expectPage, openPdf, press, typePage } from '../support/reader';
 import { shelveLibrary } from '../support/shelf';
 
-const byId = (testID) => screen.getByTestId(testID);
-
-async function press(target) {
-  const element = typeof target === 'string' ? await screen.findByTestId(target) : target;
-  await act(async () => fireEvent.press(element));
-}
-
-async function open(link, { books = [SET], only } = {}) {
-  const server = await shelveLibrary(books, { only });
-  await launchApp(link);
-  await pdfLoaded();
-  return server;
-}
-
-async function typePage(text) {
-  fireEvent.changeText(byId('page-field'), text);
-  await act(async () => fireEvent(byId('page-field'), 'submitEditing'));
-}
-
-/** The indicator and the native view must agree. */
-const expectPage = (page, rest = '') =>
-  waitFor(() => {
-    expect(byId('page-indicator')).toHaveTextContent(new RegExp(`^${page} / \\d+${rest}`));
-    expect(shownPage()).toBe(page);
-  });
+const open = (link, { books = [SET], only } = {}) => openPdf(link, books, { only });
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -162,8 +138,8 @@ describe('jumping', () => {
     await typePage('20');
     await expectPage(20);
     for (const [name, page] of [
-      ['Back to vol. 1, page 300', 300],
-      ['Back to page 100', 100],
+      ['Back to vol. 1, printed page 285', 300],
+      ['Back to printed page 85', 100],
       ['Back to page 10', 10],
     ]) {
       await press(screen.getByRole('button', { name }));

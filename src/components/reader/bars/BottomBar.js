@@ -1,30 +1,45 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../../i18n';
-import { toggleNight, usePaper } from '../../../store/reader/preferences';
+import { chooseView, toggleNight, usePaper } from '../../../store/reader/preferences';
 import { openContents, openOverlay, openSearch } from '../../../store/reader/session';
-import { space, TOUCH_TARGET, useColors } from '../../../theme';
+import { radius, space, TOUCH_TARGET, useColors } from '../../../theme';
 import AppText from '../../AppText';
-import Banner from '../../Banner';
+import Icon from '../../Icon';
 import IconButton from '../../IconButton';
+import Touchable from '../../Touchable';
 import { BAR_TEXT } from '../look';
-import { useReader, useSession } from '../session';
+import { useCoverLayout, useReader, useSession, useShownView } from '../session';
+import PageError from './PageError';
 import PageField from './PageField';
 import Scrubber from './Scrubber';
 
-function PageError() {
+/** Leads to the other way of showing the same pages, and is named after it. */
+function ViewToggle() {
   const t = useT();
-  const message = useReader(({ pageError }) => pageError && t(pageError.key, pageError.values));
-
-  // Phones do not read out an alert that appears.
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
-  return message ? (
-    <Banner testID="page-error" danger message={message} style={styles.error} />
-  ) : null;
+  const colors = useColors();
+  const bookId = useReader((state) => state.stored.book.id);
+  const other = useShownView() === 'text' ? 'pdf' : 'text';
+  if (useReader((state) => state.hasText === false)) return null;
+  return (
+    <Touchable
+      testID="text-toggle"
+      aria-label={t(`reader.view.show.${other}`)}
+      style={styles.toggle}
+      onPress={() => chooseView(bookId, other)}
+    >
+      <View style={[styles.toggleFace, { backgroundColor: colors.selected }]}>
+        <Icon
+          name={other === 'text' ? 'text-outline' : 'document-outline'}
+          size={16}
+          tone="accent"
+        />
+        <AppText variant="caption" tone="accent" {...BAR_TEXT}>
+          {t(`reader.view.${other}`)}
+        </AppText>
+      </View>
+    </Touchable>
+  );
 }
 
 function PageIndicator() {
@@ -55,6 +70,8 @@ export default function BottomBar() {
   const isLoaded = useReader((state) => state.isLoaded);
   const showsDisplay = useReader((state) => state.overlay === 'display');
 
+  const onLayout = useCoverLayout('bottomBar');
+
   const look = {
     backgroundColor: colors.card,
     borderColor: colors.border,
@@ -63,12 +80,13 @@ export default function BottomBar() {
     paddingRight: insets.right,
   };
   return (
-    <View style={[styles.bar, look]}>
+    <View testID="bottom-bar" style={[styles.bar, look]} onLayout={onLayout}>
       <PageError />
       <View style={styles.rows}>
         <View style={[styles.row, styles.position]}>
           {isLoaded ? <PageIndicator /> : null}
           {isLoaded ? <Scrubber /> : null}
+          {isLoaded ? <ViewToggle /> : null}
         </View>
         <View style={styles.row}>
           <IconButton
@@ -107,7 +125,15 @@ export default function BottomBar() {
 }
 
 const styles = StyleSheet.create({
-  error: { marginTop: space.sm, marginHorizontal: space.sm },
+  toggle: { minHeight: TOUCH_TARGET, justifyContent: 'center', marginStart: 'auto' },
+  toggleFace: {
+    minHeight: 32,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    borderRadius: radius.pill,
+  },
   indicator: { minWidth: 76 },
   figures: { fontVariant: ['tabular-nums'] },
   bar: { borderTopWidth: StyleSheet.hairlineWidth },

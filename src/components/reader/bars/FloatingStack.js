@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
-import { jumpToMatch } from '../../../store/reader/jumps';
 import { useToast } from '../../../store/toast';
 import { space } from '../../../theme';
 import { chapterAt, labelAt } from '../../../utils/reader/place';
@@ -8,10 +7,9 @@ import AppText from '../../AppText';
 import ChapterTitle from '../ChapterTitle';
 import DisplayPanel from '../display/DisplayPanel';
 import Floating from '../Floating';
-import { useReader, useSession, useSitting } from '../session';
+import { useCoverLayout, useReader } from '../session';
 import { NextVolumeOffer } from '../volumes/NextVolume';
-import BackToPage from './BackToPage';
-import SearchStepper from './SearchStepper';
+import LookupRow from './LookupRow';
 
 function ScrubberPreview() {
   const t = useT();
@@ -30,9 +28,7 @@ function ScrubberPreview() {
 
 /** The space between the bars, where cards stack up from the bottom. */
 export default function FloatingStack() {
-  const session = useSession();
-  const { book, volume } = useReader((state) => state.stored);
-  const showsMatch = useSitting((sitting) => sitting.lastMatch?.volumeId === volume.id);
+  const onLayout = useCoverLayout('cards');
   const overlay = useReader((state) => state.overlay);
   const isScrubbing = useReader((state) => state.scrubbedPage !== null);
   const toastHeight = useToast((state) => state.height);
@@ -41,13 +37,10 @@ export default function FloatingStack() {
     if (isScrubbing) return <ScrubberPreview />;
     if (overlay) return overlay === 'display' ? <DisplayPanel /> : null;
     return (
-      <>
-        <BackToPage />
+      <View testID="reader-cards" style={styles.cards} onLayout={onLayout}>
         <NextVolumeOffer />
-        {showsMatch ? (
-          <SearchStepper book={book} onJump={(match) => jumpToMatch(session, match)} />
-        ) : null}
-      </>
+        <LookupRow />
+      </View>
     );
   }
 
@@ -59,6 +52,7 @@ export default function FloatingStack() {
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: space.sm, pointerEvents: 'box-none' },
   preview: { padding: space.md, pointerEvents: 'none' },
   stack: {
     flex: 1,

@@ -1,13 +1,14 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useT } from '../../../i18n';
-import { jumpTo, jumpToTypedPage } from '../../../store/reader/jumps';
+import { jumpTo } from '../../../store/reader/jumps';
 import {
-  clearPageError,
-  countPrinted,
-  mayHaveLabels,
-  openOverlay,
-} from '../../../store/reader/session';
+  countingAmong,
+  countingsOf,
+  jumpToTyped,
+  seriesCounted,
+} from '../../../store/reader/pageField';
+import { clearPageError, countBy, mayHaveLabels, openOverlay } from '../../../store/reader/session';
 import { showToast } from '../../../store/toast';
 import { radius, space, TOUCH_TARGET, useColors } from '../../../theme';
 import AppText from '../../AppText';
@@ -16,36 +17,66 @@ import IconButton from '../../IconButton';
 import Touchable from '../../Touchable';
 import useInputLook from '../../useInputLook';
 import { BAR_TEXT } from '../look';
-import { useCountsPrinted, useReader, useSession } from '../session';
+import { useReader, useSession, useSitting, useWholeBook } from '../session';
 
-/** Makes the page field count file pages or printed ones. A file with no printed numbers asks for one. */
-function PageKindSwitch({ onSwitch }) {
+const NAMED_SERIES = ['sermon', 'letter', 'saying', 'introduction'];
+
+/** What the field counts now, with its `name` and what the field is `called`, and what it counts `next`. */
+function useCounting() {
+  const t = useT();
+  const book = useWholeBook();
+  const countings = countingsOf(book, useReader(mayHaveLabels));
+  const counting = countingAmong(
+    countings,
+    useSitting((sitting) => sitting.counting),
+  );
+  const next = countings[(countings.indexOf(counting) + 1) % countings.length];
+  const series = seriesCounted(counting);
+  if (series === undefined) {
+    return {
+      counting,
+      next,
+      name: t(`reader.count.${counting}`),
+      called: t(`reader.goTo.${counting}`),
+    };
+  }
+  const unnamed = book.category === 'hadith' ? 'hadith' : 'number';
+  const name = t(`reader.count.${NAMED_SERIES.includes(series) ? series : unnamed}`);
+  return { counting, next, name, called: t('reader.goTo.number', { name }) };
+}
+
+/**
+ * Steps through what the field can count. A scan with nothing else to count asks for a printed
+ * number. A text without one follows no printed edition, so it has no switch.
+ */
+function CountingSwitch({ onSwitch }) {
   const t = useT();
   const colors = useColors();
   const session = useSession();
-  const countsPrinted = useCountsPrinted();
+  const { counting, next, name } = useCounting();
+  const hasText = useReader((state) => state.hasText);
+  if (next === counting && hasText) return null;
 
   function toggle() {
-    if (!mayHaveLabels(session.getState())) {
+    if (next === counting) {
       openOverlay(session, 'numbering');
       return;
     }
-    countPrinted(session, !countsPrinted);
+    countBy(session, next);
     onSwitch();
   }
 
-  const tone = countsPrinted ? 'onAccent' : 'accent';
+  const isOn = counting !== 'page';
+  const tone = isOn ? 'onAccent' : 'accent';
   return (
     <Touchable
       testID="printed-toggle"
-      role="switch"
-      aria-checked={countsPrinted}
-      aria-label={t('reader.countPrinted')}
-      style={[styles.kind, { backgroundColor: countsPrinted ? colors.accent : colors.selected }]}
+      aria-label={t('reader.count.change', { name })}
+      style={[styles.kind, { backgroundColor: isOn ? colors.accent : colors.selected }]}
       onPress={toggle}
     >
       <AppText variant="caption" tone={tone} style={styles.label} {...BAR_TEXT}>
-        {t(countsPrinted ? 'reader.kind.printed' : 'reader.kind.file')}
+        {name}
       </AppText>
       <Icon name="swap-vertical" size={12} tone={tone} />
     </Touchable>
@@ -56,8 +87,8 @@ export default function PageField() {
   const t = useT();
   const colors = useColors();
   const session = useSession();
-  const countsPrinted = useCountsPrinted();
-  const isInvalid = useReader((state) => state.pageError !== null);
+  const { called } = useCounting();
+  const isInvalid = useReader((state) => state.pageError !== null && !state.pageError.missing);
   const [typed, setTyped] = useState('');
   const [isFocused, setFocused] = useState(false);
   const input = useRef(null);
@@ -70,14 +101,14 @@ export default function PageField() {
 
   async function submit() {
     if (!typed) return;
-    const [page, otherPage] = await jumpToTypedPage(session, typed);
-    if (!page) return;
+    const went = await jumpToTyped(session, typed);
+    if (!went) return;
     setTyped('');
     input.current?.blur();
-    if (otherPage) {
-      showToast(t('reader.printedTwice', { page: otherPage }), {
+    if (went.twin) {
+      showToast(t('reader.printedTwice', { page: went.twin }), {
         label: t('reader.goThere'),
-        onPress: () => jumpTo(session, { page: otherPage }),
+        onPress: () => jumpTo(session, { page: went.twin }),
       });
     }
   }
@@ -89,7 +120,7 @@ export default function PageField() {
   };
   return (
     <View style={[styles.field, look]}>
-      <PageKindSwitch
+      <CountingSwitch
         onSwitch={() => {
           edit(typed);
           input.current.focus();
@@ -98,7 +129,7 @@ export default function PageField() {
       <TextInput
         ref={input}
         testID="page-field"
-        aria-label={t(countsPrinted ? 'reader.goToPrinted' : 'reader.goToPage')}
+        aria-label={called}
         aria-invalid={isInvalid}
         placeholder={t('reader.goTo')}
         {...inputLook}

@@ -13,7 +13,7 @@ import IconButton from '../../IconButton';
 import Touchable from '../../Touchable';
 import ChapterTitle from '../ChapterTitle';
 import { BAR_TEXT } from '../look';
-import { useReader, useSession, useWholeBook } from '../session';
+import { useCoverLayout, useReader, useSession, useWholeBook } from '../session';
 
 /** The title over the current chapter. In a set, it opens the volume switcher. */
 function ReaderTitle() {
@@ -110,7 +110,7 @@ export default function TopBar() {
     paddingRight: insets.right + space.xs,
   };
   return (
-    <View style={[styles.bar, look]}>
+    <View testID="top-bar" style={[styles.bar, look]} onLayout={useCoverLayout('topBar')}>
       <BackButton />
       <ReaderTitle />
       <CitationButton />

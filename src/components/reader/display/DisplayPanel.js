@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
 import {
   choosePaper,
+  chooseView,
   MIN_BRIGHTNESS,
   MODES,
   setBrightness,
@@ -13,6 +14,7 @@ import {
 import { mayHaveLabels, openOverlay } from '../../../store/reader/session';
 import { radius, space, ThemeContext, TOUCH_TARGET, useColors } from '../../../theme';
 import { PAPERS } from '../../../theme/papers';
+import { seriesOf } from '../../../utils/reader/anchors';
 import AppText from '../../AppText';
 import ChipGroup from '../../ChipGroup';
 import Icon from '../../Icon';
@@ -21,7 +23,8 @@ import Slider from '../../Slider';
 import Touchable from '../../Touchable';
 import Floating from '../Floating';
 import { paletteOn } from '../look';
-import { useReader, useSession } from '../session';
+import { useReader, useSession, useShownView, useWholeBook } from '../session';
+import TextControls from './TextControls';
 
 function PaperSwatches() {
   const t = useT();
@@ -86,30 +89,47 @@ export default function DisplayPanel() {
   const t = useT();
   const session = useSession();
   const bookId = useReader((state) => state.stored.book.id);
-  const canBeNumbered = useReader((state) => state.isNumberedByHand || !mayHaveLabels(state));
+  const hasText = useReader((state) => state.hasText);
+  const showsText = useShownView() === 'text';
+  const hasNumbers = seriesOf(useWholeBook()).length > 0;
+  const canBeNumbered = useReader(
+    (state) => state.isNumberedByHand || !(mayHaveLabels(state) || hasNumbers),
+  );
   const mode = useMode(bookId);
   return (
     <Floating testID="display-panel">
       <ScrollView contentContainerStyle={styles.content}>
+        {showsText ? <TextControls /> : null}
         <PaperSwatches />
         <BrightnessSlider />
-        <ChipGroup
-          label={t('reader.mode')}
-          options={MODES.map((value) => ({
-            value,
-            label: t(`reader.mode.${value}`),
-            testID: `mode-${value}`,
-          }))}
-          value={mode}
-          onChange={(chosen) => setMode(bookId, chosen)}
-          style={styles.modes}
-        />
-        {canBeNumbered ? (
+        {showsText ? null : (
+          <ChipGroup
+            label={t('reader.mode')}
+            options={MODES.map((value) => ({
+              value,
+              label: t(`reader.mode.${value}`),
+              testID: `mode-${value}`,
+            }))}
+            value={mode}
+            onChange={(chosen) => setMode(bookId, chosen)}
+            style={styles.modes}
+          />
+        )}
+        {hasText && !showsText ? (
+          <ListRow
+            testID="offer-text"
+            icon="text-outline"
+            title={t('reader.text.offer')}
+            style={styles.link}
+            onPress={() => chooseView(bookId, 'text')}
+          />
+        ) : null}
+        {canBeNumbered && !showsText ? (
           <ListRow
             testID="open-numbering"
             icon="pricetag-outline"
             title={t('reader.numbering')}
-            style={styles.numbering}
+            style={styles.link}
             onPress={() => openOverlay(session, 'numbering')}
           />
         ) : null}
@@ -132,5 +152,5 @@ const styles = StyleSheet.create({
   slider: { flex: 1 },
   content: { padding: space.lg, gap: space.sm },
   modes: { justifyContent: 'center' },
-  numbering: { paddingHorizontal: 0, marginBottom: -space.sm },
+  link: { paddingHorizontal: 0, marginBottom: -space.sm },
 });

@@ -6,6 +6,7 @@ import { space, TOUCH_TARGET, useColors } from '../../../theme';
 import { typeStyle } from '../../../theme/type';
 import { labelAt } from '../../../utils/reader/place';
 import AppText from '../../AppText';
+import usePlaceName from '../../books/usePlaceName';
 import IconButton from '../../IconButton';
 import Touchable from '../../Touchable';
 import ChapterTitle from '../ChapterTitle';
@@ -29,6 +30,7 @@ function ContentsRow({ at, entry, parent, depth, height, isCurrent, isExpanded, 
   const t = useT();
   const colors = useColors();
   const session = useSession();
+  const nameOf = usePlaceName('short');
   const { title, page } = entry;
   const label = labelAt(session.getState().labels, page);
   const opens = isExpanded !== undefined;
@@ -63,7 +65,7 @@ function ContentsRow({ at, entry, parent, depth, height, isCurrent, isExpanded, 
         heading
       )}
       <AppText variant="detail" tone={isCurrent ? 'accent' : 'muted'}>
-        {label ? t('reader.printedShort', { label }) : String(page)}
+        {nameOf({ page, label })}
       </AppText>
     </Touchable>
   );

@@ -10,8 +10,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 import { useT } from '../../../i18n';
-import { jumpTo, jumpToMatch } from '../../../store/reader/jumps';
+import { jumpTo, jumpToHit } from '../../../store/reader/jumps';
 import { closeOverlay, showDrawerTab } from '../../../store/reader/session';
+import { useSearch } from '../../../store/search';
 import { space, TOUCH_TARGET, useColors } from '../../../theme';
 import VolumeBookmarks from '../../bookmarks/VolumeBookmarks';
 import { useIsRtl } from '../../Direction';
@@ -53,7 +54,11 @@ function DrawerPanel() {
   if (tab === 'contents') return <ContentsPanel />;
   if (tab === 'search') {
     return (
-      <SearchPanel book={book} volume={volume} onJump={(match) => jumpToMatch(session, match)} />
+      <SearchPanel
+        book={book}
+        volume={volume}
+        onJump={(hit) => jumpToHit(session, hit, useSearch.getState().query)}
+      />
     );
   }
   return (
@@ -61,7 +66,7 @@ function DrawerPanel() {
       book={book}
       volume={volume}
       index={index}
-      onJump={(page) => jumpTo(session, { page })}
+      onJump={(page) => jumpTo(session, { page, isVisit: true })}
     />
   );
 }

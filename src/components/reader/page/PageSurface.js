@@ -1,54 +1,60 @@
-import { memo, useCallback, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { memo, useCallback, useEffect, useState } from 'react';
+import { Animated, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../../../i18n';
 import { noteLinkJump } from '../../../store/reader/jumps';
 import { layoutOf, setZoom, useMode, usePaper } from '../../../store/reader/preferences';
 import {
   askAboutLink,
   attachView,
   failOpening,
+  failText,
+  followText,
+  followView,
   setDocument,
-  setPage,
   toggleBars,
 } from '../../../store/reader/session';
+import { showToast } from '../../../store/toast';
+import { space } from '../../../theme';
+import { clearanceOf } from '../../../utils/reader/clearance';
 import { readsRightToLeft } from '../../../utils/reader/direction';
 import PageRibbon from '../../bookmarks/PageRibbon';
 import PdfView from '../../pdf/PdfView';
 import { HEAD_HEIGHT } from '../look';
-import { useReader, useSession } from '../session';
+import { useReader, useSession, useShownView } from '../session';
+import TextView from '../text/TextView';
 
-function CurrentRibbon() {
-  const volume = useReader((state) => state.stored.volume);
-  const page = useReader((state) => state.page);
-  return <PageRibbon volume={volume} page={page} />;
+const SLIDE = { duration: 180, useNativeDriver: Platform.OS !== 'web' };
+
+/** What both views need: to be the session's view, and to hide the keyboard or the bars on a tap. */
+function useViewProps() {
+  const session = useSession();
+  return {
+    ref: useCallback((view) => attachView(session, view), [session]),
+    paper: usePaper(),
+    onTap() {
+      if (!Keyboard.isVisible()) toggleBars(session);
+      Keyboard.dismiss();
+    },
+  };
 }
 
 /** Joins the `PdfView` to the session. It selects no page, so a page turn never renders it. */
 function Pages({ mode }) {
   const session = useSession();
-  const paper = usePaper();
   const { book, localPath } = useReader((state) => state.stored);
   const [start] = useState(() => ({ page: session.getState().page, zoom: layoutOf(book.id).zoom }));
-  const attach = useCallback((view) => attachView(session, view), [session]);
-
-  function tap() {
-    if (!Keyboard.isVisible()) toggleBars(session);
-    Keyboard.dismiss();
-  }
-
   return (
     <PdfView
-      ref={attach}
+      {...useViewProps()}
       localPath={localPath}
       initialPage={start.page}
       initialZoom={start.zoom}
       mode={mode}
       rtl={readsRightToLeft(book)}
-      paper={paper}
       onLoad={(document) => setDocument(session, document)}
-      onPageChange={(page) => setPage(session, page)}
+      onPageChange={(page) => followView(session, page)}
       onZoomChange={(zoom) => setZoom(book.id, zoom)}
-      onTap={tap}
       onWebLink={(webLink) => askAboutLink(session, webLink)}
       onLinkJump={(fromPage) => noteLinkJump(session, fromPage)}
       onError={(failure) => failOpening(session, failure)}
@@ -56,13 +62,96 @@ function Pages({ mode }) {
   );
 }
 
+/** Joins the `TextView` to the session. */
+function ReflowedText({ frame }) {
+  const t = useT();
+  const session = useSession();
+  const book = useReader((state) => state.stored.book);
+  const index = useReader((state) => state.index);
+  const query = useReader((state) => state.query);
+  const [start] = useState(() => {
+    const { page, line, visit } = session.getState();
+    return { page, line, seeksHit: Boolean(visit?.isHit) };
+  });
+
+  function fail() {
+    failText(session);
+    showToast(t('reader.text.failed'));
+  }
+
+  return (
+    <TextView
+      {...useViewProps()}
+      index={index}
+      book={book}
+      width={frame.width}
+      height={frame.height}
+      start={start}
+      query={query}
+      onPlace={(place) => followText(session, place)}
+      onError={fail}
+    />
+  );
+}
+
+/** Moves the PDF, without resizing it, where the bars would cover lines that it cannot scroll clear. */
+function ClearOfBars({ frame, mode, children }) {
+  const insets = useSafeAreaInsets();
+  const select = ({ barsShown, covers, page, pageCount }) =>
+    clearanceOf({
+      ...frame,
+      coveredTop: barsShown ? covers.topBar - insets.top - HEAD_HEIGHT : 0,
+      coveredBottom: barsShown
+        ? (covers.cards && covers.cards + space.sm) + covers.bottomBar - insets.bottom
+        : 0,
+      isPaged: mode === 'paged',
+      page,
+      pageCount,
+    });
+  const shift = useReader((state) => select(state).shift);
+  const size = useReader((state) => select(state).scale);
+  const [[translateY, scale]] = useState(() => [new Animated.Value(0), new Animated.Value(1)]);
+
+  useEffect(() => {
+    const slide = Animated.parallel([
+      Animated.timing(translateY, { ...SLIDE, toValue: shift }),
+      Animated.timing(scale, { ...SLIDE, toValue: size }),
+    ]);
+    slide.start();
+    return () => slide.stop();
+  }, [translateY, scale, shift, size]);
+
+  return (
+    <Animated.View
+      testID="page-frame"
+      style={[styles.fill, { transform: [{ translateY }, { scale }] }]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+function CurrentRibbon() {
+  const volume = useReader((state) => state.stored.volume);
+  const page = useReader((state) => state.page);
+  return <PageRibbon volume={volume} page={page} />;
+}
+
 /** The page's frame. Its size follows the screen alone, never the bars or the keyboard. */
 function PageSurface() {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const frame = { width: width - left - right, height: height - top - HEAD_HEIGHT - bottom };
   const mode = useMode(useReader((state) => state.stored.book.id));
+  const view = useShownView();
   return (
     <View style={[styles.surface, { top: top + HEAD_HEIGHT, bottom, left, right }]}>
-      <Pages key={mode} mode={mode} />
+      {view === 'text' ? <ReflowedText frame={frame} /> : null}
+      {view === 'pdf' ? (
+        <ClearOfBars frame={frame} mode={mode}>
+          <Pages key={mode} mode={mode} />
+        </ClearOfBars>
+      ) : null}
       <CurrentRibbon />
     </View>
   );
@@ -70,6 +159,4 @@ function PageSurface() {
 
 export default memo(PageSurface);
 
-const styles = StyleSheet.create({
-  surface: { position: 'absolute' },
-});
+const styles = StyleSheet.create({ surface: { position: 'absolute' }, fill: { flex: 1 } });

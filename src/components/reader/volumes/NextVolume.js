@@ -22,7 +22,15 @@ function useNextVolume() {
 export function NextVolumeOffer() {
   const t = useT();
   const next = useNextVolume();
+  const isStored = useShelf((shelf) => Boolean(shelf[next?.volume.id]));
   if (!next) return null;
+  if (isStored) {
+    return (
+      <Floating pill testID="next-volume">
+        <VolumeOffer {...next} />
+      </Floating>
+    );
+  }
   return (
     <Floating testID="next-volume" style={styles.offer}>
       <AppText variant="detail" tone="muted" align="center">

@@ -5,8 +5,8 @@ import Button from '../../Button';
 import VolumeRow from '../../downloads/VolumeRow';
 import { useSession } from '../session';
 
-/** Downloads another volume of the book without leaving the page, and then opens it. */
-export default function VolumeOffer({ book, volume }) {
+/** Downloads another volume of the book without leaving the page, and then opens it, at `target` if given. */
+export default function VolumeOffer({ book, volume, target }) {
   const t = useT();
   const session = useSession();
   const isStored = useShelf((shelf) => Boolean(shelf[volume.id]));
@@ -15,7 +15,7 @@ export default function VolumeOffer({ book, volume }) {
       testID={`open-${volume.id}`}
       icon="book-outline"
       label={t('reader.readVolume', volume)}
-      onPress={() => jumpTo(session, { volumeId: volume.id })}
+      onPress={() => jumpTo(session, { volumeId: volume.id, ...target })}
     />
   ) : (
     <VolumeRow book={book} volume={volume} />

@@ -7,6 +7,7 @@ import { closeOverlay } from '../../../store/reader/session';
 import { useShelf } from '../../../store/shelf';
 import { radius, space, useColors } from '../../../theme';
 import AppText from '../../AppText';
+import usePlaceName from '../../books/usePlaceName';
 import Dialog from '../../Dialog';
 import VolumeSeal from '../../downloads/VolumeSeal';
 import Icon from '../../Icon';
@@ -18,8 +19,9 @@ import VolumeOffer from './VolumeOffer';
 function VolumeTile({ volume, isStored, isOpen, onPress }) {
   const t = useT();
   const colors = useColors();
-  const page = usePositions((positions) => positions[volume.id]?.page);
-  const place = page ? t('reader.page', { page }) : t('reader.unread');
+  const nameOf = usePlaceName('short');
+  const saved = usePositions((positions) => positions[volume.id]);
+  const place = saved ? nameOf(saved) : t('reader.unread');
   return (
     <Touchable
       testID={`switch-${volume.id}`}

@@ -43,8 +43,6 @@ export default {
   'bookmarks.noteLength': '{length} of {max} characters',
   'bookmarks.noteTooLong': 'A note holds {max} characters. Shorten this one by {excess}.',
   'bookmarks.openLibrary': 'Open the library',
-  'bookmarks.page': 'Page {page}',
-  'bookmarks.printedPage': 'Printed page {label}',
   'bookmarks.quran': 'The Quran',
   'bookmarks.remove': 'Remove the bookmark on {place}',
   'bookmarks.removeHere': 'Remove this page’s bookmark',

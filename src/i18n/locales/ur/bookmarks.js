@@ -43,8 +43,6 @@ export default {
   'bookmarks.noteLength': '{max} میں سے {length} حروف',
   'bookmarks.noteTooLong': 'نوٹ میں {max} حروف آ سکتے ہیں۔ اس میں سے {excess} کم کریں۔',
   'bookmarks.openLibrary': 'کتب خانہ کھولیں',
-  'bookmarks.page': 'صفحہ {page}',
-  'bookmarks.printedPage': 'مطبوعہ صفحہ {label}',
   'bookmarks.quran': 'قرآن مجید',
   'bookmarks.remove': '{place} کا بک مارک ہٹائیں',
   'bookmarks.removeHere': 'اس صفحے کا بک مارک ہٹائیں',

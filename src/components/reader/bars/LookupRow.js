@@ -1,0 +1,110 @@
+import { StyleSheet } from 'react-native';
+import { useT } from '../../../i18n';
+import { findVolume } from '../../../store/books';
+import { jumpBack, jumpToHit, stayHere } from '../../../store/reader/jumps';
+import { clearQuery } from '../../../store/reader/session';
+import { closeResult, openResult, useSearch } from '../../../store/search';
+import { space, TOUCH_TARGET } from '../../../theme';
+import AppText from '../../AppText';
+import usePlaceName from '../../books/usePlaceName';
+import Icon from '../../Icon';
+import IconButton from '../../IconButton';
+import Touchable from '../../Touchable';
+import Floating from '../Floating';
+import { BAR_TEXT } from '../look';
+import { useReader, useSession, useSitting } from '../session';
+
+function BackButton({ place, isShort }) {
+  const t = useT();
+  const session = useSession();
+  const inline = usePlaceName('inline')(place);
+  const short = usePlaceName('short')(place);
+  const isHere = useReader((state) => state.stored.volume.id === place.volumeId);
+  const number = findVolume(place.volumeId)?.volume.number;
+  const label = t(isHere ? 'reader.backTo' : 'reader.backToVolume', { place: inline, number });
+  const shortLabel = isHere ? short : t('reader.volumeShort', { number });
+  return (
+    <Touchable
+      testID="back-to-page"
+      aria-label={label}
+      style={styles.back}
+      onPress={() => jumpBack(session)}
+    >
+      <Icon name="arrow-undo-outline" size={18} tone="accent" />
+      <AppText variant="label" tone="accent" style={styles.shrinks} {...BAR_TEXT}>
+        {isShort ? shortLabel : label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function Stepper({ current }) {
+  const t = useT();
+  const session = useSession();
+  const count = useSearch((state) => state.results.length);
+  const query = useSearch((state) => state.query);
+  const step = (by) => jumpToHit(session, openResult(current + by), query);
+  return (
+    <>
+      <AppText role="status" variant="detail" style={styles.position} {...BAR_TEXT}>
+        {t('search.position', { number: current + 1, count })}
+      </AppText>
+      <IconButton
+        icon="chevron-up"
+        label={t('search.previous')}
+        disabled={current === 0}
+        onPress={() => step(-1)}
+      />
+      <IconButton
+        icon="chevron-down"
+        label={t('search.next')}
+        disabled={current === count - 1}
+        onPress={() => step(1)}
+      />
+    </>
+  );
+}
+
+/** One slim row: the way back from a jump, and the steps through a search's results. */
+export default function LookupRow() {
+  const t = useT();
+  const session = useSession();
+  const place = useSitting((sitting) => sitting.history.at(-1));
+  const isMarking = useReader((state) => state.query !== null);
+  const current = useSearch((state) => (isMarking ? state.current : null));
+  const isStepping = current !== null;
+  if (!place && !isStepping) return null;
+
+  function hideResults() {
+    closeResult();
+    clearQuery(session);
+  }
+
+  return (
+    <Floating pill testID={isStepping ? 'search-stepper' : undefined}>
+      {place ? <BackButton place={place} isShort={isStepping} /> : null}
+      {isStepping ? <Stepper current={current} /> : null}
+      <IconButton
+        icon="close"
+        size={18}
+        tone="muted"
+        label={t(isStepping ? 'search.close' : 'reader.stayHere')}
+        onPress={isStepping ? hideResults : () => stayHere(session)}
+      />
+    </Floating>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingStart: space.md,
+  },
+  shrinks: { flexShrink: 1 },
+  position: { flexShrink: 0, paddingStart: space.md, fontVariant: ['tabular-nums'] },
+});

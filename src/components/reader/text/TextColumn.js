@@ -1,0 +1,110 @@
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useT } from '../../../i18n';
+import { changeOfPages, loadPage, marksOf, rowsOf } from '../../../utils/reader/textPages';
+import { placeOf } from '../../../utils/reader/textRows';
+import { useEmitter } from './useEmitter';
+import { createRuler } from './ruler';
+import Scroller from './Scroller';
+import TextRow from './TextRow';
+
+/** The line at this depth, just clear of the top bar, is the one being read. */
+const READING_LINE = 36;
+/** A line that has gone this far past the reading line is still the one being read. */
+const SLACK = 12;
+/** A hit is shown this share of the view further down, after the words that lead to it. */
+const LEAD_IN = 0.15;
+
+/**
+ * The scrolling text round one `landing`, which is what `loadLanding` gives with its `source` and
+ * its `look`. It adds and drops pages as the reader moves.
+ */
+export default function TextColumn({ landing, height, paper, highlights, emit }) {
+  const t = useT();
+  const { source, look, spot } = landing;
+  const [pages, setPages] = useState(landing.pages);
+  const [start, setStart] = useState({ y: 0, isExact: false });
+  const [lineReports, setLineReports] = useState(0);
+  const [stretch, setStretch] = useState(null);
+  const [ruler] = useState(() =>
+    createRuler({
+      showsVowels: look.showsVowels,
+      onLines: (row) => row === spot.row && setLineReports((count) => count + 1),
+    }),
+  );
+  const rows = useMemo(() => rowsOf(pages), [pages]);
+  // The last line can be brought up to the reading line, clear of whatever floats below.
+  const paddingBottom = height - READING_LINE - SLACK;
+  /** The view's top, measured from a row in it, so that it holds when rows come and go. */
+  const view = useRef(null);
+
+  useLayoutEffect(() => {
+    if (view.current) return;
+    const { y: line, isExact } = ruler.measure(spot);
+    const y = line - READING_LINE - (landing.isHit ? Math.round(height * LEAD_IN) : 0);
+    const depth = Math.max(0, y) - ruler.topOf(spot.row);
+    if (isExact) view.current = { row: spot.row, depth, isAtLanding: true };
+    setStart({ y: Math.max(0, y), isExact });
+  }, [landing, spot, ruler, height, lineReports]);
+
+  useEffect(() => {
+    if (!start.isExact) return undefined;
+    let isCurrent = true;
+    // One page a frame, so that neither the first screen nor a scroll waits for spare ones.
+    const frame = requestAnimationFrame(async () => {
+      if (!ruler.isLaidOut(rows.at(-1))) return;
+      const top = ruler.topOf(view.current.row) + view.current.depth;
+      const { pageCount } = source.index;
+      const { add, keep } = changeOfPages(pages, { ...ruler, top, height, pageCount });
+      if (keep) setPages(keep);
+      if (!add) return;
+      const page = await loadPage(source, add).catch(() => void emit('onError'));
+      if (isCurrent && page) setPages(add < pages[0].page ? [page, ...pages] : [...pages, page]);
+    });
+    return () => {
+      isCurrent = false;
+      cancelAnimationFrame(frame);
+    };
+  }, [pages, rows, source, ruler, height, start, stretch, emit]);
+
+  // A scroll can be reported after a later render, so it goes to the newest handler.
+  const emitHere = useEmitter({
+    onScroll({ contentOffset: { y }, contentSize }) {
+      if (!view.current || !ruler.isLaidOut(rows.at(-1))) return;
+      // A phone may report a scroll from before the rows changed.
+      if (Math.abs(ruler.bottomOf(rows.at(-1)) + paddingBottom - contentSize.height) > 2) return;
+      const { row, depth, isAtLanding } = view.current;
+      if (isAtLanding && Math.abs(y - ruler.topOf(row) - depth) < SLACK) return;
+      const read = ruler.spotAt(rows, y + READING_LINE - SLACK);
+      view.current = { row: read.row, depth: y - ruler.topOf(read.row) };
+      emit('onScroll', placeOf(read));
+      setStretch(`${read.row.key} ${Math.floor(view.current.depth / height)}`);
+    },
+  });
+
+  return (
+    <Scroller
+      testID="text-view"
+      role="region"
+      aria-label={t('reader.text')}
+      startY={start.y}
+      style={{ width: look.width }}
+      contentContainerStyle={{ paddingTop: READING_LINE, paddingBottom }}
+      showsVerticalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => emitHere('onScroll', nativeEvent)}
+    >
+      {rows.map((row) => (
+        <TextRow
+          key={row.key}
+          row={row}
+          marks={marksOf(row, highlights)}
+          look={look}
+          paper={paper}
+          ruler={ruler}
+          emit={emit}
+        />
+      ))}
+    </Scroller>
+  );
+}

@@ -1,0 +1,110 @@
+import { Amiri_700Bold } from '@expo-google-fonts/amiri/700Bold';
+import { useFonts } from 'expo-font';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTextLook } from '../../../store/reader/preferences';
+import { ThemeContext } from '../../../theme';
+import { PAPERS } from '../../../theme/papers';
+import { readsRightToLeft } from '../../../utils/reader/direction';
+import { loadLanding } from '../../../utils/reader/textPages';
+import { compileQuery } from '../../../utils/search/pattern';
+import Direction from '../../Direction';
+import { useEmitter } from './useEmitter';
+import { paletteOn } from '../look';
+import { BOLD_FAMILY, lettersToFill } from './setting';
+import TextColumn from './TextColumn';
+
+const NO_HIGHLIGHTS = [];
+
+/**
+ * Reflows the pages of an open `index` in a frame of `width` by `height`, from `start`:
+ * `{ page, line?, seeksHit? }`. Its ref has `goToPage(page, { line?, query? })`, where a query with no
+ * line goes to the first hit. The words of `query` are marked, and so are the `highlights`,
+ * `{ page, block, from?, to? }`. It calls `onPlace({ page, block, offset })` with the line being
+ * read, `onTap(row)`, `onHold(row)` (see utils/reader/textRows.js) and `onError()`.
+ */
+export default function TextView({
+  ref,
+  index,
+  book,
+  width,
+  height,
+  paper,
+  start,
+  query,
+  highlights = NO_HIGHLIGHTS,
+  ...callbacks
+}) {
+  const { size, spacing, showsVowels } = useTextLook();
+  // Only headings need the bold face, so nothing waits for it.
+  const [hasBold] = useFonts({ [BOLD_FAMILY]: Amiri_700Bold });
+  const look = useMemo(
+    () => ({ book, width, size, spacing, showsVowels, hasBold }),
+    [book, width, size, spacing, showsVowels, hasBold],
+  );
+  /** The place to show. It changes only by a scroll or a jump, so no series of resizes moves it. */
+  const wanted = useRef(start);
+  const [jumps, setJumps] = useState(0);
+  const [landing, setLanding] = useState(null);
+  const isLanding = useRef(true);
+
+  function report({ page, block, offset }, isHit) {
+    wanted.current = { page, line: { block, offset }, isHit };
+    callbacks.onPlace({ page, block, offset });
+  }
+
+  const emit = useEmitter({
+    ...callbacks,
+    onScroll: (place) => isLanding.current || report(place),
+    onLanded(landed) {
+      isLanding.current = false;
+      report(landed.place, landed.isHit);
+      setLanding((before) => ({ ...landed, key: (before?.key ?? 0) + 1 }));
+    },
+    lettersToFill: () => lettersToFill(look, height),
+  });
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      goToPage(page, { line, query: found }) {
+        wanted.current = { page, line, seeksHit: Boolean(found) };
+        isLanding.current = true;
+        setJumps((count) => count + 1);
+      },
+    }),
+    [],
+  );
+
+  // A jump and a new look are one thing: a new column round the place. The old one shows until then.
+  useEffect(() => {
+    let isCurrent = true;
+    isLanding.current = true;
+    const source = { index, query: query && compileQuery(query) };
+    loadLanding(source, wanted.current, emit('lettersToFill')).then(
+      (landed) => isCurrent && emit('onLanded', { ...landed, source, look }),
+      () => isCurrent && emit('onError'),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [index, query, look, jumps, emit]);
+
+  if (!landing) return null;
+  return (
+    <ThemeContext value={paletteOn(paper)}>
+      <Direction rtl={readsRightToLeft(book)} style={styles.frame}>
+        <TextColumn
+          key={landing.key}
+          landing={landing}
+          height={height}
+          paper={PAPERS[paper]}
+          highlights={highlights}
+          emit={emit}
+        />
+      </Direction>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' } });
