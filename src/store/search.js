@@ -1,4 +1,6 @@
 import { create } from 'zustand';
+import { byNumber } from '../utils/library/catalog';
+import { isSamePlace } from '../utils/reader/history';
 import { listHits } from '../utils/search/hits';
 import { parseQuery } from '../utils/search/query';
 import { useShelf } from './shelf';
@@ -14,53 +16,67 @@ const NO_RESULTS = {
 };
 
 /**
- * The one search inside a book, which outlives the drawer and a change of volume. `status` is
+ * The search inside the open book, which outlives the drawer and a change of volume. `status` is
  * 'idle', 'searching', 'stopped' or 'done'; `sought` is the parsed `query`; a result is
  * `{ volumeId, volumeNumber, page, kind }`; `current` is the position of the one that is open.
  */
-export const useSearch = create(() => ({ bookId: null, query: '', volumeIds: [], ...NO_RESULTS }));
+export const useSearch = create(() => ({
+  bookId: null,
+  query: '',
+  /** Whether it covers every downloaded volume, or only the open one. */
+  isWide: false,
+  volumeIds: [],
+  /** The names of the files that were searched. */
+  files: '',
+  ...NO_RESULTS,
+}));
 
 let cancel = () => {};
 
-/** Results name pages of a file, so they go when it is deleted or updated. */
-function dropOutdated(shelf, previous) {
-  const isReplaced = (id) => shelf[id]?.localPath !== previous[id]?.localPath;
-  if (!useSearch.getState().volumeIds.some(isReplaced)) return;
-  cancel();
-  useSearch.setState(useSearch.getInitialState());
+function coverageOf({ bookId, isWide, volumeId }) {
+  const entries = Object.values(useShelf.getState()).filter(({ book, volume }) =>
+    isWide ? book.id === bookId : volume.id === volumeId,
+  );
+  return {
+    volumes: entries.map(({ volume }) => volume).sort(byNumber),
+    files: String(entries.map(({ localPath, indexPath }) => [localPath, indexPath]).sort()),
+  };
 }
 
-/** Keeps the search true to the shelf. Returns a function that stops. */
-export const watchSearchedVolumes = () => useShelf.subscribe(dropOutdated);
+const openedResult = () => useSearch.getState().results[useSearch.getState().current];
 
-function showProgress(volumes, { found, skipped, searched, done }) {
+function showProgress(volumes, wasOpen, { found, skipped, searched, done }) {
   const numbers = new Map(volumes.map(({ id, number }) => [id, number]));
   const numbered = (item) => ({ ...item, volumeNumber: numbers.get(item.volumeId) });
   const results = listHits(found).map(numbered);
   // A later volume's better results come before the one that is open.
-  const open = useSearch.getState().results[useSearch.getState().current];
-  const isOpen = ({ volumeId, page }) => volumeId === open.volumeId && page === open.page;
+  const open = openedResult() ?? wasOpen;
+  const current = results.findIndex((result) => isSamePlace(open, result));
   useSearch.setState({
     results,
-    current: open ? results.findIndex(isOpen) : null,
+    current: current < 0 ? null : current,
     skipped: skipped.map(numbered),
     fraction: searched / volumes.length,
     status: done ? 'done' : 'searching',
   });
 }
 
-/** Searches `volumes` of a book after `delayMs`, in place of any earlier search. */
-export function startSearch({ bookId, query, volumes, delayMs = 0 }) {
+/**
+ * Searches a book from its open volume after `delayMs`, in place of any earlier search. The result
+ * that `wasOpen` stays so if it is found again.
+ */
+export function startSearch({ bookId, volumeId, query, isWide, delayMs = 0, wasOpen }) {
   cancel();
+  const { volumes, files } = coverageOf({ bookId, isWide, volumeId });
   const sought = parseQuery(query);
   const volumeIds = volumes.map(({ id }) => id);
   const status = sought ? 'searching' : 'idle';
-  useSearch.setState({ ...NO_RESULTS, bookId, query, sought, volumeIds, status });
+  useSearch.setState({ ...NO_RESULTS, bookId, query, isWide, sought, volumeIds, files, status });
   if (!sought) return;
 
   const controller = new AbortController();
   const { signal } = controller;
-  const report = (progress) => showProgress(volumes, progress);
+  const report = (progress) => showProgress(volumes, wasOpen, progress);
   const timer = setTimeout(
     () => searchShelf({ query: sought, volumeIds, inBook: true, signal, report }),
     delayMs,
@@ -69,6 +85,18 @@ export function startSearch({ bookId, query, volumes, delayMs = 0 }) {
     clearTimeout(timer);
     controller.abort();
   };
+}
+
+/** Searches again if the search would now cover other files: another volume is open, or one has come, gone or changed. */
+export function refreshSearch(volumeId) {
+  const { bookId, query, isWide, sought, files } = useSearch.getState();
+  if (!sought || coverageOf({ bookId, isWide, volumeId }).files === files) return;
+  startSearch({ bookId, volumeId, query, isWide, wasOpen: openedResult() });
+}
+
+export function endSearch() {
+  cancel();
+  useSearch.setState(useSearch.getInitialState());
 }
 
 export function stopSearch() {

@@ -13,7 +13,6 @@ import {
   useQueueConditions,
 } from './downloads';
 import { useNetwork } from './network';
-import { watchSearchedVolumes } from './search';
 
 const isLeading = () => useQueueConditions.getState().leading;
 
@@ -60,7 +59,6 @@ export function startLibrary() {
     useNetwork.subscribe(onNetworkChange),
     useDownloadSettings.subscribe(applyNetworkRule),
     useJobs.subscribe(onJobsChange),
-    watchSearchedVolumes(),
     useCatalog.subscribe(onCatalogChange),
     watchNetwork(useNetwork.setState),
     watchSuspension((suspended) => useQueueConditions.setState({ suspended })),

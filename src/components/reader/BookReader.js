@@ -8,7 +8,8 @@ import { useStayAwake } from '../../services/keepAwake';
 import { createSitting, jumpToTarget, settleOpening } from '../../store/reader/jumps';
 import { useChosenView, usePaper, useReaderLook } from '../../store/reader/preferences';
 import { createSession, findOpeningPlace, loadIndex, openIndex } from '../../store/reader/session';
-import { closeResult } from '../../store/search';
+import { endSearch, refreshSearch } from '../../store/search';
+import { useShelf } from '../../store/shelf';
 import { showToast } from '../../store/toast';
 import { useColors } from '../../theme';
 import { PAPERS } from '../../theme/papers';
@@ -99,12 +100,21 @@ function VolumeReader({ stored, link, sitting }) {
   );
 }
 
+/** The search lasts as long as the book is open, and never shows the results of other files. */
+function useCurrentSearch(volumeId) {
+  useEffect(() => endSearch, []);
+  useEffect(() => {
+    refreshSearch(volumeId);
+    return useShelf.subscribe(() => refreshSearch(volumeId));
+  }, [volumeId]);
+}
+
 /** Keeps the history of jumps while one volume of a book replaces another. */
 export default function BookReader({ stored, params }) {
   const navigation = useNavigation();
   const [sitting] = useState(() => createSitting(navigation.setParams));
   const link = useMemo(() => targetOfLink(params), [params]);
-  useEffect(() => closeResult, []);
+  useCurrentSearch(stored.volume.id);
   const file = `${stored.volume.id} ${stored.localPath}`;
   return <VolumeReader key={file} stored={stored} link={link} sitting={sitting} />;
 }

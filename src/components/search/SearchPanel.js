@@ -1,10 +1,8 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { startSearch, useSearch } from '../../store/search';
 import { useShelf } from '../../store/shelf';
 import { space } from '../../theme';
-import { byNumber } from '../../utils/library/catalog';
 import ChipGroup from '../ChipGroup';
 import EmptyState from '../EmptyState';
 import SearchField from '../SearchField';
@@ -12,35 +10,22 @@ import SearchResults from './SearchResults';
 
 const TYPING_PAUSE_MS = 150;
 
-function useDownloadedVolumes(bookId) {
-  const shelf = useShelf();
-  return useMemo(
-    () =>
-      Object.values(shelf)
-        .filter(({ book }) => book.id === bookId)
-        .map(({ volume }) => volume)
-        .sort(byNumber),
-    [shelf, bookId],
-  );
-}
-
 /** The drawer's panel that searches the open volume, or every downloaded volume of its book. */
 export default function SearchPanel({ book, volume, onJump }) {
   const t = useT();
-  const downloaded = useDownloadedVolumes(book.id);
-  const isThisBook = useSearch((state) => state.bookId === book.id);
-  const query = useSearch((state) => (isThisBook ? state.query : ''));
-  const isIdle = useSearch((state) => !isThisBook || state.status === 'idle');
-  const searchedIds = useSearch((state) => state.volumeIds);
-  const isWide = isThisBook && searchedIds.length > 1;
-  const showsOtherVolume = !isIdle && !isWide && searchedIds[0] !== volume.id;
+  const downloaded = useShelf(
+    (shelf) => Object.values(shelf).filter((stored) => stored.book.id === book.id).length,
+  );
+  const query = useSearch((state) => state.query);
+  const isIdle = useSearch((state) => state.status === 'idle');
+  const isWide = useSearch((state) => state.isWide);
 
   const search = (changes) =>
-    startSearch({ bookId: book.id, query, volumes: isWide ? downloaded : [volume], ...changes });
-  const setWide = (wide) => search({ volumes: wide ? downloaded : [volume] });
+    startSearch({ bookId: book.id, volumeId: volume.id, query, isWide, ...changes });
+  const setWide = (wide) => search({ isWide: wide });
   const scopes = [
     { value: false, label: t('search.thisVolume') },
-    { value: true, label: t('search.allVolumes', { count: downloaded.length }) },
+    { value: true, label: t('search.allVolumes', { count: downloaded }) },
   ];
 
   return (
@@ -54,13 +39,8 @@ export default function SearchPanel({ book, volume, onJump }) {
           onChangeText={(typed) => search({ query: typed, delayMs: TYPING_PAUSE_MS })}
           onSubmitEditing={() => search()}
         />
-        {downloaded.length > 1 ? (
-          <ChipGroup
-            label={t('search.scope')}
-            options={scopes}
-            value={showsOtherVolume ? null : isWide}
-            onChange={setWide}
-          />
+        {downloaded > 1 ? (
+          <ChipGroup label={t('search.scope')} options={scopes} value={isWide} onChange={setWide} />
         ) : null}
       </View>
       {isIdle ? (
@@ -73,7 +53,7 @@ export default function SearchPanel({ book, volume, onJump }) {
           language={book.language}
           onJump={onJump}
           onRestart={() => search()}
-          onWiden={!isWide && downloaded.length > 1 ? () => setWide(true) : undefined}
+          onWiden={!isWide && downloaded > 1 ? () => setWide(true) : undefined}
         />
       )}
     </View>

@@ -1,5 +1,5 @@
 import { sumOf } from '../numbers.js';
-import { blockText } from '../volumeIndex/blocks.js';
+import { marksIn } from '../search/marks.js';
 import { firstPageFor, placeOf, rowsBeginningOn, spotOf } from './textRows.js';
 
 // The text view holds a short run of pages, each `{ page, rows }` with the rows that begin on it.
@@ -31,14 +31,11 @@ export const marksOf = (row, highlights) => [
 
 async function hitsOn({ index, query }, page) {
   if (!query) return [];
-  return (await index.blocksOf(page)).flatMap((each, block) =>
-    Array.from(blockText(each).matchAll(query), ({ index: from, 0: match }) => ({
-      page,
-      block,
-      from,
-      to: from + match.length,
-    })),
+  const [before, blocks, after] = await Promise.all(
+    [page - 1, page, page + 1].map((number) => (number >= 1 ? index.blocksOf(number) : [])),
   );
+  const marks = marksIn(blocks, query, { before, after });
+  return marks.map(({ block, start, end }) => ({ page, block, from: start, to: end }));
 }
 
 export async function loadPage(source, page) {

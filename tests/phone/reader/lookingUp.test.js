@@ -1,8 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { rmSync } from 'node:fs';
 import { Animated } from 'react-native';
 import { usePositions } from '../../../src/store/positions';
 import { bookmarksRecord } from '../../support/bookmarks';
 import { textVolume, TEXT_BOOK } from '../../support/textBook';
+import { storageDevice } from '../standins/asyncStorage';
+import { disk } from '../standins/fileSystem';
+import { network } from '../standins/netInfo';
 import { launchApp, restartApp, seedRecords } from '../support/app';
 import { scrollToPage } from '../support/pdf';
 import { byId, expectPage, openPdf, press, typePage } from '../support/reader';
@@ -90,6 +94,40 @@ describe('a visit', () => {
     await expectPage(120);
     expect(screen.queryByTestId('page-error')).toBeNull();
     expect(savedPages()).toEqual({ 'prose-1': 55 });
+  });
+});
+
+describe('the results of a search', () => {
+  test('take in a volume that arrives, and keep the one that is open', async () => {
+    const volumes = [10, 10, 30].map((pageCount) => textVolume({ pageCount }));
+    await openPdf('/read/set-2?page=10', [{ id: 'set', volumes }], { only: ['set-1', 'set-2'] });
+    await search('البئر');
+    await press(screen.getByRole('radio', { name: 'All 2 downloaded' }));
+    await screen.findByText('Found on 2 pages');
+    await press(screen.getAllByTestId('search-result')[1], 'download-set-3');
+    expect(await screen.findByText('2 of 5')).toBeOnTheScreen();
+  });
+
+  test('are those of the volume that is open', async () => {
+    const volumes = [5, 10].map((pageCount) => textVolume({ pageCount }));
+    await openPdf('/read/set-1', [{ id: 'set', volumes }]);
+    await search('"البئر"');
+    await screen.findByTestId('search-empty');
+    await press('close-drawer', 'open-volumes', 'switch-set-2', 'open-search');
+    expect(await screen.findByText('Found on 1 page')).toBeOnTheScreen();
+  });
+
+  test('come once the text of the volume has', async () => {
+    await shelveLibrary([TEXT_BOOK]);
+    const { indexPath, ...entry } = JSON.parse(storageDevice.rows.get('shelf/prose-2')).data;
+    rmSync(disk.pathOf(indexPath));
+    seedRecords({ 'shelf/prose-2': entry });
+    network.switchTo('none');
+    await launchApp('/read/prose-2');
+    await search('البئر');
+    expect(await screen.findByTestId('search-empty')).toHaveTextContent(/not on the device yet/);
+    await act(async () => network.switchTo('wifi'));
+    expect(await screen.findByText('Found on 3 pages')).toBeOnTheScreen();
   });
 });
 

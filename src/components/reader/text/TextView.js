@@ -7,7 +7,7 @@ import { ThemeContext } from '../../../theme';
 import { PAPERS } from '../../../theme/papers';
 import { readsRightToLeft } from '../../../utils/reader/direction';
 import { loadLanding } from '../../../utils/reader/textPages';
-import { compileQuery } from '../../../utils/search/pattern';
+import { parseQuery } from '../../../utils/search/query';
 import Direction from '../../Direction';
 import { useEmitter } from './useEmitter';
 import { paletteOn } from '../look';
@@ -80,7 +80,7 @@ export default function TextView({
   useEffect(() => {
     let isCurrent = true;
     isLanding.current = true;
-    const source = { index, query: query && compileQuery(query) };
+    const source = { index, query: query && parseQuery(query) };
     loadLanding(source, wanted.current, emit('lettersToFill')).then(
       (landed) => isCurrent && emit('onLanded', { ...landed, source, look }),
       () => isCurrent && emit('onError'),
