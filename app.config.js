@@ -1,5 +1,5 @@
 import { assertReadyForRelease, isReleaseBuild } from './scripts/release.js';
-import { bundledSounds } from './scripts/sounds.js';
+import { soundPaths } from './scripts/sounds.js';
 import { BRAND } from './src/theme/brand.js';
 
 const APP_ID = process.env.APP_ID || 'org.islamicprayerlibrary.app';
@@ -20,6 +20,8 @@ export default {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDisplayName: 'Prayer Library' },
+    // Lets the azan through a Focus, such as Sleep.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APP_ID,
@@ -60,14 +62,8 @@ export default {
         dark: { image: icon('splash'), backgroundColor: BRAND.ink },
       },
     ],
-    [
-      'expo-notifications',
-      {
-        icon: icon('notification'),
-        color: BRAND.green,
-        sounds: bundledSounds().map((name) => `./generated/sounds/${name}`),
-      },
-    ],
+    ['expo-notifications', { icon: icon('notification'), color: BRAND.green }],
+    ['./scripts/soundsPlugin.cjs', { android: soundPaths('full'), ios: soundPaths('clip') }],
     [
       'expo-location',
       {

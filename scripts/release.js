@@ -1,8 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { soundFiles, VOICES } from '../src/data/voices.js';
+import { VOICES } from '../src/data/voices.js';
 import { GENERATED_DIR } from './paths.js';
-import { bundledSounds } from './sounds.js';
+import { isPrepared } from './sounds.js';
 
 /** Whether the Expo CLI is bundling for a release, by `expo run` or on behalf of Gradle or Xcode. */
 export const isReleaseBuild = (argv) =>
@@ -13,14 +13,8 @@ function hasAllDuas() {
   return existsSync(status) && JSON.parse(readFileSync(status, 'utf8')).complete;
 }
 
-function missingVoices() {
-  const sounds = bundledSounds();
-  const isWhole = (id) => Object.values(soundFiles(id)).every((name) => sounds.includes(name));
-  return VOICES.map(({ id }) => id).filter((id) => !isWhole(id));
-}
-
 export function assertReadyForRelease() {
-  const voices = missingVoices();
+  const voices = VOICES.filter((voice) => !isPrepared(voice)).map(({ id }) => id);
   const fetchAdvice = 'Run `npm run content` with a connection, or with SOURCES_DIR set.';
   const problems = [
     URL.parse(process.env.EXPO_PUBLIC_BACKEND_URL)?.protocol !== 'https:' &&

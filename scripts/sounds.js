@@ -1,8 +1,13 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { soundFiles, VOICES } from '../src/data/voices.js';
 import { GENERATED_DIR } from './paths.js';
 
-const FOLDER = path.join(GENERATED_DIR, 'sounds');
+const pathOf = (name) => path.join(GENERATED_DIR, 'sounds', name);
 
-/** The names of the azan files that have been prepared. A build without the recordings has none. */
-export const bundledSounds = () => (existsSync(FOLDER) ? readdirSync(FOLDER) : []);
+/** Whether both of a voice's files have been prepared. A build without the recordings has none. */
+export const isPrepared = ({ id }) => Object.values(soundFiles(id)).map(pathOf).every(existsSync);
+
+/** The prepared files of one kind: 'full' or 'clip'. */
+export const soundPaths = (kind) =>
+  VOICES.filter(isPrepared).map(({ id }) => pathOf(soundFiles(id)[kind]));

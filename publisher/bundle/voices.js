@@ -29,26 +29,32 @@ const RECORDINGS = {
   },
 };
 
-/** Resolves to the voice's line in the index, which is empty when its recording cannot be had. */
+/** Resolves to the voice's id, or to null when its recording cannot be had. */
 async function bundleVoice({ id }) {
   const { full, clip } = soundFiles(id);
   try {
     const recording = await readPinned(RECORDINGS[id]);
     await writeGenerated(`sounds/${full}`, recording);
     await writeGenerated(`sounds/${clip}`, await azanClip(recording));
-    return `  ${id}: require('./sounds/${full}'),\n`;
+    return id;
   } catch (error) {
     if (!(error instanceof SourceUnavailableError)) throw error;
     console.warn(`Building without the voice "${id}": ${error.message}`);
     for (const file of [full, clip]) {
       await rm(path.join(GENERATED_DIR, 'sounds', file), { force: true });
     }
-    return '';
+    return null;
   }
 }
 
 /** Writes the notification sounds, and voices.js, which tells the app which of them it has. */
 export async function bundleVoices() {
-  const lines = await Promise.all(VOICES.map(bundleVoice));
-  await writeGenerated('voices.js', `export default {\n${lines.join('')}};\n`);
+  const ids = (await Promise.all(VOICES.map(bundleVoice))).filter(Boolean);
+  function writeIndex(name, sourceOf) {
+    const lines = ids.map((id) => `  ${id}: ${sourceOf(soundFiles(id).full)},\n`);
+    return writeGenerated(name, `export default {\n${lines.join('')}};\n`);
+  }
+  await writeIndex('voices.js', (file) => `require('./sounds/${file}')`);
+  // Android already holds each recording for its notifications, and plays it by that resource name.
+  await writeIndex('voices.android.js', (file) => `'${path.parse(file).name}'`);
 }

@@ -3,11 +3,11 @@ import Button from '../components/Button';
 import Card from '../components/Card';
 import Footer from '../components/Footer';
 import LeaveGuard from '../components/LeaveGuard';
+import AlertSettings from '../components/prayer/AlertSettings';
 import AlertStatusRow from '../components/prayer/AlertStatusRow';
 import MethodPicker from '../components/prayer/MethodPicker';
 import OffsetSettings from '../components/prayer/OffsetSettings';
 import PlaceRow from '../components/prayer/PlaceRow';
-import ReminderSetting from '../components/prayer/ReminderSetting';
 import VoiceSettings from '../components/prayer/VoiceSettings';
 import Screen from '../components/Screen';
 import SectionTitle from '../components/SectionTitle';
@@ -48,10 +48,7 @@ export default function PrayerSettingsScreen({ navigation }) {
         onChange={change}
       />
       <VoiceSettings settings={draft} onChange={change} />
-      <ReminderSetting
-        minutes={draft.reminderMin}
-        onChange={(reminderMin) => change({ reminderMin })}
-      />
+      <AlertSettings settings={draft} onChange={change} />
       <OffsetSettings
         offsets={draft.offsets}
         inputs={prayerInputsOf(place, draft)}

@@ -47,6 +47,8 @@ function ringDue() {
 export const AlertScheduler = {
   needsOpenApp: true,
 
+  gapMinutes: () => 1,
+
   async schedule(alerts) {
     // A throttled timer may not have rung an alert that has just come due.
     ringDue();

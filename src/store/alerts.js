@@ -26,17 +26,20 @@ export const useAlerts = createPersistedStore({
 /** `permission` is null until it is known. `failed` says that the last rebuild did not finish. */
 export const useAlertStatus = create(() => ({ permission: null, failed: false }));
 
-const soundNameOf = (voiceId) => say(`prayer.voice.${voiceId ?? 'tone'}`);
+function soundNameOf({ voiceId, isAlarm }) {
+  const name = say(`prayer.voice.${voiceId ?? 'tone'}`);
+  return isAlarm ? say('alerts.asAlarm', { name }) : name;
+}
 
 function withWords(alert, place, isLast) {
-  const { name, at, minutesBefore, voiceId } = alert;
+  const { name, at, minutesBefore } = alert;
   const title = say(minutesBefore ? 'alerts.reminder' : 'alerts.title', {
     name: say(`prayer.time.${name}`),
     time: formatClock(at + minutesBefore * MINUTE_MS, place.timezone, uses24HourClock()),
     count: minutesBefore,
   });
   const body = isLast ? say('alerts.last') : placeLabel(place);
-  return { ...alert, title, body, soundName: soundNameOf(voiceId) };
+  return { ...alert, title, body, soundName: soundNameOf(alert) };
 }
 
 function plannedAlerts() {
@@ -45,7 +48,8 @@ function plannedAlerts() {
   const inputs = prayerInputsOf(place, settings);
   if (!inputs) return [];
   const voices = soundingVoices(settings, bundledVoices());
-  const plan = planAlerts({ ...settings, inputs, voices, now: Date.now() });
+  const gapMinutes = AlertScheduler.gapMinutes();
+  const plan = planAlerts({ ...settings, inputs, voices, gapMinutes, now: Date.now() });
   return plan.map((alert) => withWords(alert, place, alert === plan.at(-1)));
 }
 
@@ -81,7 +85,7 @@ export function rebuildAlerts() {
 
 export async function askForAlerts() {
   // A prompt that fails leaves the permission as it was, which the rebuild then reports.
-  await AlertScheduler.requestPermission(soundNameOf(null)).catch(() => {});
+  await AlertScheduler.requestPermission(soundNameOf({})).catch(() => {});
   await rebuildAlerts();
 }
 

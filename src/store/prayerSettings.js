@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import * as v from 'valibot';
+import { ALARM_PRAYERS } from '../utils/prayer/alertPlan';
 import { ASR_SCHOOLS, METHOD_IDS } from '../utils/prayer/methods';
 import { byTimeName, PRAYER_NAMES } from '../utils/prayer/names';
 import { MAX_OFFSET_MINUTES } from '../utils/prayer/times';
@@ -20,6 +21,7 @@ export const usePrayerSettings = createPersistedStore({
     voiceId: v.nullable(v.string()),
     fajrVoiceId: v.nullable(v.string()),
     reminderMin: wholeNumber(0, MAX_REMINDER_MINUTES),
+    alarmFor: v.picklist(Object.keys(ALARM_PRAYERS)),
   }),
   defaults: {
     method: null,
@@ -29,6 +31,7 @@ export const usePrayerSettings = createPersistedStore({
     voiceId: null,
     fajrVoiceId: null,
     reminderMin: 0,
+    alarmFor: 'fajr',
   },
 });
 

@@ -4,6 +4,7 @@ import {
   existsSync,
   mkdirSync,
   mkdtempSync,
+  readdirSync,
   readFileSync,
   rmSync,
   symlinkSync,
@@ -14,17 +15,17 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { runExpo } from '../../scripts/expo.js';
 import { ROOT } from '../../scripts/paths.js';
-import { bundledSounds } from '../../scripts/sounds.js';
+import { soundPaths } from '../../scripts/sounds.js';
 import { soundFiles } from '../../src/data/voices.js';
 
 const scratch = mkdtempSync(path.join(tmpdir(), 'phone-build-'));
 after(() => rmSync(scratch, { recursive: true }));
 
+const noVoices = soundPaths('full').length === 0 && 'no voices were built';
 const read = (name) => readFileSync(path.join(scratch, name), 'utf8');
 const namesIn = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
 
 describe('the native projects', () => {
-  const sounds = bundledSounds();
   const manifest = () => read('android/app/src/main/AndroidManifest.xml');
   const infoPlist = () => read('ios/IslamicPrayerLibrary/Info.plist');
 
@@ -103,17 +104,31 @@ describe('the native projects', () => {
   });
 
   test(
-    'the azan sounds are in place',
-    { skip: sounds.length === 0 && 'no voices were built' },
+    'Android holds only the whole recordings, and iOS only the clips',
+    { skip: noVoices },
     () => {
+      const soundsIn = (folder) =>
+        readdirSync(path.join(scratch, folder)).filter((name) => name.startsWith('azan'));
+      const named = (kind) => soundPaths(kind).map((file) => path.basename(file));
+      assert.deepEqual(soundsIn('android/app/src/main/res/raw'), named('full'));
+      assert.deepEqual(soundsIn('ios/IslamicPrayerLibrary'), named('clip'));
       const xcodeProject = read('ios/IslamicPrayerLibrary.xcodeproj/project.pbxproj');
-      for (const name of sounds) {
-        assert.ok(existsSync(path.join(scratch, 'android/app/src/main/res/raw', name)), name);
-        assert.ok(existsSync(path.join(scratch, 'ios/IslamicPrayerLibrary', name)), name);
+      for (const name of named('clip'))
         assert.ok(xcodeProject.includes(`${name} in Resources`), name);
-      }
     },
   );
+
+  test('iOS may send time-sensitive alerts', () => {
+    assert.match(
+      read('ios/IslamicPrayerLibrary/IslamicPrayerLibrary.entitlements'),
+      /usernotifications\.time-sensitive<\/key>\s*<true\/>/,
+    );
+  });
+
+  test('Android builds the patched notifications library, and not its prebuilt copy', () => {
+    const { buildFromSource } = JSON.parse(read('package.json')).expo.autolinking.android;
+    assert.ok(buildFromSource.includes('expo-notifications'));
+  });
 
   function release(address) {
     const args = 'export:embed --platform android --dev false --bundle-output out.js'.split(' ');
@@ -147,5 +162,8 @@ for (const platform of ['ios', 'android']) {
     const { bundle, assets } = fileMetadata[platform];
     assert.ok(readFileSync(path.join(output, bundle), 'utf8').includes('RNPDFPdfView'));
     assert.ok(!assets.some((asset) => asset.ext === 'wasm'));
+    // Android previews the notifications' own copy. iOS has only clips there.
+    const recordings = assets.filter(({ ext }) => ext === 'mp3' || ext === 'wav');
+    assert.equal(recordings.length, platform === 'ios' ? soundPaths('full').length : 0);
   });
 }

@@ -1,21 +1,60 @@
-import { DAY_MS, MINUTE_MS } from '../time/units.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units.js';
 import { timesAfter } from './days.js';
 import { PRAYER_NAMES } from './names.js';
 
 const DAYS_AHEAD = 7;
 /** iOS keeps no more pending notifications than this. */
 const MAX_ALERTS = 64;
+/** A tone within this long of an azan's start would cut it off. */
+const AZAN_MINUTES = 5;
+/** Alerts that have just sounded still decide which of the coming ones have room. */
+const LOOK_BACK_MS = 2 * HOUR_MS;
+
+/** For each choice of the setting, the prayers whose azan sounds as an alarm. */
+export const ALARM_PRAYERS = { fajr: ['fajr'], all: PRAYER_NAMES, none: [] };
+
+const isAzan = ({ name, minutesBefore }) => minutesBefore === 0 && PRAYER_NAMES.includes(name);
+
+/** The azans, then the other rows, then the prayers' reminders, then the other rows' reminders. */
+const rankOf = ({ name, minutesBefore }) =>
+  (minutesBefore ? 2 : 0) + (PRAYER_NAMES.includes(name) ? 0 : 1);
 
 /**
- * The alerts to schedule, soonest first: `{ id, name, at, minutesBefore, voiceId }`. An id is the
- * same in every plan. `minutesBefore` is 0 except in a reminder. A null voice is the ordinary tone.
+ * Keeps alerts `gapMinutes` apart, the most important first. A tone that comes too shortly before
+ * another alert moves earlier, and is left out if it has no room there. An azan never moves.
  */
-export function planAlerts({ inputs, alertsOn, reminderMin, voices, now }) {
-  const isAzan = ({ name, minutesBefore }) => minutesBefore === 0 && PRAYER_NAMES.includes(name);
-  const voiceOf = (alert) =>
-    isAzan(alert) ? voices[alert.name === 'fajr' ? 'fajr' : 'other'] : null;
+function spaced(alerts, gapMinutes) {
+  const kept = [];
+  const minutesAfter = (alert, other) => (alert.at - other.at) / MINUTE_MS;
 
-  const alerts = timesAfter(inputs, now, DAYS_AHEAD)
+  function crowds(alert, other) {
+    const minutes = minutesAfter(alert, other);
+    if (isAzan(alert)) return minutes === 0;
+    return (
+      minutes > -gapMinutes && minutes < Math.max(gapMinutes, isAzan(other) ? AZAN_MINUTES : 0)
+    );
+  }
+
+  for (const wanted of [...alerts].sort((a, b) => rankOf(a) - rankOf(b) || a.at - b.at)) {
+    const next = kept.find((other) => other.at > wanted.at && crowds(wanted, other));
+    const earlier = next ? gapMinutes + minutesAfter(wanted, next) : 0;
+    const alert = {
+      ...wanted,
+      at: wanted.at - earlier * MINUTE_MS,
+      minutesBefore: wanted.minutesBefore + earlier,
+    };
+    if (!kept.some((other) => crowds(alert, other))) kept.push(alert);
+  }
+  return kept.sort((a, b) => a.at - b.at);
+}
+
+/**
+ * The alerts to schedule, soonest first: `{ id, name, at, minutesBefore, voiceId, isAlarm }`. An id
+ * is the same in every plan. `minutesBefore` is 0 for an alert at its row's time. A null voice is
+ * the ordinary tone. `gapMinutes` is how far apart the system needs alerts to sound each on time.
+ */
+export function planAlerts({ inputs, alertsOn, reminderMin, alarmFor, voices, gapMinutes, now }) {
+  const wanted = timesAfter(inputs, now - LOOK_BACK_MS, DAYS_AHEAD + 1)
     .filter(({ name }) => alertsOn[name])
     .flatMap(({ date, name, at }) =>
       [...new Set([reminderMin, 0])].map((minutesBefore) => ({
@@ -24,14 +63,13 @@ export function planAlerts({ inputs, alertsOn, reminderMin, voices, now }) {
         at: at - minutesBefore * MINUTE_MS,
         minutesBefore,
       })),
-    )
-    .filter(({ at }) => at > now && at <= now + DAYS_AHEAD * DAY_MS);
-
-  // A tone in the same minute, such as Sunset's at a Sunni Maghrib, would cut the azan off.
-  const azanTimes = new Set(alerts.filter(isAzan).map(({ at }) => at));
-  return alerts
-    .filter((alert) => isAzan(alert) || !azanTimes.has(alert.at))
-    .sort((a, b) => a.at - b.at)
+    );
+  return spaced(wanted, gapMinutes)
+    .filter(({ at }) => at > now && at <= now + DAYS_AHEAD * DAY_MS)
     .slice(0, MAX_ALERTS)
-    .map((alert) => ({ ...alert, voiceId: voiceOf(alert) }));
+    .map((alert) => ({
+      ...alert,
+      voiceId: isAzan(alert) ? voices[alert.name === 'fajr' ? 'fajr' : 'other'] : null,
+      isAlarm: isAzan(alert) && ALARM_PRAYERS[alarmFor].includes(alert.name),
+    }));
 }

@@ -13,10 +13,17 @@ import { followAppState, launchWithPlace, passTime, setTime, tap } from '../supp
 
 const soundOf = (id) => (Platform.OS === 'ios' ? `azan_${id}_clip.wav` : `azan_${id}.mp3`);
 const nextAlert = () => notificationDevice.pending()[0];
+const pendingNames = (isWanted = Boolean) =>
+  notificationDevice
+    .pending()
+    .filter(isWanted)
+    .map(({ identifier }) => identifier.slice(11));
+const useAndroidApi = (level) => jest.spyOn(Platform, 'Version', 'get').mockReturnValue(level);
 let moveApp;
 
 beforeEach(() => {
   setTime('2027-01-06T12:36+05:00');
+  useAndroidApi(35);
   moveApp = followAppState();
   clockDevice.timeZone = 'Asia/Karachi';
   notificationDevice.permission = 'granted';
@@ -24,6 +31,9 @@ beforeEach(() => {
 
 test('acceptance check 5: two minutes before Dhuhr, the system holds its alert with the voice', async () => {
   await launchWithPlace('/', KARACHI, { voiceId: 'sharif' });
+  expect(await notificationDevice.handler.handleNotification()).toMatchObject({
+    shouldPlaySound: true,
+  });
   screen.unmount();
   expect(nextAlert()).toMatchObject({
     sound: soundOf('sharif'),
@@ -36,9 +46,6 @@ test('acceptance check 5: two minutes before Dhuhr, the system holds its alert w
   });
   expect(notificationDevice.pending()).toHaveLength(35);
   expect(notificationDevice.pending().at(-1).content.body).toMatch(/Open the app/);
-  expect(await notificationDevice.handler.handleNotification()).toMatchObject({
-    shouldPlaySound: true,
-  });
 });
 
 test('a changed voice is previewed, and the next alert plays it', async () => {
@@ -67,6 +74,49 @@ test('with reminders the list stops at 64, and Prayer Settings says how far it r
   expect(screen.getByText(/set until Tuesday, 12 January 2027, 15:42/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['fajr', ['fajr']],
+  ['all', ['dhuhr', 'asr', 'maghrib', 'isha', 'fajr']],
+  ['none', []],
+])('Fajr’s azan alone wakes a sleeper, until the setting says %s', async (choice, names) => {
+  const waking = () => [...new Set(pendingNames(({ wakes }) => wakes))];
+  await launchWithPlace('/prayer-settings', KARACHI, { reminderMin: 15 });
+  expect(waking()).toEqual(['fajr']);
+  await tap(`alarm-${choice}`);
+  await tap('save-prayer-settings');
+  await waitFor(() => expect(waking()).toEqual(names));
+});
+
+test('before Android 12, a reminder keeps far enough ahead for Doze to allow the azan', async () => {
+  useAndroidApi(30);
+  setTime('2027-01-06T12:00+05:00');
+  await launchWithPlace('/prayer-settings', KARACHI, { reminderMin: 5 });
+  const minutes = Platform.OS === 'android' ? 10 : 5;
+  const [reminder, azan] = notificationDevice.pending();
+  expect(reminder.content.title).toBe(`Dhuhr in ${minutes} minutes, at 12:38`);
+  expect(azan.trigger.date - reminder.trigger.date).toBe(minutes * MINUTE_MS);
+  expect(screen.queryAllByText(/it comes 10 minutes before/)).toHaveLength(minutes === 10 ? 1 : 0);
+});
+
+test('rescheduling writes only what changed', async () => {
+  await launchWithPlace('/');
+  notificationDevice.writes = [];
+  await moveApp('background');
+  await moveApp('active');
+  expect(notificationDevice.writes).toEqual([]);
+  await tap('time-asr');
+  expect(notificationDevice.writes.map((id) => id.slice(11))).toEqual(Array(7).fill('asr'));
+});
+
+test('a launch brings back the alarms that a force stop drops on Android, and writes nothing on iOS', async () => {
+  await launchWithPlace('/');
+  notificationDevice.writes = [];
+  notificationDevice.forceStop();
+  await restartApp('/');
+  expect(notificationDevice.pending()).toHaveLength(35);
+  expect(notificationDevice.writes).toHaveLength(Platform.OS === 'android' ? 35 : 0);
+});
+
 test('a build without recordings says so and uses the tone', async () => {
   Object.keys(audioDevice.recordings).forEach((id) => delete audioDevice.recordings[id]);
   await launchWithPlace('/prayer-settings');
@@ -79,8 +129,7 @@ test('a tap on a row turns its alert off or on, and that survives a restart', as
   await tap('time-dhuhr');
   await tap('time-sunrise');
   await restartApp('/');
-  const names = notificationDevice.pending().map(({ identifier }) => identifier.slice(11));
-  expect(names.slice(0, 6)).toEqual(['asr', 'maghrib', 'isha', 'fajr', 'sunrise', 'asr']);
+  expect(pendingNames().slice(0, 6)).toEqual(['asr', 'maghrib', 'isha', 'fajr', 'sunrise', 'asr']);
   expect(screen.getByTestId('time-dhuhr')).not.toBeChecked();
 });
 

@@ -1,5 +1,6 @@
 // Follows expo-notifications: iOS throws on a past date and keeps the 64 soonest requests, an
-// Android channel keeps its first sound, and a request with a known identifier replaces it.
+// Android channel keeps all but its name, and a request with a known identifier replaces it.
+// Android lists stored requests, whether or not the system still holds their alarms.
 import { Platform } from 'react-native';
 
 const IOS_LIMIT = 64;
@@ -13,11 +14,19 @@ export const notificationDevice = {
       broken: false,
       requests: new Map(),
       channels: new Map(),
+      /** The identifiers of the requests whose alarms a force stop has dropped. */
+      dropped: new Set(),
+      /** The identifier of each request that was written or cancelled, in order. */
+      writes: [],
     });
   },
-  /** The pending requests, soonest first, each with the `sound` that the system would play. */
+  forceStop() {
+    if (Platform.OS === 'android') this.dropped = new Set(this.requests.keys());
+  },
+  /** The pending requests, soonest first, with their `sound` and whether it would wake a sleeper. */
   pending() {
     return [...this.requests.values()]
+      .filter(({ identifier }) => !this.dropped.has(identifier))
       .sort((a, b) => a.trigger.date - b.trigger.date)
       .slice(0, Platform.OS === 'ios' ? IOS_LIMIT : Infinity)
       .map((request) => ({
@@ -26,10 +35,17 @@ export const notificationDevice = {
           Platform.OS === 'ios'
             ? request.content.sound
             : this.channels.get(request.trigger.channelId).sound,
+        wakes:
+          Platform.OS === 'ios'
+            ? request.content.interruptionLevel === 'timeSensitive'
+            : request.content.data.isAlarm &&
+              this.channels.get(request.trigger.channelId).audioAttributes?.usage ===
+                AndroidAudioUsage.ALARM,
       }));
   },
 };
 
+export const AndroidAudioUsage = { ALARM: 4 };
 export const AndroidImportance = { HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
@@ -49,9 +65,9 @@ export async function requestPermissionsAsync() {
   return getPermissionsAsync();
 }
 
-export async function setNotificationChannelAsync(id, { sound = true, ...channel }) {
+export async function setNotificationChannelAsync(id, { name, sound = true, ...channel }) {
   const { channels } = notificationDevice;
-  channels.set(id, { ...channel, sound: channels.get(id)?.sound ?? sound });
+  channels.set(id, { ...(channels.get(id) ?? { ...channel, sound }), name });
 }
 
 export async function scheduleNotificationAsync(request) {
@@ -60,15 +76,20 @@ export async function scheduleNotificationAsync(request) {
     throw new Error('time interval must be greater than 0');
   }
   notificationDevice.requests.set(request.identifier, request);
+  notificationDevice.dropped.delete(request.identifier);
+  notificationDevice.writes.push(request.identifier);
   return request.identifier;
 }
 
-export const getAllScheduledNotificationsAsync = async () => [
-  ...notificationDevice.requests.values(),
-];
+export const getAllScheduledNotificationsAsync = async () =>
+  [...notificationDevice.requests.values()].map(({ identifier, content }) => ({
+    identifier,
+    content,
+  }));
 
 export async function cancelScheduledNotificationAsync(identifier) {
   notificationDevice.requests.delete(identifier);
+  notificationDevice.writes.push(identifier);
 }
 
 export async function cancelAllScheduledNotificationsAsync() {

@@ -22,6 +22,8 @@ const plan = (changes) =>
     inputs: { ...KARACHI, method: 'mwl' },
     alertsOn: byTimeName((name) => PRAYER_NAMES.includes(name)),
     reminderMin: 0,
+    alarmFor: 'fajr',
+    gapMinutes: 1,
     voices: { fajr: 'malmo', other: 'aaqib' },
     now: NOW,
     ...changes,
@@ -36,6 +38,7 @@ test('the five prayers are planned for seven days, Fajr with its own voice', () 
     at: NOW + 2 * MINUTE_MS,
     minutesBefore: 0,
     voiceId: 'aaqib',
+    isAlarm: false,
   });
   assert.deepEqual([alerts[4].id, alerts[4].voiceId], ['2027-01-07-fajr', 'malmo']);
 });
@@ -49,10 +52,10 @@ test('reminders and the other rows use the tone, and never cut off an azan', () 
       'dhuhr aaqib',
       'asr-reminder null',
       'asr aaqib',
-      'sunset-reminder null',
       'maghrib-reminder null',
       'maghrib aaqib',
       'isha-reminder null',
+      'isha aaqib',
     ],
   );
 });
@@ -75,6 +78,42 @@ test('any plan is the soonest alerts of the coming week, at most 64, each with i
     );
     assert.ok(times.every((at) => at > given.now && at <= given.now + 7 * DAY_MS));
     assert.ok(alerts.every(({ name }) => given.alertsOn[name]));
+  });
+  fc.assert(property, { seed: 7, numRuns: 200 });
+});
+
+test('no two alerts sound at once, and no tone cuts off an azan or makes Doze put it off', () => {
+  const settings = fc.record({
+    method: fc.constantFrom(...METHOD_IDS),
+    offsets: fc.record(byTimeName(() => fc.integer({ min: -9, max: 9 }))),
+    alertsOn: fc.record(byTimeName(() => fc.boolean())),
+    reminderMin: fc.nat(60),
+    gapMinutes: fc.constantFrom(1, 10),
+  });
+  const property = fc.property(settings, ({ method, offsets, ...given }) => {
+    const inputs = { ...KARACHI, method, offsets };
+    const alerts = plan({ ...given, inputs });
+    for (const [index, alert] of alerts.slice(1).entries()) {
+      const least = Math.max(given.gapMinutes, alerts[index].voiceId ? 5 : 1);
+      assert.ok(alert.at - alerts[index].at >= least * MINUTE_MS, alert.id);
+    }
+    const azans = alerts.filter(({ voiceId }) => voiceId);
+    assert.deepEqual(
+      azans,
+      plan({
+        inputs,
+        alertsOn: {
+          ...given.alertsOn,
+          imsak: false,
+          sunrise: false,
+          sunset: false,
+          midnight: false,
+        },
+      }).slice(0, azans.length),
+    );
+    // A rebuild just after an alert has sounded leaves the next ones as they were.
+    const later = plan({ ...given, inputs, now: alerts[3]?.at ?? NOW });
+    assert.deepEqual(later.slice(0, 2), alerts.slice(4, 6));
   });
   fc.assert(property, { seed: 7, numRuns: 200 });
 });

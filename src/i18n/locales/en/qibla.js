@@ -9,6 +9,10 @@ export default {
   'qibla.calibration': 'Calibrate the compass',
   'qibla.calibration.how':
     'Step away from metal and magnets, then move the phone in a figure of eight a few times.',
+  'qibla.centre.rough':
+    'This is the direction from the centre of {name}. So near Makkah it differs across the city: use your location for your own.',
+  'qibla.centre.tooNear':
+    'The centre of {name} is too near the Kaaba to give your direction. Use your location instead.',
   'qibla.distance': 'to Makkah',
   'qibla.facing': 'Facing the qibla',
   'qibla.hint': 'Hold the phone flat, away from metal and magnets.',
@@ -18,4 +22,5 @@ export default {
   'qibla.title': 'Qibla',
   'qibla.turnLeft': 'Turn left',
   'qibla.turnRight': 'Turn right',
+  'qibla.unchecked': '{age}. If you have travelled since, update your location below.',
 };
