@@ -9,16 +9,29 @@ const NEWLINE = 0x0a;
 const MAX_MATCHES = 500;
 const [BY_PREFIX, WHOLE_ONLY] = ['p', 'w'];
 
-/** What a name is compared by: its folded letters and digits, without spaces or punctuation. */
-export const keyOf = (text) => normalize(text).replace(/[^\p{Ll}\p{Lo}\p{Nd}]/gu, '');
+/** Urdu writes Arabic names without their article. */
+const ARTICLE = /(?<=^|\s)ال(?=\S{3})/g;
+/** "City of" in Arabic, which is also how Medina is written. */
+const CITY_OF = RegExp(`^${normalize('مدينة')}\\s`);
+
+const lettersOf = (folded) => folded.replace(/[^\p{Ll}\p{Lo}\p{Nd}]/gu, '');
+
+/** What a name is compared by: its folded letters and digits, without articles or punctuation. */
+export const keyOf = (text) => lettersOf(normalize(text).replace(ARTICLE, ''));
+
+/** The article is indexed too, for a query that is too short to tell it from the name. */
+function beginningsOf(text) {
+  const name = normalize(text).replace(CITY_OF, '');
+  return [lettersOf(name), lettersOf(name.replace(ARTICLE, ''))];
+}
 
 function keysOf({ name, asciiName, otherNames }) {
   // Other Latin names include nicknames and old names, whose beginnings would only be noise.
   const latin = otherNames.filter((other) => /^\p{Script=Latin}/u.test(other));
   const main = [name, asciiName, ...otherNames.filter(hasArabicScript)];
   const keys = new Map([
-    ...latin.map((text) => [keyOf(text), WHOLE_ONLY]),
-    ...main.map((text) => [keyOf(text), BY_PREFIX]),
+    ...[...latin, ...main].map((text) => [keyOf(text), WHOLE_ONLY]),
+    ...main.flatMap(beginningsOf).map((key) => [key, BY_PREFIX]),
   ]);
   keys.delete('');
   return keys;

@@ -2,11 +2,14 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { GENERATED_DIR, ROOT } from '../../scripts/paths.js';
 import { buildPlaceIndex } from '../../server/placeIndex.js';
+import { countryNamesOf } from '../../server/placeSearch.js';
+import { hasArabicScript } from '../../src/utils/text/script.js';
 import { sha256Of } from '../files.js';
 import { readPlaces } from './geonames.js';
 import { writeGenerated } from './output.js';
 
 const MIN_CITY_POPULATION = 50_000;
+const MIN_ZONE_CITY_POPULATION = 500_000;
 
 /** All that decides the output. The lock file stands for the data packages. */
 const INPUTS = [
@@ -14,6 +17,7 @@ const INPUTS = [
   'publisher/bundle/cities.js',
   'publisher/bundle/geonames.js',
   'server/placeIndex.js',
+  'server/placeSearch.js',
   'src/utils/text/digits.js',
   'src/utils/text/normalize.js',
   'src/utils/text/script.js',
@@ -26,6 +30,20 @@ async function inputsStamp() {
 }
 
 const rounded = (degrees) => Number(degrees.toFixed(2));
+
+/** What a user may call each zone: its countries, capitals and big cities, the biggest zone first. */
+function namesByZone(places) {
+  const zones = new Map();
+  for (const { timezone, countryCode, name, otherNames, isCapital, population } of places) {
+    if (!zones.has(timezone)) zones.set(timezone, countryNamesOf(countryCode));
+    const names = zones.get(timezone);
+    if (isCapital || population >= MIN_ZONE_CITY_POPULATION) names.push(name);
+    if (isCapital)
+      names.push(...countryNamesOf(countryCode), ...otherNames.filter(hasArabicScript));
+  }
+  const entries = [...zones].map(([zone, names]) => [zone, [...new Set(names)]]);
+  return { ...Object.fromEntries(entries), UTC: ['GMT'] };
+}
 
 /** Writes the app's lists of cities and time zones, and the backend's search index. */
 export async function bundleCities() {
@@ -41,11 +59,10 @@ export async function bundleCities() {
       rounded(lon),
       Math.round(population / 1000),
     ]);
-  const zones = [...new Set(places.map(({ timezone }) => timezone)).add('UTC')].sort();
   const index = buildPlaceIndex(places);
 
   await writeGenerated('cities.json', JSON.stringify(cities));
-  await writeGenerated('zones.json', JSON.stringify(zones));
+  await writeGenerated('zones.json', JSON.stringify(namesByZone(places)));
   await writeGenerated('geocode/places.tsv', index.places);
   await writeGenerated('geocode/names.tsv', index.names);
   await writeGenerated(STAMP, stamp);

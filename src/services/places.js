@@ -22,4 +22,5 @@ export const cityNameAt = (point) =>
 /** Unpacked on first use. It is not a separate download, so it also works in an offline browser. */
 export const zoneMap = () => require('../utils/location/proposeZone');
 
+/** For each zone, the places that it may be searched by. */
 export const zoneNames = () => require('../../generated/zones.json');

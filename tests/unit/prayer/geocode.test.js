@@ -46,6 +46,31 @@ test('a region or a country after the name narrows the answer', async () => {
   assert.deepEqual(await names('لاہور پاکستان'), ['Lahore, Punjab, Pakistan']);
 });
 
+test('everyday ways to name a city put it first', async () => {
+  const cities = {
+    'Istanbul, Turkey': 'Istanbul, Türkiye',
+    'Sydney NSW': 'Sydney, New South Wales, Australia',
+    'Lucknow UP': 'Lucknow, Uttar Pradesh, India',
+    'London ON': 'London, Ontario, Canada',
+    'Ajmer Sharif': 'Ajmer, Rajasthan, India',
+    'مکہ مکرمہ': 'Mecca, ',
+    مدینہ: 'Medina, Medina Region',
+    'مدینہ منورہ': 'Medina, Medina Region',
+    'نجف اشرف': 'Najaf, ',
+    'کربلا معلی': 'Karbala, ',
+    'مدينة مكسيكو': 'Mexico City, ',
+    الري: 'Riyadh, ',
+  };
+  for (const [text, city] of Object.entries(cities)) {
+    assert.equal((await names(text))[0]?.slice(0, city.length), city, text);
+  }
+});
+
+test('a city keeps its own region where the regions were renumbered', async () => {
+  assert.equal((await names('Hanoi'))[0], 'Hanoi, Vietnam');
+  assert.match((await names('Haiphong'))[0], /^Haiphong, (Hai ?Phong.*, )?Vietnam$/i);
+});
+
 test('text that names no place is answered with an empty list', async () => {
   for (const text of ['', '  ', 'k', '.*', '[(\\', '\t\n', '__proto__x', 'qqqq']) {
     assert.deepEqual(await search(text), [], text);
