@@ -97,7 +97,7 @@ test('acceptance check 2: saving Hanafi moves Asr and nothing else', async ({ pa
   await expectAccessible(page);
   await tapEach(page, 'save-prayer-settings');
   await expect(page.getByRole('switch')).toHaveText(
-    before.map((row) => row.replace('15:38', '16:22')),
+    before.map((row) => row.replace('15:38', 'Hanafi16:22')),
   );
 });
 
@@ -134,6 +134,31 @@ test('acceptance check 4: with location refused, coordinates give times offline'
   );
   await expectTimes(page, { fajr: '05:57', isha: '19:19' });
   await expect(page.getByText('Alerts are off')).toBeVisible();
+});
+
+test('on the smallest phone, the switch for Urdu menus is in view', async ({ page, app }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open('/');
+  await tapEach(page, 'translationLang-ur');
+  const toggle = page.getByTestId('urdu-interface');
+  await expect(toggle).toBeInViewport({ ratio: 1 });
+  await toggle.click();
+  await expect(page.getByText('مینو بھی اردو میں دکھائیں')).toBeInViewport({ ratio: 1 });
+});
+
+test('a place that the browser measured follows it from Medina to Makkah', async ({
+  page,
+  context,
+  app,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 24.4686, longitude: 39.6142 });
+  await app.open('/qibla', user());
+  await tapEach(page, 'locate');
+  await expect(page.getByTestId('qibla-bearing')).toHaveText('176.3°');
+  await context.setGeolocation({ latitude: 21.405, longitude: 39.875 });
+  await page.reload();
+  await expect(page.getByTestId('qibla-bearing')).toHaveText('291.1°');
 });
 
 test('a double tap on Continue declines nothing, and "Not now" leads to Home', async ({

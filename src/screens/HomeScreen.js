@@ -3,9 +3,9 @@ import Notices from '../components/home/Notices';
 import PlaceBar from '../components/home/PlaceBar';
 import Tiles from '../components/home/Tiles';
 import Timetable from '../components/home/Timetable';
-import MethodStep from '../components/onboarding/MethodStep';
+import { MethodStep } from '../components/onboarding/steps';
 import Panes from '../components/Panes';
-import PlacePrompt from '../components/prayer/PlacePrompt';
+import { PlacePrompt } from '../components/prayer/PlaceButtons';
 import ContinueReading from '../components/library/ContinueReading';
 import Screen from '../components/Screen';
 import { useT } from '../i18n';
@@ -31,7 +31,7 @@ export default function HomeScreen() {
     <Screen>
       <PlaceBar place={place} />
       <Panes first={overview}>
-        {inputs ? <Timetable inputs={inputs} civilDate={today.civilDate} next={next} /> : null}
+        {inputs ? <Timetable inputs={inputs} {...today} next={next} /> : null}
         {place && !inputs ? <MethodStep /> : null}
         {place ? null : <PlacePrompt title={t('home.needsPlace')} />}
       </Panes>

@@ -4,12 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Button from '../components/Button';
 import Footer from '../components/Footer';
 import IconButton from '../components/IconButton';
-import AlertsStep from '../components/onboarding/AlertsStep';
-import LanguageStep from '../components/onboarding/LanguageStep';
-import LocationStep from '../components/onboarding/LocationStep';
-import MethodStep from '../components/onboarding/MethodStep';
 import ProgressDots from '../components/onboarding/ProgressDots';
-import ThemeStep from '../components/onboarding/ThemeStep';
+import {
+  AlertsStep,
+  LanguageStep,
+  LocationStep,
+  MethodStep,
+  ThemeStep,
+} from '../components/onboarding/steps';
 import Screen from '../components/Screen';
 import { useT } from '../i18n';
 import { takeBackButton } from '../services/backButton';

@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import PlacePrompt from '../components/prayer/PlacePrompt';
+import { PlacePrompt } from '../components/prayer/PlaceButtons';
 import Qibla from '../components/qibla/Qibla';
 import Screen from '../components/Screen';
 import { useT } from '../i18n';

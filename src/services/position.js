@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
+import { fixOf } from '../utils/location/coordinates';
 
 /** Without a network, the satellites are slow to give a first fix. */
 const TIMEOUT_MS = 30_000;
@@ -7,20 +8,24 @@ const TIMEOUT_MS = 30_000;
 const MAX_AGE_MS = 120_000;
 
 /** Android's balanced accuracy leaves the GPS off, and so finds nothing without a network. */
-const ACCURACY = Location.Accuracy[Platform.OS === 'android' ? 'High' : 'Balanced'];
+const accuracyFor = (sparesBattery) =>
+  Location.Accuracy[Platform.OS === 'android' && !sparesBattery ? 'High' : 'Balanced'];
 
-async function measure() {
+async function measure(sparesBattery) {
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_AGE_MS })) ??
     (await Location.getCurrentPositionAsync({
-      accuracy: ACCURACY,
+      accuracy: accuracyFor(sparesBattery),
       mayShowUserSettingsDialog: false,
     }));
-  return { point: { lat: coords.latitude, lon: coords.longitude } };
+  return fixOf(coords);
 }
 
-/** Resolves to `{ point }`, or `{ failure }`: 'denied' or 'unavailable'. Only `mayAsk` shows a prompt. */
-export async function readPosition({ mayAsk }) {
+/**
+ * Resolves to `{ point, errorKm }`, or `{ failure }`: 'denied' or 'unavailable'. Only `mayAsk` shows
+ * a prompt.
+ */
+export async function readPosition({ mayAsk, sparesBattery }) {
   let timer;
   try {
     const { granted } = await (mayAsk
@@ -32,7 +37,7 @@ export async function readPosition({ mayAsk }) {
     const timeout = new Promise((_, reject) => {
       timer = setTimeout(reject, TIMEOUT_MS);
     });
-    return await Promise.race([measure(), timeout]);
+    return await Promise.race([measure(sparesBattery), timeout]);
   } catch {
     return { failure: 'unavailable' };
   } finally {

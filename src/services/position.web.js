@@ -1,3 +1,5 @@
+import { fixOf } from '../utils/location/coordinates';
+
 const TIMEOUT_MS = 15_000;
 
 export async function readPosition({ mayAsk }) {
@@ -6,7 +8,7 @@ export async function readPosition({ mayAsk }) {
   }
   return new Promise((resolve) =>
     navigator.geolocation.getCurrentPosition(
-      ({ coords }) => resolve({ point: { lat: coords.latitude, lon: coords.longitude } }),
+      ({ coords }) => resolve(fixOf(coords)),
       ({ code, PERMISSION_DENIED }) =>
         resolve({ failure: code === PERMISSION_DENIED ? 'denied' : 'unavailable' }),
       { timeout: TIMEOUT_MS },

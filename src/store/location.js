@@ -1,11 +1,13 @@
 import * as v from 'valibot';
+import { create } from 'zustand';
 import { deviceZone } from '../services/clock';
 import { cityNameAt, zoneMap } from '../services/places';
 import { readPosition } from '../services/position';
 import { placeSchema } from '../utils/location/place';
+import { hasMoved } from '../utils/prayer/qibla';
 import { createPersistedStore } from './persistence/stores';
 
-/** `deviceZone` is the zone that the device was set to when the place was saved. */
+/** `deviceZone` is the zone that the device was set to at `updatedAt`: the last save or check. */
 export const useLocation = createPersistedStore({
   key: 'location',
   schema: v.object({
@@ -31,18 +33,39 @@ export async function setTypedPlace(point, timezone) {
   setPlace({ ...point, timezone, name: await cityNameAt(point) });
 }
 
-/** Takes the place from the device. Resolves to null, or to why not: 'denied' or 'unavailable'. */
-export async function locate({ mayAsk = true } = {}) {
-  const before = useLocation.getState().place;
-  const { point, failure } = await readPosition({ mayAsk });
-  if (failure) return failure;
+/** The measured `place` whose last check found no position. */
+export const useFailedCheck = create(() => ({ place: null }));
+
+const currentPlace = () => useLocation.getState().place;
+
+async function saveFix(point, before) {
   const name = await cityNameAt(point);
-  // A place that was chosen during the wait stands.
-  if (useLocation.getState().place === before) {
-    setPlace({ ...point, name, timezone: zoneMap().zoneOfFix(point, deviceZone()) }, 'gps');
-  }
-  return null;
+  // A place that was chosen or cleared during the wait stands.
+  if (currentPlace() !== before && currentPlace()?.source !== 'gps') return;
+  setPlace({ ...point, name, timezone: zoneMap().proposeZone(point, deviceZone()) }, 'gps');
+}
+
+/** Takes the place from the device. Resolves to null, or to why not: 'denied' or 'unavailable'. */
+export async function locate() {
+  const before = currentPlace();
+  const fix = await readPosition({ mayAsk: true });
+  if (!fix.failure) await saveFix(fix.point, before);
+  return fix.failure ?? null;
 }
 
 /** Whether the device has moved to another zone since it measured this place. */
 export const isLeftBehind = (place) => place?.source === 'gps' && place.deviceZone !== deviceZone();
+
+/**
+ * Moves a measured place to where the device is, with no prompt. With `sparesBattery` the
+ * satellites are left off, unless the device's zone shows that it has travelled.
+ */
+export async function checkPlace({ sparesBattery } = {}) {
+  const place = currentPlace();
+  if (place?.source !== 'gps') return;
+  const hasTravelled = isLeftBehind(place);
+  const fix = await readPosition({ mayAsk: false, sparesBattery: sparesBattery && !hasTravelled });
+  if (fix.failure) useFailedCheck.setState({ place });
+  else if (hasTravelled || hasMoved(place, fix)) await saveFix(fix.point, place);
+  else if (currentPlace() === place) setPlace(place, 'gps');
+}

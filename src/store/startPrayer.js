@@ -4,7 +4,7 @@ import { deviceZone, watchClock } from '../services/clock';
 import { utcDateOf } from '../utils/time/civilDate';
 import { MINUTE_MS } from '../utils/time/units';
 import { announceAlert, rebuildAlerts } from './alerts';
-import { isLeftBehind, locate, useLocation } from './location';
+import { checkPlace, useLocation } from './location';
 import { usePrayerSettings } from './prayerSettings';
 import { useSettings } from './settings';
 
@@ -20,12 +20,10 @@ function watchDayAndZone(onChange) {
 
 /** Keeps the place and the alerts up to date. Returns a function that stops it. */
 export function startPrayer() {
-  let locating = null;
+  let checking = null;
   function refresh() {
     rebuildAlerts();
-    if (isLeftBehind(useLocation.getState().place)) {
-      locating ??= locate({ mayAsk: false }).finally(() => (locating = null));
-    }
+    checking ??= checkPlace({ sparesBattery: true }).finally(() => (checking = null));
   }
 
   const stops = [

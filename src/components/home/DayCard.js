@@ -1,15 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useT } from '../../i18n';
 import { uses24HourClock } from '../../services/clock';
 import { useHijriDate } from '../../store/hijri';
+import { useClockValue } from '../../store/today';
 import { palettes, radius, space, ThemeContext, useColors } from '../../theme';
 import { formatHijriDate } from '../../utils/hijri/format';
-import { formatCivilDate, formatClock } from '../../utils/time/format';
+import { formatCivilDate, formatClock, formatCountdown } from '../../utils/time/format';
+import { MINUTE_MS, SECOND_MS } from '../../utils/time/units';
 import AppText from '../AppText';
 import Rosette from '../Rosette';
-import Countdown from './Countdown';
 
 const MAX_ROSETTE = 260;
+
+/** The only part of Home that renders each second, and only while Home is in view. */
+function Countdown({ until }) {
+  const stepMs = useIsFocused() ? SECOND_MS : MINUTE_MS;
+  const text = useClockValue((now) => formatCountdown(until - now), stepMs);
+  return (
+    <AppText
+      testID="countdown"
+      role="timer"
+      size={44}
+      maxFontSizeMultiplier={1.2}
+      style={styles.countdown}
+    >
+      {text}
+    </AppText>
+  );
+}
 
 /** Both dates, and the `next` prayer with its countdown when there is one. */
 export default function DayCard({ civilDate, hijriCivilDate, next, zone }) {
@@ -38,7 +57,7 @@ export default function DayCard({ civilDate, hijriCivilDate, next, zone }) {
         {next ? (
           <View>
             <AppText testID="next-prayer" variant="row">
-              {t('home.next', {
+              {t(next.date < civilDate ? 'home.next.lastNight' : 'home.next', {
                 name: t(`prayer.time.${next.name}`),
                 time: formatClock(next.at, zone, uses24HourClock()),
               })}
@@ -59,5 +78,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.dialog,
     overflow: 'hidden',
   },
+  countdown: { fontWeight: '300', lineHeight: 52, fontVariant: ['tabular-nums'] },
   rosette: { position: 'absolute', top: '50%' },
 });

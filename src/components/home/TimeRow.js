@@ -3,12 +3,13 @@ import { useT } from '../../i18n';
 import { toggleAlert, usePrayerSettings } from '../../store/prayerSettings';
 import { radius, space, TOUCH_TARGET, useColors } from '../../theme';
 import { PRAYER_NAMES } from '../../utils/prayer/names';
+import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 
 /** One time of the day. The whole row is the switch of its alert. */
-export default function TimeRow({ name, time, isNext, isEstimated }) {
+export default function TimeRow({ name, time, note, isNext, isEstimated }) {
   const t = useT();
   const colors = useColors();
   const alertOn = usePrayerSettings((state) => state.alertsOn[name]);
@@ -22,7 +23,10 @@ export default function TimeRow({ name, time, isNext, isEstimated }) {
       testID={`time-${name}`}
       role="switch"
       aria-checked={alertOn}
-      aria-label={t(isEstimated ? 'home.row.estimated' : 'home.row', { name: title, time })}
+      aria-label={t(isEstimated ? 'home.row.estimated' : 'home.row', {
+        name: joinFacts([title, note]),
+        time,
+      })}
       style={[styles.row, isNext && { backgroundColor: colors.selected }]}
       onPress={() => toggleAlert(name)}
     >
@@ -30,6 +34,11 @@ export default function TimeRow({ name, time, isNext, isEstimated }) {
         <AppText {...look} style={styles.name}>
           {title}
         </AppText>
+        {note ? (
+          <AppText variant="caption" tone="muted" style={styles.name}>
+            {note}
+          </AppText>
+        ) : null}
         <AppText {...look} style={styles.time}>
           {isEstimated ? `≈ ${time}` : time}
         </AppText>

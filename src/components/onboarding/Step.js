@@ -7,13 +7,18 @@ import Panes from '../Panes';
 import Rosette from '../Rosette';
 
 const EMBLEM = 132;
-/** In a lower window, at the usual text size, the rosette would push the step's choices out of view. */
+/** In a lower window, at the usual text size, the ornaments would push the step's choices out of view. */
 const ROOMY_HEIGHT = 700;
+
+export function useIsRoomy() {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale >= ROOMY_HEIGHT;
+}
 
 /** A step's title and reason, then its choices. An `icon` is set in a rosette, where there is room. */
 export default function Step({ icon, title, message, children }) {
-  const { height, fontScale } = useWindowDimensions();
-  const hasEmblem = icon && height / fontScale >= ROOMY_HEIGHT;
+  const isRoomy = useIsRoomy();
+  const hasEmblem = icon && isRoomy;
   const intro = (
     <View style={[styles.intro, !icon && styles.bare]}>
       {hasEmblem ? (
@@ -28,7 +33,7 @@ export default function Step({ icon, title, message, children }) {
       <AppText tone="muted" align="center">
         {message}
       </AppText>
-      <Ornament />
+      {isRoomy ? <Ornament /> : null}
     </View>
   );
   return children ? <Panes first={intro}>{children}</Panes> : intro;

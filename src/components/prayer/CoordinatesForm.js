@@ -26,13 +26,14 @@ const KEYPAD = Platform.select({ ios: 'numbers-and-punctuation', android: 'numer
 export default function CoordinatesForm({ typed, onChange, onSubmit }) {
   const t = useT();
   const [showsErrors, setShowsErrors] = useState(false);
-  const [chosenZone, setChosenZone] = useState(null);
+  const [choice, setChoice] = useState({ insteadOf: '' });
   const [isChoosingZone, setChoosingZone] = useState(false);
   const flexBasis = useTextWidth(FIELD_WIDTH);
   const lonField = useRef(null);
   const { point, errors } = parseCoordinates(typed);
   const proposedZone = point && zoneMap().proposeZone(point, deviceZone());
-  const zone = chosenZone ?? proposedZone;
+  // A chosen zone corrects one proposal. Coordinates that get another proposal are elsewhere.
+  const zone = choice.insteadOf === proposedZone ? choice.zone : proposedZone;
 
   function change(axis, text) {
     // Half of a pair that is being typed must stay in its field.
@@ -85,7 +86,7 @@ export default function CoordinatesForm({ typed, onChange, onSubmit }) {
       {isChoosingZone ? (
         <ZoneDialog
           suggestions={[zone, proposedZone, deviceZone()]}
-          onChoose={setChosenZone}
+          onChoose={(chosen) => setChoice({ zone: chosen, insteadOf: proposedZone })}
           onClose={() => setChoosingZone(false)}
         />
       ) : null}

@@ -44,7 +44,7 @@ export default function MethodPicker({ method, asrSchool, zone, onChange }) {
                   zone && id === suggestMethod(tradition, zone) ? t('prayer.suggested') : null
                 }
                 selected={id === method}
-                onPress={() => onChange(chooseMethod(id, asrSchool))}
+                onPress={() => onChange(chooseMethod(id, { method, asrSchool }))}
               />
             ))}
           </View>

@@ -3,20 +3,28 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { useLocation } from '../../store/location';
 import { space } from '../../theme';
+import AppText from '../AppText';
 import Button from '../Button';
+import Card from '../Card';
 import LocateButton from './LocateButton';
 
-/** The two ways to set a place. When the device cannot give one, the other way opens. */
-export default function PlaceButtons() {
-  const t = useT();
+/** Takes the place from the device. When that fails, Manual Location opens and says why. */
+export function UpdatePlaceButton() {
   const navigation = useNavigation();
-  const place = useLocation((state) => state.place);
+  const hasPlace = useLocation((state) => state.place !== null);
   const onResult = (failure) => {
     if (failure && navigation.isFocused()) navigation.navigate('ManualLocation', { failure });
   };
+  return <LocateButton kind={hasPlace ? 'secondary' : 'primary'} onResult={onResult} />;
+}
+
+/** The two ways to set a place. */
+export function PlaceButtons() {
+  const t = useT();
+  const navigation = useNavigation();
   return (
     <View style={styles.buttons}>
-      <LocateButton kind={place ? 'secondary' : 'primary'} onResult={onResult} />
+      <UpdatePlaceButton />
       <Button
         kind="secondary"
         icon="search-outline"
@@ -27,4 +35,20 @@ export default function PlaceButtons() {
   );
 }
 
-const styles = StyleSheet.create({ buttons: { gap: space.sm } });
+/** Stands in for what needs a place, until there is one. */
+export function PlacePrompt({ title }) {
+  const t = useT();
+  return (
+    <Card style={styles.prompt}>
+      <AppText role="heading" aria-level={2} variant="row" align="center">
+        {title}
+      </AppText>
+      <AppText variant="detail" tone="muted" align="center">
+        {t('location.why')}
+      </AppText>
+      <PlaceButtons />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { gap: space.sm }, prompt: { gap: space.md } });

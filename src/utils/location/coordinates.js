@@ -13,6 +13,12 @@ export function assertCoordinates(lat, lon) {
   if (!isOnAxis('lon', lon)) throw new RangeError(`A longitude is from -180 to 180: ${lon}`);
 }
 
+/** What a phone or a browser measured, as a point and how far off that may be. */
+export const fixOf = ({ latitude, longitude, accuracy }) => ({
+  point: { lat: latitude, lon: longitude },
+  errorKm: (accuracy ?? 0) / 1000,
+});
+
 /** By the haversine formula. */
 export function distanceKm(from, to) {
   const haversine =

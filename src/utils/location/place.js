@@ -16,3 +16,6 @@ export const placeSchema = v.object({
 
 /** A place's name without its region and country, or else its coordinates. */
 export const placeLabel = (place) => place.name.split(',')[0] || formatCoordinates(place);
+
+/** Only city search gives a name with a country, and its point is that city's centre. */
+export const isCityCentre = ({ source, name }) => source === 'manual' && name.includes(', ');

@@ -33,8 +33,12 @@ export const suggestMethod = (tradition, zone) =>
     ([id, region]) => METHODS[id].tradition === tradition && region.test(zone),
   )[0];
 
-/** The settings that change when a method is chosen. */
-export const chooseMethod = (method, asrSchool) => ({
-  method,
-  asrSchool: METHODS[method].asrSchool ?? asrSchool,
-});
+/**
+ * The settings that change when a method is chosen after `before`. An Asr school that the earlier
+ * method set leaves with it, and one that the user set stays.
+ */
+export function chooseMethod(method, before) {
+  const wasSetByMethod = METHODS[before.method]?.asrSchool === before.asrSchool;
+  const kept = wasSetByMethod ? 'standard' : before.asrSchool;
+  return { method, asrSchool: METHODS[method].asrSchool ?? kept };
+}

@@ -17,3 +17,14 @@ export function qiblaFrom(lat, lon) {
 
 export const isFacing = (heading, bearing) =>
   Math.abs(turnBetween(heading, bearing)) <= FACING_DEGREES;
+
+/** A move of this far shifts no time by more than a few seconds. */
+const SAME_PLACE_KM = 1;
+/** A move of this share of the way to the Kaaba turns the qibla by up to a degree. */
+const SAME_BEARING_SHARE = sin(1);
+
+/** Whether a fix lies beyond its own error, and far enough from a place to change what is shown. */
+export function hasMoved(place, { point, errorKm }) {
+  const tolerance = Math.min(SAME_PLACE_KM, distanceKm(place, KAABA) * SAME_BEARING_SHARE);
+  return distanceKm(place, point) > Math.max(tolerance, errorKm);
+}

@@ -11,7 +11,7 @@ import { solarNoon, sunAltitude, sunCrossing } from './sun.js';
 
 export const MAX_OFFSET_MINUTES = 30;
 const IMSAK_MINUTES = 10;
-const RAMADAN = 9;
+export const RAMADAN = 9;
 /** Below this altitude at noon, the sun casts no shadow that could be measured. */
 const LOWEST_SHADOW_SUN = 0.5;
 
@@ -47,6 +47,10 @@ function asrAfter(noon, sunset, point, factor) {
   if (noonAltitude < LOWEST_SHADOW_SUN) return null;
   return sunCrossing(atan2(1, factor + tan(90 - noonAltitude)), noon, sunset, point);
 }
+
+/** The minutes by which a time is moved. Imsak also moves with Fajr. */
+export const offsetOf = (name, offsets) =>
+  (offsets[name] ?? 0) + (name === 'imsak' ? offsetOf('fajr', offsets) : 0);
 
 /**
  * The times of a civil date at a place, as epoch milliseconds on whole minutes. `estimated` names
@@ -93,10 +97,9 @@ export function prayerTimes({
     maghrib: tonight.lat !== lat || tonight.estimated.includes('maghrib'),
     isha: tonight.lat !== lat || tonight.estimated.includes('isha'),
   };
-  const offsetOf = (name) => (offsets[name] ?? 0) + (name === 'imsak' ? offsetOf('fajr') : 0);
 
   return {
-    times: byTimeName((name) => roundToMinute(exact[name]) + offsetOf(name) * MINUTE_MS),
+    times: byTimeName((name) => roundToMinute(exact[name]) + offsetOf(name, offsets) * MINUTE_MS),
     estimated: TIME_NAMES.filter((name) => isEstimated[name]),
     polar: isEstimated.sunrise || isEstimated.sunset,
     ramadanIsha,

@@ -1,5 +1,5 @@
 import { partsOf, weekdayOf } from './civilDate.js';
-import { SECOND_MS } from './units.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './units.js';
 import { wallClockIn, zoneOffset } from './zone.js';
 
 const timeOfDay = (instant) => new Date(instant).toISOString().slice(11, 19);
@@ -28,6 +28,15 @@ export function formatCountdown(milliseconds) {
   return [seconds / 3600, (seconds / 60) % 60, seconds % 60]
     .map((part) => String(Math.floor(part)).padStart(2, '0'))
     .join(':');
+}
+
+const AGE_UNITS = Object.entries({ days: DAY_MS, hours: HOUR_MS, minutes: MINUTE_MS });
+
+/** Such as "3 days ago", and never less than a minute. */
+export function formatAge(t, milliseconds) {
+  const age = Math.max(milliseconds, MINUTE_MS);
+  const [unit, length] = AGE_UNITS.find((entry) => age >= entry[1]);
+  return t(`date.ago.${unit}`, { count: Math.floor(age / length) });
 }
 
 /** Such as "UTC+05:30". */

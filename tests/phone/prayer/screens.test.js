@@ -3,16 +3,21 @@ import * as Tiles from '../../../src/components/home/Tiles';
 import { earthFieldAt } from '../../../src/utils/prayer/earthField';
 import { MINUTE_MS, SECOND_MS } from '../../../src/utils/time/units';
 import { sensedVectors } from '../../support/compass';
-import { KARACHI, LONDON } from '../../support/prayer';
+import { KARACHI, LONDON, prayerRecords } from '../../support/prayer';
 import { clockDevice } from '../standins/localization';
 import { gpsDevice } from '../standins/location';
 import { notificationDevice } from '../standins/notifications';
 import { compassDevice } from '../standins/sensors';
 import { launchApp } from '../support/app';
-import { followAppState, launchWithPlace, passTime, setTime, tap } from '../support/prayer';
+import {
+  expectText,
+  followAppState,
+  launchWithPlace,
+  passTime,
+  setTime,
+  tap,
+} from '../support/prayer';
 
-const expectText = (testID, text) =>
-  expect(screen.getByTestId(testID)).toHaveTextContent(text, { exact: false });
 let moveApp;
 
 beforeEach(() => {
@@ -99,6 +104,49 @@ describe('Home', () => {
     expect(jest.getTimerCount()).toBe(0);
     await moveApp('active');
     expectText('countdown', '00:00:29');
+  });
+
+  test('a method’s Asr school leaves with it, and one that the user set stays and is shown', async () => {
+    async function save(...choices) {
+      for (const id of ['prayer-settings', ...choices, 'save-prayer-settings']) await tap(id);
+    }
+    await launchWithPlace('/');
+    await save('method-hanafi', 'method-mwl');
+    expectText('time-asr', 'Asr15:38');
+    await save('asr-hanafi', 'method-karachi');
+    expectText('time-asr', 'AsrHanafi16:22');
+  });
+
+  test('shows each offset, and Fajr’s on Imsak too', async () => {
+    const offsets = { ...prayerRecords().prayerSettings.offsets, fajr: -2, maghrib: 3 };
+    await launchWithPlace('/', KARACHI, { offsets });
+    expectText('time-imsak', '−2 min');
+    expectText('time-fajr', '−2 min');
+    expectText('time-maghrib', '+3 min');
+    expectText('time-dhuhr', 'Dhuhr12:38');
+  });
+
+  test('after 00:00 tells last night’s Isha from tonight’s', async () => {
+    setTime('2027-06-22T00:05+02:00');
+    await launchWithPlace('/', {
+      name: 'Oslo',
+      lat: 59.9139,
+      lon: 10.7522,
+      timezone: 'Europe/Oslo',
+    });
+    expectText('next-prayer', 'Last night’s Isha at 00:12');
+    expectText('time-isha', 'early tomorrow');
+  });
+
+  test('does not speak of Ramadan on the eve of 1 Shawwal', async () => {
+    setTime('2027-03-08T18:20+03:00');
+    const makkah = { name: 'Makkah', lat: 21.4225, lon: 39.8262, timezone: 'Asia/Riyadh' };
+    await launchWithPlace('/', makkah, { method: 'ummAlQura' });
+    expect(screen.getByText(/In Ramadan/)).toBeOnTheScreen();
+    await passTime(10 * MINUTE_MS);
+    expectText('hijri-date', '1 Shawwal');
+    expect(screen.queryByText(/Ramadan/)).toBeNull();
+    expect(screen.getByText(/tonight’s Isha two hours after/)).toBeOnTheScreen();
   });
 
   test('follows a 12-hour clock, and explains estimated times', async () => {

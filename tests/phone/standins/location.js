@@ -13,6 +13,8 @@ export const gpsDevice = {
       position: null,
       /** `{ lat, lon, timestamp }` or null. */
       lastKnown: null,
+      /** The accuracy of each new fix that was asked for. */
+      asked: [],
       /** Whether the phone can find its place from masts and Wi-Fi. */
       hasNetworkProvider: true,
       /** Resolves to whether the user accepts Android's offer to turn that on. */
@@ -23,7 +25,9 @@ export const gpsDevice = {
 
 export const Accuracy = { Balanced: 3, High: 4 };
 
-const fixOf = ({ lat, lon }) => ({ coords: { latitude: lat, longitude: lon } });
+const fixOf = ({ lat, lon, accuracy = 20 }) => ({
+  coords: { latitude: lat, longitude: lon, accuracy },
+});
 
 function assertPermitted() {
   if (gpsDevice.permission !== 'granted')
@@ -53,6 +57,7 @@ export async function enableNetworkProviderAsync() {
 
 export async function getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog = true }) {
   assertPermitted();
+  gpsDevice.asked.push(accuracy);
   if (mayShowUserSettingsDialog) await enableNetworkProviderAsync();
   if (android && !gpsDevice.hasNetworkProvider && accuracy < Accuracy.High) {
     throw new Error('Current location is unavailable');

@@ -24,6 +24,9 @@ export async function tap(testID) {
   await act(async () => {});
 }
 
+export const expectText = (testID, text) =>
+  expect(screen.getByTestId(testID)).toHaveTextContent(text, { exact: false });
+
 /** Makes `AppState` behave, and returns a function that moves the app to a state. */
 export function followAppState() {
   const listeners = new Set();

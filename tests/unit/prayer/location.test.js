@@ -10,7 +10,9 @@ import {
   looksLikeCoordinates,
   parseCoordinates,
 } from '../../../src/utils/location/parseCoordinates.js';
-import { zoneOfFix } from '../../../src/utils/location/proposeZone.js';
+import { proposeZone } from '../../../src/utils/location/proposeZone.js';
+import { createZoneSearch } from '../../../src/utils/location/zoneSearch.js';
+import { hasMoved } from '../../../src/utils/prayer/qibla.js';
 import { KARACHI, LONDON } from '../../support/prayer.js';
 
 const read = (lat, lon = '') => parseCoordinates({ lat, lon });
@@ -86,11 +88,38 @@ test('a point is named after its city, not a suburb, and the sea has no name', (
   );
 });
 
-test('a fix takes the device’s zone near a border, and the map’s far from that zone', () => {
+test('a point takes the device’s zone near a border, and the map’s far from that zone', () => {
   const wagah = { lat: 31.6, lon: 74.57 };
-  assert.equal(zoneOfFix(wagah, 'Asia/Karachi'), 'Asia/Karachi');
-  assert.equal(zoneOfFix(wagah, 'Asia/Calcutta'), 'Asia/Calcutta');
-  assert.equal(zoneOfFix(LONDON, 'UTC'), 'Europe/London');
-  assert.equal(zoneOfFix(KARACHI, 'Europe/London'), 'Asia/Karachi');
-  assert.equal(typeof zoneOfFix({ lat: 90, lon: 180 }, 'UTC'), 'string');
+  assert.equal(proposeZone(wagah, 'Asia/Karachi'), 'Asia/Karachi');
+  assert.equal(proposeZone(wagah, 'Asia/Calcutta'), 'Asia/Calcutta');
+  assert.equal(proposeZone(LONDON, 'UTC'), 'Europe/London');
+  assert.equal(proposeZone(KARACHI, 'Europe/London'), 'Asia/Karachi');
+  assert.equal(typeof proposeZone({ lat: 90, lon: 180 }, 'UTC'), 'string');
+});
+
+test('a zone is found by its name, its country, its capital or a big city', () => {
+  const search = createZoneSearch(
+    JSON.parse(readFileSync(path.join(GENERATED_DIR, 'zones.json'), 'utf8')),
+  );
+  const spellings = {
+    'Asia/Karachi': ['Islamabad', 'lahore', 'Pakistan', 'اسلام آباد', 'پاکستان', 'asia/kar'],
+    'Asia/Kolkata': ['Delhi', 'New Delhi', 'India', 'Calcutta'],
+    'Europe/Istanbul': ['Ankara', 'Turkey'],
+    'America/New_York': ['new york', 'Washington'],
+    UTC: ['utc'],
+  };
+  for (const [zone, texts] of Object.entries(spellings)) {
+    for (const text of texts) assert.equal(search(text)[0]?.zone, zone, text);
+  }
+  assert.deepEqual(search('qqqq'), []);
+});
+
+test('a short walk is a move only near the Kaaba, and never within the fix’s own error', () => {
+  const walk = (from, errorKm) =>
+    hasMoved(from, { point: { ...from, lat: from.lat + 0.003 }, errorKm });
+  const aziziyah = { lat: 21.405, lon: 39.875 };
+  assert.deepEqual(
+    [walk(KARACHI, 0.02), walk(aziziyah, 0.02), walk(aziziyah, 2)],
+    [false, true, false],
+  );
 });
