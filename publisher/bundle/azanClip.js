@@ -1,4 +1,4 @@
-import decode from 'audio-decode';
+import { MPEGDecoder } from 'mpg123-decoder';
 import wavefile from 'wavefile';
 import { clamp } from '../../src/utils/numbers.js';
 
@@ -32,9 +32,12 @@ export function cutAtPause(samples, sampleRate) {
   return samples.slice(0, end).map((sample, at) => sample * Math.min(1, (end - at) / fadeLength));
 }
 
-/** The opening phrases of a mono recording, as a 16-bit WAV file. */
+/** The opening phrases of a mono MP3 recording, as a 16-bit WAV file. */
 export async function azanClip(recording) {
-  const { channelData, sampleRate } = await decode(recording);
+  const decoder = new MPEGDecoder();
+  await decoder.ready;
+  const { channelData, sampleRate } = decoder.decode(recording);
+  decoder.free();
   const wave = new wavefile.WaveFile();
   wave.fromScratch(1, sampleRate, '16', cutAtPause(channelData[0], sampleRate).map(to16Bits));
   // A voice has next to nothing above 11 kHz, so the slow low-pass filter is left out.
