@@ -67,12 +67,12 @@ describe('a phone that cannot find its place from the network', () => {
     gpsDevice.answerOffer = () => new Promise((resolve) => setTimeout(resolve, 60_000, answer));
     const reading = readPosition({ mayAsk: true });
     await jest.advanceTimersByTimeAsync(60_000);
-    expect(await reading).toEqual({ point });
+    expect(await reading).toEqual({ point, errorKm: 0.02 });
   });
 
   test('is located without a question when the user did not ask', async () => {
     Object.assign(gpsDevice, { permission: 'granted', answerOffer: jest.fn() });
-    expect(await readPosition({ mayAsk: false })).toEqual({ point });
+    expect(await readPosition({ mayAsk: false })).toEqual({ point, errorKm: 0.02 });
     expect(gpsDevice.answerOffer).not.toHaveBeenCalled();
   });
 
