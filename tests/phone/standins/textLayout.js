@@ -11,7 +11,7 @@ export const textDevice = { scroller: null };
 
 const styleOf = (instance, prop = 'style') => StyleSheet.flatten(instance.props[prop]);
 const isRow = ({ props }) => /^row-\d+\/\d+$/.test(props?.testID);
-const isScroller = ({ props }) => props?.testID === 'text-view';
+const isScroller = (view) => view instanceof ScrollView && view.props.testID === 'text-view';
 const stringOf = (node) =>
   [node].flat(Infinity).reduce((text, child) => text + (child?.props?.children ?? child ?? ''), '');
 
