@@ -59,7 +59,7 @@ function layOut({ head, lines, spacing, drop = 0 }, height) {
 function contentOf({ placed, rules }, strings) {
   let content = `${FILLS.rule} ${rules.join(' ')} BT ${100 / WIDENING} Tz`;
   const current = { x: 0, y: 0 };
-  for (const { line, y: baseline } of placed) {
+  for (const [row, { line, y: baseline }] of placed.entries()) {
     if (line.size !== current.size) {
       content += ` /F ${rounded(line.size, 2)} Tf`;
     }
@@ -67,6 +67,8 @@ function contentOf({ placed, rules }, strings) {
     content += `\n${numbers(x - current.x, y - current.y)} Td`;
     Object.assign(current, { x, y, size: line.size });
 
+    // PDFium would not copy a line that is the same as the one above it.
+    const end = strings.get(LINE_END).repeat(1 + (row % 2));
     const afterSpace = line.stretch ? `)${-widened(line.stretch)}(` : '';
     for (const [at, { shaped, isSpace }] of line.pieces.entries()) {
       // A space goes with the word after it: PDFium drops a stretch that ends an operator.
@@ -74,10 +76,10 @@ function contentOf({ placed, rules }, strings) {
       const changesInk = ink !== current.ink;
       if (changesInk) content += `${at > 0 ? ')]TJ' : ''} ${FILLS[(current.ink = ink)]}`;
       if (changesInk || at === 0) content += '[(';
-      if (at === 0) content += strings.get(LINE_END);
+      if (at === 0) content += end;
       content += strings.get(shaped) + (isSpace ? afterSpace : '');
     }
-    content += `${strings.get(LINE_END)})]TJ`;
+    content += `${end})]TJ`;
   }
   return Buffer.from(`${content} ET`, 'latin1');
 }

@@ -138,6 +138,17 @@ test('PDFium reads from each page exactly the words of its blocks, in order', as
   assert.match(pages[2], /٣٤٥/);
 });
 
+test('PDFium keeps apart lines that are alike, or that end in wide letters', async () => {
+  const blocks = ['الطريق ', 'ص '].map((word) => plainBlock('paragraph', word.repeat(50).trim()));
+  const { pdf } = await typesetBlocks(blocks, null);
+  const drawn = readPdf(Buffer.from(pdf), { topMargin: PAGE.top }).pages[2];
+  const expected = blocks.flatMap((block) =>
+    linesOf(block).map(({ start, end }) => blockText(block).slice(start, end)),
+  );
+  assert.ok(expected.some((line, at) => line === expected[at + 1]));
+  assert.deepEqual(drawn.trim().split('\n').map(wordsIn), expected.map(wordsIn));
+});
+
 const lacksPoppler = spawnSync('pdftotext', ['-v']).error && 'needs pdftotext';
 
 test('Poppler reads the same words', { skip: lacksPoppler }, async () => {
