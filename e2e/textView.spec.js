@@ -45,8 +45,15 @@ const namesInSight = async (page) => (await tagsInSight(page)).map(({ tag }) => 
 
 /** Drags the text up by `distance`, and holds still so that it does not coast. */
 const scrollBy = (page, distance) =>
-  drag(page, [[{ x: 200, y: 400 + distance / 2 }, { x: 200, y: 400 - distance / 2 }]], () =>
-    page.waitForTimeout(200),
+  drag(
+    page,
+    [
+      [
+        { x: 200, y: 400 + distance / 2 },
+        { x: 200, y: 400 - distance / 2 },
+      ],
+    ],
+    () => page.waitForTimeout(200),
   );
 
 test('the line stays through sizes, rotation, the PDF and a reload, and 40 pt never pans sideways', async ({
@@ -67,7 +74,10 @@ test('the line stays through sizes, rotation, the PDF and a reload, and 40 pt ne
   await tap(page, 'open-display');
   for (let size = 24; size <= 40; size += 2) {
     await tap(page, 'text-larger');
-    await expect(page.getByTestId(/^row-41\/1$/).getByText(tag)).toHaveCSS('font-size', `${size}px`);
+    await expect(page.getByTestId(/^row-41\/1$/).getByText(tag)).toHaveCSS(
+      'font-size',
+      `${size}px`,
+    );
     await expectKept();
   }
   const overflow = (view) => view.scrollWidth - view.clientWidth;
@@ -138,6 +148,7 @@ test('the last line of a volume comes clear of the bars and "Read volume 2", in 
     return y + height;
   };
   await scrollBy(page, 500);
+  await scrollBy(page, 300);
   const { y: offerTop } = await page.getByTestId('next-volume').boundingBox();
   expect(await bottomOf(page.getByTestId('row-120/2'))).toBeLessThan(offerTop);
   await tap(page, 'text-toggle');

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { blockOfTitle } from '../../utils/reader/contentsTree';
 import { isSamePlace, rememberPlace } from '../../utils/reader/history';
 import { labelAt } from '../../utils/reader/place';
 import { parsePage } from '../../utils/reader/typedPage';
@@ -52,6 +53,15 @@ export function jumpTo(session, target) {
     remember(session, here);
   }
   show(session, target);
+}
+
+/** Goes to an entry of the contents: in the text view, to its very heading. */
+export async function jumpToChapter(session, chapter) {
+  const { index, hasText } = session.getState();
+  const { page, title } = chapter;
+  const blocks = hasText ? await index.blocksOf(page).catch(() => []) : [];
+  const block = blockOfTitle(blocks, title);
+  jumpTo(session, { page, chapter, line: block ? { block, offset: 0 } : null });
 }
 
 /** Looks up a search result, `{ volumeId, page }`, and marks `query` there. */

@@ -1,8 +1,12 @@
 import { compileQuery } from '../search/pattern.js';
 import { wordsOf } from '../text/normalize.js';
+import { blockText } from '../volumeIndex/blocks.js';
 
 // Contents are a flat list in which an entry's children are the deeper entries that follow it.
 // Entries are named here by their position in that list.
+
+/** A word that a title and a block both begin with counts for this many that they merely share. */
+const LEADING_WEIGHT = 3;
 
 export const hasChildren = (contents, at) => contents[at + 1]?.level > contents[at].level;
 
@@ -41,4 +45,20 @@ export function matchingEntries(contents, query) {
     if (patterns.every((pattern) => letters.search(pattern) >= 0)) matching.push(at);
   });
   return matching;
+}
+
+/**
+ * Which of a page's `blocks` a title names, or undefined. A title may be cut short, lack its number
+ * or be given words from the text below, so it is the block whose opening is most like it.
+ */
+export function blockOfTitle(blocks, title) {
+  const words = wordsOf(title);
+  const scores = blocks.map((block) => {
+    const opening = wordsOf(blockText(block).slice(0, 3 * title.length)).slice(0, words.length + 1);
+    const leading = [...words, null].findIndex((word, at) => word !== opening[at]);
+    return LEADING_WEIGHT * leading + words.filter((word) => opening.includes(word)).length;
+  });
+  const best = Math.max(...scores);
+  const isAlike = best > 0 && best >= Math.min(words.length / 2, 2 * LEADING_WEIGHT);
+  return isAlike ? scores.indexOf(best) : undefined;
 }

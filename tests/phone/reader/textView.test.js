@@ -151,6 +151,13 @@ test('at the largest size, the line of a place deep in a paragraph is the first 
   expect(byId('text-larger')).toBeDisabled();
 });
 
+test('a chapter opens at its heading, wherever on its page that is', async () => {
+  await readText('/read/prose-1');
+  await press('open-contents', 'chapter-2');
+  await settle();
+  expect(linesBetween(READING_LINE, 400)[0]).toBe('باب 30');
+});
+
 test('a hit is marked and in sight, in one row with the way back', async () => {
   await readText('/read/prose-1?page=3');
   await press('open-search');

@@ -3,10 +3,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   ancestorsOf,
+  blockOfTitle,
   hasChildren,
   matchingEntries,
   visibleEntries,
 } from '../../../src/utils/reader/contentsTree.js';
+import { plainBlocks } from '../../../src/utils/volumeIndex/blocks.js';
 
 const ofLevels = (levels) => levels.map((level) => ({ level }));
 
@@ -40,4 +42,14 @@ test('the filter ignores vowel marks, letter forms, case and word order', () => 
   assert.deepEqual(matchingEntries(contents, 'NOTES ('), [2]);
   assert.deepEqual(matchingEntries(contents, 'n.*s x'), []);
   assert.deepEqual(matchingEntries([{ title: 'ﺍﻟﺒﻴﺖ' }], 'البيت'), [0]);
+});
+
+test('a title finds its block when it is cut short, unnumbered or given later words', () => {
+  const blocks = plainBlocks(
+    'the end of wells\n* * *\n2 Chapter\n2 It was told\n3 On deep wells and rivers',
+  );
+  assert.equal(blockOfTitle(blocks, '2 - Chapter: 2 a saying of some length from further on…'), 2);
+  assert.equal(blockOfTitle(blocks, 'On deep wells and…'), 4);
+  assert.equal(blockOfTitle(blocks, 'Markets of old'), undefined);
+  assert.equal(blockOfTitle([], 'Markets'), undefined);
 });

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
-import { jumpTo } from '../../../store/reader/jumps';
+import { jumpToChapter } from '../../../store/reader/jumps';
 import { space, TOUCH_TARGET, useColors } from '../../../theme';
 import { typeStyle } from '../../../theme/type';
 import { labelAt } from '../../../utils/reader/place';
@@ -54,7 +54,7 @@ function ContentsRow({ at, entry, parent, depth, height, isCurrent, isExpanded, 
       aria-current={isCurrent ? 'location' : undefined}
       accessibilityState={{ selected: isCurrent }}
       style={[styles.row, opens && styles.besideToggle, look]}
-      onPress={() => jumpTo(session, { page, chapter: entry })}
+      onPress={() => jumpToChapter(session, entry)}
     >
       {parent ? (
         <View style={styles.fill}>

@@ -9,8 +9,10 @@ import TextRow from './TextRow';
 
 /** The line at this depth, just clear of the top bar, is the one being read. */
 const READING_LINE = 36;
-/** A line that has gone this far past the reading line is still the one being read. */
-const SLACK = 12;
+/** A line that has gone this far past it can still be read, and so is still the one. */
+const SLACK = 24;
+/** A move shorter than this leaves the place where it landed. */
+const NUDGE = 12;
 /** A hit is shown this share of the view further down, after the words that lead to it. */
 const LEAD_IN = 0.15;
 
@@ -33,7 +35,7 @@ export default function TextColumn({ landing, height, paper, highlights, emit })
   );
   const rows = useMemo(() => rowsOf(pages), [pages]);
   // The last line can be brought up to the reading line, clear of whatever floats below.
-  const paddingBottom = height - READING_LINE - SLACK;
+  const paddingBottom = height - READING_LINE - NUDGE;
   /** The view's top, measured from a row in it, so that it holds when rows come and go. */
   const view = useRef(null);
 
@@ -73,7 +75,7 @@ export default function TextColumn({ landing, height, paper, highlights, emit })
       // A phone may report a scroll from before the rows changed.
       if (Math.abs(ruler.bottomOf(rows.at(-1)) + paddingBottom - contentSize.height) > 2) return;
       const { row, depth, isAtLanding } = view.current;
-      if (isAtLanding && Math.abs(y - ruler.topOf(row) - depth) < SLACK) return;
+      if (isAtLanding && Math.abs(y - ruler.topOf(row) - depth) < NUDGE) return;
       const read = ruler.spotAt(rows, y + READING_LINE - SLACK);
       view.current = { row: read.row, depth: y - ruler.topOf(read.row) };
       emit('onScroll', placeOf(read));

@@ -91,9 +91,13 @@ export default function TextView({
   }, [index, query, look, jumps, emit]);
 
   if (!landing) return null;
+  const colors = paletteOn(paper);
   return (
-    <ThemeContext value={paletteOn(paper)}>
-      <Direction rtl={readsRightToLeft(book)} style={styles.frame}>
+    <ThemeContext value={colors}>
+      <Direction
+        rtl={readsRightToLeft(book)}
+        style={[styles.frame, { borderColor: colors.border }]}
+      >
         <TextColumn
           key={landing.key}
           landing={landing}
@@ -107,4 +111,6 @@ export default function TextView({
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden', borderTopWidth: StyleSheet.hairlineWidth },
+});

@@ -100,7 +100,7 @@ export default {
   'reader.title': 'مطالعہ',
   'reader.unknownVolume': 'کتب خانے میں ایسی کوئی جلد نہیں۔',
   'reader.unread': 'نئی',
-  'reader.view.pdf': 'PDF',
+  'reader.view.pdf': 'پی ڈی ایف',
   'reader.view.show.pdf': 'پی ڈی ایف دکھائیں',
   'reader.view.show.text': 'متن دکھائیں',
   'reader.view.text': 'متن',
