@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import NoteEditor from './src/components/bookmarks/NoteEditor';
 import Direction from './src/components/Direction';
 import StorageNotice from './src/components/StorageNotice';
+import useTouches from './src/components/taps/useTouches';
 import Toast from './src/components/Toast';
 import { isRtlLanguage, LanguageContext } from './src/i18n';
 import AppNavigator from './src/navigation/AppNavigator';
@@ -25,6 +26,7 @@ export default function App() {
   const systemScheme = useColorScheme();
   const colors = palettes[theme === 'system' ? systemScheme : theme] ?? palettes.light;
   const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const touchProps = useTouches();
 
   useEffect(startStores, []);
 
@@ -51,6 +53,7 @@ export default function App() {
             lang={language}
             rtl={isRtlLanguage(language)}
             style={[styles.root, { backgroundColor: colors.background }]}
+            {...touchProps}
           >
             {phase === 'ready' ? (
               <AppNavigator />

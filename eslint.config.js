@@ -64,7 +64,17 @@ export default defineConfig([
   {
     files: ['src/**'],
     plugins: { local: { rules: { 'one-way-subjects': subjectsRule } } },
-    rules: { 'local/one-way-subjects': 'error' },
+    rules: {
+      'local/one-way-subjects': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'Switch', 'TouchableOpacity'],
+          message: 'The shared Pressable, Touchable and SwitchRow guard against double taps.',
+        },
+      ],
+    },
   },
   {
     files: ['App.js', 'src/**'],

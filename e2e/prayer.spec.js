@@ -6,6 +6,7 @@ import { KARACHI, prayerRecords } from '../tests/support/prayer.js';
 import { settingsRecord } from '../tests/support/records.js';
 import { accessibilityFaults } from './support/axe.js';
 import { expect, seedRecords, test as base } from './support/test.js';
+import { doubleTap } from './support/touch.js';
 
 const MORNING = new Date('2027-01-06T10:00+05:00');
 /** The leading digits of every latitude and longitude that these tests use. */
@@ -167,7 +168,7 @@ test('a double tap on Continue declines nothing, and "Not now" leads to Home', a
 }) => {
   await app.open('/');
   await tapEach(page, 'onboarding-next');
-  await page.getByTestId('onboarding-next').dblclick();
+  await doubleTap(page.getByTestId('onboarding-next'));
   await expect(page.getByRole('heading', { name: 'Your location' })).toBeVisible();
   await tapEach(page, 'onboarding-decline');
   await expect(page.getByTestId('place')).toContainText('Set your location');

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { launchOptions } from '../scripts/chromium.js';
 import { SEARCHABLE_BOOK } from '../tests/support/searchableBook.js';
 import { downloadVolumes, storedFiles } from './support/downloads.js';
-import { test as base, expect, storedRecord } from './support/test.js';
+import { test as base, expect, spaceTaps, storedRecord } from './support/test.js';
 
 const { rows: RELEASED } = JSON.parse(readFileSync('tests/fixtures/format-1.json', 'utf8'));
 const textsOf = (rows) => Object.entries(rows).map(([key, row]) => [key, JSON.stringify(row)]);
@@ -21,6 +21,7 @@ const test = base.extend({
       async launch() {
         const options = { ...launchOptions, serviceWorkers: 'block' };
         context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), options);
+        await context.addInitScript(spaceTaps);
         return context.newPage();
       },
       quit: () => context.close(),

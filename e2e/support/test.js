@@ -7,7 +7,27 @@ import { writeLibrary } from '../../tests/support/library.js';
 
 export { expect };
 
+/**
+ * Runs in the page. A test taps sooner than a person could aim, so each click moves the pointer's
+ * clock on by a second, except within `doubleTap`.
+ */
+export function spaceTaps() {
+  const { get } = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+  let lead = 0;
+  Object.defineProperty(PointerEvent.prototype, 'timeStamp', {
+    get() {
+      return get.call(this) + lead;
+    },
+  });
+  addEventListener('click', () => (lead += window.isDoubleTapping ? 0 : 1000), true);
+}
+
 export const test = base.extend({
+  context: async ({ context }, use) => {
+    await context.addInitScript(spaceTaps);
+    await use(context);
+  },
+
   /** Serves the built app and `books` (see `writeLibrary`) from the real backend: `{ url, dir, catalog, close }`. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   serve: async ({}, use) => {

@@ -14,6 +14,7 @@ export default function Stepper({ label, value, text, min, max, onChange }) {
       <IconButton
         icon="remove"
         tone="accent"
+        repeats
         label={t('common.decrease', { name: label })}
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
@@ -24,6 +25,7 @@ export default function Stepper({ label, value, text, min, max, onChange }) {
       <IconButton
         icon="add"
         tone="accent"
+        repeats
         label={t('common.increase', { name: label })}
         disabled={value >= max}
         onPress={() => onChange(value + 1)}

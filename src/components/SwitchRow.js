@@ -1,6 +1,8 @@
+// eslint-disable-next-line no-restricted-imports -- This is the one place that guards it.
 import { Switch } from 'react-native';
 import { useColors } from '../theme';
 import ListRow from './ListRow';
+import { claimTap } from './taps/guard';
 
 export default function SwitchRow({ value, onChange, testID, ...rowProps }) {
   const colors = useColors();
@@ -11,7 +13,7 @@ export default function SwitchRow({ value, onChange, testID, ...rowProps }) {
       accessibilityLabel={rowProps.title}
       hitSlop={12}
       value={value}
-      onValueChange={onChange}
+      onValueChange={(isOn) => claimTap() && onChange(isOn)}
       trackColor={{ false: colors.control, true: colors.accent }}
       thumbColor={colors.thumb}
       activeThumbColor={colors.thumb}

@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Pressable from './Pressable';
 
 /** A `Pressable` that dims while it is pressed or disabled. It is a button unless `role` says otherwise. */
 export default function Touchable({ style, disabled, ...pressableProps }) {

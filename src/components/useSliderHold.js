@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { isSecondTap } from './taps/guard';
 
 /** What both sliders do when the thumb is held, moved and let go. */
 export default function useSliderHold({ onChange, onCommit }) {
@@ -8,13 +9,14 @@ export default function useSliderHold({ onChange, onCommit }) {
       isHeld.current = true;
     },
     move(value) {
+      if (isSecondTap()) return;
       onChange(value);
       // A screen reader or a key moves the thumb without holding it, so no release follows.
       if (!isHeld.current) onCommit?.(value);
     },
     release(value) {
       isHeld.current = false;
-      onCommit?.(value);
+      if (!isSecondTap()) onCommit?.(value);
     },
   };
 }

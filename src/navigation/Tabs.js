@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
+import { claimTap } from '../components/taps/guard';
 import { useLanguage, useT } from '../i18n';
 import { useSettings } from '../store/settings';
 import { space } from '../theme';
@@ -13,6 +14,8 @@ import screenLayout from './screenLayout';
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = { en: 56, ur: 66 };
 const LOW_BAR_HEIGHT = 45;
+
+const LISTENERS = { tabPress: (event) => claimTap() || event.preventDefault() };
 
 const toneOf = (focused) => (focused ? 'accent' : 'muted');
 
@@ -58,7 +61,12 @@ export default function Tabs() {
   }
 
   return (
-    <Tab.Navigator tabBar={tabBar} screenOptions={optionsOf} screenLayout={screenLayout}>
+    <Tab.Navigator
+      tabBar={tabBar}
+      screenOptions={optionsOf}
+      screenListeners={LISTENERS}
+      screenLayout={screenLayout}
+    >
       {Object.entries(TAB_ROUTES).map(([name, { load }]) => (
         <Tab.Screen key={name} name={name} getComponent={() => load().default} />
       ))}

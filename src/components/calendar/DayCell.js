@@ -1,10 +1,11 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { radius, useColors } from '../../theme';
 import { formatHijriDate } from '../../utils/hijri/format';
 import { partsOf } from '../../utils/time/civilDate';
 import { formatCivilDate } from '../../utils/time/format';
 import AppText from '../AppText';
+import Pressable from '../Pressable';
 import { KINDS } from './kinds';
 
 const MARK = 5;

@@ -18,7 +18,7 @@ export default function MonthGrid({ days, today, onPrevious, onNext, onOpenDay }
   const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
   const weeks = weeksOf(days);
   const arrow = (icon, label, onPress) => (
-    <IconButton icon={icon} label={t(label)} disabled={!onPress} onPress={onPress} />
+    <IconButton repeats icon={icon} label={t(label)} disabled={!onPress} onPress={onPress} />
   );
   return (
     <Card style={[styles.card, isNarrow && styles.narrow]}>

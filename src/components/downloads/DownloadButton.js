@@ -1,9 +1,10 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
 import { useNetwork } from '../../store/network';
 import { space, TOUCH_TARGET, useColors } from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
+import Pressable from '../Pressable';
 
 /** A `Button` that starts downloads. With no network it is disabled, and says why. */
 export default function DownloadButton({ offlineStyle, ...buttonProps }) {

@@ -1,9 +1,11 @@
 import { useLayoutEffect, useState } from 'react';
+import { isSecondTap } from '../taps/guard';
 
 function createEmitter(onOpened) {
   let callbacks = {};
   return {
     emit(name, ...args) {
+      if (name === 'onTap' && isSecondTap()) return;
       if (name === 'onShown' || name === 'onError') onOpened();
       callbacks[name]?.(...args);
     },

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TRANSLATIONS } from '../../data/textCredits';
 import { useT } from '../../i18n';
 import { toggleAyahBookmark, useAyahBookmarked } from '../../store/bookmarks';
@@ -8,6 +8,7 @@ import { withAyahMark } from '../../utils/quran/ayah';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 import Passage from '../Passage';
+import Pressable from '../Pressable';
 
 const ARABIC_SIZE = 25;
 const PASSAGE_PROP = { en: 'english', ur: 'urdu' };

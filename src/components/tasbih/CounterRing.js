@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useT } from '../../i18n';
 import { countOne } from '../../store/tasbih';
@@ -8,6 +8,7 @@ import { clamp } from '../../utils/numbers';
 import { counterName } from '../../utils/tasbih/counter';
 import AppText from '../AppText';
 import Icon from '../Icon';
+import Pressable from '../Pressable';
 
 const SIZE = { min: 144, max: 220 };
 /** The height that the rest of the screen needs, upright and on its side. */
@@ -37,6 +38,7 @@ export default function CounterRing({ counter }) {
     <Pressable
       testID="tasbih-tap"
       role="button"
+      repeats
       style={[styles.area, { gap: scale < 1 ? space.xs : space.lg }, isLow && styles.low]}
       onPress={() => countOne(id)}
     >

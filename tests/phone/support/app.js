@@ -1,6 +1,7 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../../../App';
+import { forgetTouches } from '../../../src/components/taps/guard';
 import { flushRecords, useStorageStatus } from '../../../src/store/persistence/records';
 import { hideToast } from '../../../src/store/toast';
 import { storageDevice } from '../standins/asyncStorage';
@@ -10,6 +11,7 @@ export async function launchApp(link = '/') {
   Linking.getInitialURL.mockResolvedValue(`prayerlibrary://${link.slice(1)}`);
   useStorageStatus.setState({ phase: 'loading' });
   hideToast();
+  forgetTouches();
   // A browser draws a string outside a Text, and a phone refuses it.
   render(<App />, { unstable_validateStringsRenderedWithinText: true });
   await waitFor(() => expect(useStorageStatus.getState().phase).not.toBe('loading'));
