@@ -11,19 +11,22 @@ const CONTROLS = ':is(button, a, [role=radio], [role=checkbox], [role=tab], [rol
 const REPEATING = /^(Increase|Decrease|Next month|Previous month|tasbih-tap)/;
 
 const test = base.extend({
-  /** `open(link, opener?)` shows a screen, and presses the button that is named `opener`. */
+  /** `open(link)` shows a screen to a user with things to remove. */
   open: async ({ page, serve }, use) => {
     const { url } = await serve([SET, ...MIXED_BOOKS]);
-    await use(async (link, opener) => {
+    await use(async (link) => {
+      const needsVolume = /\bset\b|downloads/.test(link);
       if (page.url() === 'about:blank') {
         await seedRecords(page, busyUser());
-        if (/set|downloads/.test(link)) await downloadVolumes(page, url, 'set');
+        if (needsVolume) await downloadVolumes(page, url, 'set');
         // Later downloads stay under way, so that only a tap changes their buttons.
         await page.route(/\.pdf$/, () => {});
       }
       await page.goto(url + link);
-      await page.getByTestId(SCREENS[link]).first().waitFor();
-      if (opener) await page.getByRole('button', { name: opener }).first().tap();
+      const isDeleted = needsVolume && !(await storedRecord(page, 'shelf/set-1'));
+      await (isDeleted ? page.locator(CONTROLS) : page.getByTestId(SCREENS[link]))
+        .first()
+        .waitFor();
     });
   },
 });
@@ -34,9 +37,11 @@ function kindsOf(controls) {
   const kinds = new Map();
   controls.forEach((control, at) => {
     const name = control.dataset.testid ?? control.ariaLabel ?? control.textContent;
-    const kind = name.split(/[\s\d]/)[0].replace(/^(book|dua|section|time|alert)-.*/, '$1');
+    const kind = name
+      .split(/[\s\d]/)[0]
+      .replace(/^(book|dua|section|tab|time|alert|method|voice)-.*/, '$1');
     const isOff = control.disabled || control.closest('[aria-hidden=true], [aria-disabled=true]');
-    if (scope.contains(control) && !isOff && !kinds.has(kind)) kinds.set(kind, { name, at });
+    if (scope.contains(control) && !isOff && !kinds.has(kind)) kinds.set(kind, { kind, name, at });
   });
   return [...kinds.values()];
 }
@@ -69,28 +74,31 @@ for (const [link, opener] of [...Object.keys(SCREENS).map((each) => [each]), ...
   }) => {
     test.slow();
     const controls = page.locator(`${CONTROLS}:visible`);
-    const tried = new Set();
+    // The tab bar is tried on Home.
+    const tried = new Set(link === '/' ? [] : ['tab']);
+    let doubleTaps = 0;
     let start;
     for (let after; ;) {
       if (!after || JSON.stringify(after) !== JSON.stringify(start)) {
         // An overlay ends with the last of the things that it removes.
         await open(link);
         const button = opener && page.getByRole('button', { name: opener }).first();
-        if (button && tried.size > 0 && !(await button.isVisible())) break;
+        if (button && doubleTaps > 0 && !(await button.isVisible())) break;
         await button?.tap();
         start = await settledState(page);
       }
       const next = (await controls.evaluateAll(kindsOf)).find(
-        ({ name }) => !tried.has(name) && !REPEATING.test(name),
+        ({ kind, name }) => !tried.has(kind) && !REPEATING.test(name),
       );
       if (!next) break;
-      tried.add(next.name);
+      tried.add(next.kind);
+      doubleTaps++;
       await doubleTap(controls.nth(next.at), {
         between: async () => (after = await settledState(page)),
       });
       expect(await stateOf(page), next.name).toEqual(after);
     }
-    expect(tried.size).toBeGreaterThan(0);
+    expect(doubleTaps).toBeGreaterThan(0);
   });
 }
 

@@ -1,11 +1,12 @@
 // Only a worker can append in place: a page's own writes copy the file, and are lost on a kill.
+import { expose, transfer } from 'comlink';
 import { createSHA256 } from 'hash-wasm/dist/sha256.umd.min.js';
 import { fileHandle, openFile } from './handles';
 
 const HASH_BLOCK_BYTES = 1024 * 1024;
 const openFiles = new Map();
 
-const actions = {
+expose({
   async open(name) {
     const handle = await fileHandle(name, { create: true });
     openFiles.set(name, await handle.createSyncAccessHandle());
@@ -21,7 +22,7 @@ const actions = {
       file.close();
       throw error;
     }
-    return bytes.buffer;
+    return transfer(bytes.buffer, [bytes.buffer]);
   },
 
   close(name) {
@@ -42,13 +43,4 @@ const actions = {
     }
     return hash.digest();
   },
-};
-
-self.onmessage = async ({ data: { id, action, name, bytes } }) => {
-  try {
-    const result = await actions[action](name, bytes);
-    self.postMessage({ id, result }, bytes ? [bytes.buffer] : []);
-  } catch (error) {
-    self.postMessage({ id, error: { name: error.name, message: error.message } });
-  }
-};
+});

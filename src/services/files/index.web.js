@@ -1,9 +1,22 @@
+import { transfer } from 'comlink';
+import { DownloadError } from '../../utils/downloads/errors';
+import { connectWorker } from '../worker';
 import { fileHandle, locate, openFile } from './handles';
 import { afterReaders } from './sharedReading';
-import { askWorker } from './workerClient';
 
 /** Buffers go to the worker and come back to be used again: it would be slow to collect them. */
 const spareBuffers = [];
+
+let worker;
+
+function askWorker(...request) {
+  // The worker's script comes over the network too. After a failure, it is fetched again.
+  if (!worker || worker.isStopped()) {
+    const thread = new Worker(new URL('./files.worker', window.location.href));
+    worker = connectWorker(thread, () => new DownloadError('network'));
+  }
+  return worker.call(...request);
+}
 
 function ignoreAbsence(error) {
   if (error.name !== 'NotFoundError') throw error;
@@ -56,7 +69,7 @@ export async function openForAppend(name) {
       const buffer = used?.byteLength >= bytes.length ? used : new ArrayBuffer(bytes.length);
       const copy = new Uint8Array(buffer, 0, bytes.length);
       copy.set(bytes);
-      spareBuffers.push(await askWorker('append', name, copy));
+      spareBuffers.push(await askWorker('append', name, transfer(copy, [buffer])));
     },
     close: () => askWorker('close', name),
   };

@@ -42,11 +42,10 @@ async function open(link) {
 
 /** Each control on the screen, with the event that a tap on it sends. */
 const controls = () =>
-  screen.root
-    .findAll(
-      ({ type, props }) =>
-        typeof type === 'string' && props.onStartShouldSetResponder && props.onClick,
-    )
+  screen.UNSAFE_root.findAll(
+    ({ type, props }) =>
+      typeof type === 'string' && props.onStartShouldSetResponder && props.onClick,
+  )
     .map((control) => [control, ['press']])
     .concat(
       screen

@@ -1,6 +1,7 @@
 import wasmAsset from '@embedpdf/pdfium/pdfium.wasm';
-import { transfer, wrap } from 'comlink';
+import { transfer } from 'comlink';
 import { Asset } from 'expo-asset';
+import { connectWorker } from '../../../services/worker';
 
 let lastDocumentId = 0;
 
@@ -9,25 +10,7 @@ const WASM_URL = new URL(Asset.fromModule(wasmAsset).uri, window.location.href).
 /** Starts PDFium in a worker of the browser. Once it `isStopped`, every call rejects. */
 export function startWorker() {
   const worker = new Worker(new URL('./worker/main', window.location.href));
-  const remote = wrap(worker);
-  // Racing each call against one promise would keep every result alive for as long as the worker.
-  const waiting = new Set();
-  let stopped = false;
-
-  function stop() {
-    stopped = true;
-    worker.terminate();
-    waiting.forEach((reject) => reject(new Error('engine')));
-  }
-
-  const call = (method, ...args) =>
-    new Promise((resolve, reject) => {
-      if (stopped) throw new Error('engine');
-      waiting.add(reject);
-      remote[method](...args)
-        .then(resolve, reject)
-        .finally(() => waiting.delete(reject));
-    });
+  const { call, stop, isStopped } = connectWorker(worker, () => new Error('engine'));
 
   /** Gives `ask(method, ...args)`, which calls the worker about one document. */
   function newDocument() {
@@ -41,12 +24,11 @@ export function startWorker() {
       });
   }
 
-  worker.addEventListener('error', stop);
   call('start', WASM_URL).catch(stop);
   return {
     newDocument,
     recycle: (buffer) => call('recycle', transfer(buffer, [buffer])).catch(() => {}),
     stop,
-    isStopped: () => stopped,
+    isStopped,
   };
 }
