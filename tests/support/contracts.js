@@ -16,6 +16,9 @@ async function append(files, name, ...texts) {
   await file.close();
 }
 
+/** A twin may report the same state twice. */
+const noteChange = (heard, state) => heard.at(-1) !== state && heard.push(state);
+
 const alertIn = (minutes, id) => ({
   id,
   at: Date.now() + minutes * MINUTE_MS,
@@ -127,9 +130,7 @@ export const CONTRACTS = {
   'network: it reports at once and on each change, until it is stopped': {
     async run({ network }, device) {
       const heard = [];
-      const stop = network.watchNetwork(
-        ({ online }) => heard.at(-1) !== online && heard.push(online),
-      );
+      const stop = network.watchNetwork(({ online }) => noteChange(heard, online));
       await device.setOnline(false);
       await device.setOnline(true);
       stop();
@@ -148,15 +149,15 @@ export const CONTRACTS = {
   },
   'suspension: it reports sleeping and waking, until it is stopped': {
     async run({ suspension }, device) {
-      const heard = [];
-      const stop = suspension.watchSuspension((isSuspended) => heard.push(isSuspended));
+      const heard = [false];
+      const stop = suspension.watchSuspension((isSuspended) => noteChange(heard, isSuspended));
       await device.setSuspended(true);
       await device.setSuspended(false);
       stop();
       await device.setSuspended(true);
       return heard;
     },
-    expected: [true, false],
+    expected: [false, true, false],
   },
   'tabs: a lone copy of the app leads, and again after giving way': {
     async run({ tabs }) {

@@ -50,12 +50,14 @@ function Stepper({ current }) {
         {t('search.position', { number: current + 1, count })}
       </AppText>
       <IconButton
+        repeats
         icon="chevron-up"
         label={t('search.previous')}
         disabled={current === 0}
         onPress={() => step(-1)}
       />
       <IconButton
+        repeats
         icon="chevron-down"
         label={t('search.next')}
         disabled={current === count - 1}

@@ -34,6 +34,7 @@ export default function TextControls() {
         </AppText>
         <IconButton
           testID="text-smaller"
+          repeats
           icon="remove"
           tone="accent"
           label={t('reader.text.smaller')}
@@ -50,6 +51,7 @@ export default function TextControls() {
         />
         <IconButton
           testID="text-larger"
+          repeats
           icon="add"
           tone="accent"
           label={t('reader.text.larger')}

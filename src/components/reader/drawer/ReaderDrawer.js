@@ -1,12 +1,5 @@
 import { useEffect, useState } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 import { useT } from '../../../i18n';
@@ -16,6 +9,7 @@ import { useSearch } from '../../../store/search';
 import { space, TOUCH_TARGET, useColors } from '../../../theme';
 import VolumeBookmarks from '../../bookmarks/VolumeBookmarks';
 import { useIsRtl } from '../../Direction';
+import Pressable from '../../Pressable';
 import SearchPanel from '../../search/SearchPanel';
 import Tab from '../../Tab';
 import { BAR_TEXT } from '../look';

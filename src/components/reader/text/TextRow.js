@@ -1,11 +1,12 @@
 import { memo, useImperativeHandle, useRef } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useT } from '../../../i18n';
 import { space, useColors } from '../../../theme';
 import { piecesOf } from '../../../utils/reader/textRows';
 import AppText from '../../AppText';
 import usePlaceName from '../../books/usePlaceName';
 import Ornament from '../../Ornament';
+import Pressable from '../../Pressable';
 import { watchLines } from './lines';
 import { marginOf, settingOf } from './setting';
 
@@ -64,6 +65,7 @@ function TextRow({ row, marks, look, paper, ruler, emit }) {
       aria-level={isHeading ? 2 : undefined}
       accessibilityLanguage={language}
       tabIndex={-1}
+      repeats
       style={[styles.row, { paddingTop: above, paddingHorizontal: marginOf(look) }]}
       onPress={() => emit('onTap', row)}
       onLongPress={() => emit('onHold', row)}
