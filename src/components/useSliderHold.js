@@ -3,20 +3,20 @@ import { isSecondTap } from './taps/guard';
 
 /** What both sliders do when the thumb is held, moved and let go. */
 export default function useSliderHold({ onChange, onCommit }) {
-  const isHeld = useRef(false);
+  const holding = useRef(null);
   return {
     hold() {
-      isHeld.current = true;
+      holding.current = { isStray: isSecondTap() };
     },
     move(value) {
-      if (isSecondTap()) return;
+      if (holding.current?.isStray) return;
       onChange(value);
       // A screen reader or a key moves the thumb without holding it, so no release follows.
-      if (!isHeld.current) onCommit?.(value);
+      if (!holding.current) onCommit?.(value);
     },
     release(value) {
-      isHeld.current = false;
-      if (!isSecondTap()) onCommit?.(value);
+      if (!holding.current?.isStray) onCommit?.(value);
+      holding.current = null;
     },
   };
 }
