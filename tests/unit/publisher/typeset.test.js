@@ -139,7 +139,10 @@ test('PDFium reads from each page exactly the words of its blocks, in order', as
 });
 
 test('PDFium keeps apart lines that are alike, or that end in wide letters', async () => {
-  const blocks = ['الطريق ', 'ص '].map((word) => plainBlock('paragraph', word.repeat(50).trim()));
+  // The first word reaches so high and so low that its lines touch.
+  const blocks = ['أُبتثستنمبتنمحٍ ', 'ص '].map((word) =>
+    plainBlock('paragraph', word.repeat(30).trim()),
+  );
   const { pdf } = await typesetBlocks(blocks, null);
   const drawn = readPdf(Buffer.from(pdf), { topMargin: PAGE.top }).pages[2];
   const expected = blocks.flatMap((block) =>
