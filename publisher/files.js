@@ -4,6 +4,8 @@ import path from 'node:path';
 
 export const sha256Of = (bytes) => hash('sha256', bytes);
 
+export const isHalfWritten = (name) => /^\.[0-9a-f-]{36}\.partial$/.test(name);
+
 /** Whoever reads `file` sees the old content or the new, never a part. */
 export async function writeAtomically(file, content) {
   // The backend serves no file whose name starts with a dot.
@@ -16,3 +18,15 @@ export async function writeAtomically(file, content) {
     await rm(partial, { force: true });
   }
 }
+
+const CAUSES = {
+  ENOENT: 'it does not exist, or is a link that leads nowhere',
+  ELOOP: 'it is a link that leads back to itself',
+  ENOTDIR: 'it is not a folder',
+  EISDIR: 'it is a folder',
+  EACCES: 'permission is denied',
+  ENOSPC: 'the disk is full',
+};
+
+/** What went wrong with a file, in words. */
+export const causeOf = (error) => CAUSES[error.code] ?? error.message;

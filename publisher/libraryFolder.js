@@ -1,8 +1,11 @@
-import { readdir, readFile, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { anchorsOf } from '../src/utils/volumeIndex/blocks.js';
 import { encodeIndex, withBlocks } from '../src/utils/volumeIndex/encode.js';
-import { sha256Of, writeAtomically } from './files.js';
+import { isHalfWritten, sha256Of, writeAtomically } from './files.js';
+
+export { readCatalog } from '../server/libraryFiles.js';
 
 const PUBLISHED_NAME = /-\d+\.[0-9a-f]{12}\.(pdf|index|json)$/;
 
@@ -61,29 +64,23 @@ export async function storeVolume(libraryDir, { bookId, number, pdf, index }) {
 export const filesOf = (book) =>
   book.volumes.flatMap((volume) => (volume.index ? [volume, volume.index] : [volume]));
 
-/** The books of the library, or none where there is no catalog yet. */
-export async function readCatalog(libraryDir) {
-  const file = path.join(libraryDir, 'catalog.json');
-  try {
-    const books = JSON.parse(await readFile(file, 'utf8'));
-    const isBook = (book) => Array.isArray(book?.volumes);
-    if (!Array.isArray(books) || !books.every(isBook)) throw new Error('it is not a list of books');
-    return books;
-  } catch (error) {
-    if (error.code === 'ENOENT') return [];
-    throw new Error(`${file} cannot be read (${error.message}). Mend or delete it.`);
-  }
-}
-
 export const writeCatalog = (libraryDir, books) =>
   writeAtomically(path.join(libraryDir, 'catalog.json'), JSON.stringify(books));
 
-/** Deletes the published files of `bookIds` that none of the books in `kept` names. */
+/**
+ * Deletes half-written files, and the published files of `bookIds` that none of the books in `kept`
+ * names. Any other file is the operator's.
+ */
 export async function deleteUnusedFiles(libraryDir, bookIds, kept) {
   const used = new Set(kept.flatMap(filesOf).map((file) => file.remoteKey));
-  for (const name of await readdir(path.join(libraryDir, 'volumes'))) {
-    const isTheirs =
-      PUBLISHED_NAME.test(name) && bookIds.includes(name.replace(PUBLISHED_NAME, ''));
-    if (isTheirs && !used.has(name)) await rm(volumeFile(libraryDir, name));
+  const isUnused = (name) =>
+    PUBLISHED_NAME.test(name) && bookIds.has(name.replace(PUBLISHED_NAME, '')) && !used.has(name);
+  for (const part of ['', 'volumes', '.receipts', '.starter']) {
+    const folder = path.join(libraryDir, part);
+    for (const name of existsSync(folder) ? await readdir(folder) : []) {
+      if (isHalfWritten(name) || (part === 'volumes' && isUnused(name))) {
+        await rm(path.join(folder, name));
+      }
+    }
   }
 }

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import { loadDocumentFrom } from '../src/services/pdfium/document.js';
 import { readOutline } from '../src/services/pdfium/navigation.js';
 import { loadPdfium, pdfium, readText, view, withMemory } from '../src/services/pdfium/pdfium.js';
@@ -25,9 +26,13 @@ function labelOf(document, number) {
   return readText(fill, 'utf-16le').trim() || null;
 }
 
-function textOf(document, number, topMargin) {
+function pageOf(document, number) {
   const page = document.page(number);
   if (!page) throw new Error(`its page ${number} is damaged`);
+  return page;
+}
+
+function textOf(page, topMargin) {
   const text = pdfium.FPDFText_LoadPage(page);
   const ceiling = pdfium.FPDF_GetPageHeightF(page) - topMargin;
   const isInMargin = (at) =>
@@ -47,19 +52,54 @@ function textOf(document, number, topMargin) {
 }
 
 /**
- * A PDF's `{ labels, contents, pages }`, as in a volume's index, without any text that stands in
- * the `topMargin` points at the head of a page. Throws with the cause.
+ * A PDF's `{ labels, contents, pages }`. A page is what `readPage` makes of its handle, or else
+ * its text without what stands in the `topMargin` points at its head. Throws with the cause.
  */
-export function readPdf(bytes, { topMargin = 0 } = {}) {
-  const document = open(bytes);
-  try {
+export function readPdf(bytes, { topMargin = 0, readPage = textOf } = {}) {
+  return withDocument(bytes, (document) => {
     const numbers = Array.from({ length: document.pageCount }, (_, at) => at + 1);
     return {
       labels: numbers.map((number) => labelOf(document, number)),
       contents: readOutline(document),
-      pages: numbers.map((number) => textOf(document, number, topMargin)),
+      pages: numbers.map((number) => readPage(pageOf(document, number), topMargin)),
     };
+  });
+}
+
+function withDocument(bytes, job) {
+  const document = open(bytes);
+  try {
+    return job(document);
   } finally {
     document.close();
+  }
+}
+
+export const countPages = (bytes) => withDocument(bytes, (document) => document.pageCount);
+
+function dropLimits(node) {
+  node?.delete(PDFName.of('Limits'));
+  const kids = node?.lookup(PDFName.of('Kids'));
+  for (let at = 0; at < kids?.size(); at++) dropLimits(kids.lookup(at));
+}
+
+/**
+ * PDFium passes over the branches of a tree of names that mix two encodings, as XeLaTeX writes for
+ * Arabic and Persian, and so loses outline entries. In a copy with no limits it searches them all.
+ */
+export async function readWholeOutline(bytes) {
+  const [outline, hasNames] = withDocument(bytes, (document) => [
+    readOutline(document),
+    pdfium.FPDF_CountNamedDests(document.handle) > 0,
+  ]);
+  if (!hasNames) return outline;
+  try {
+    const copy = await PDFDocument.load(bytes, { password: '' });
+    dropLimits(copy.catalog.lookup(PDFName.of('Names'))?.lookup(PDFName.of('Dests')));
+    const whole = withDocument(await copy.save({ useObjectStreams: false }), readOutline);
+    return whole.length > outline.length ? whole : outline;
+  } catch {
+    // PDFium opens damaged files that pdf-lib refuses.
+    return outline;
   }
 }

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { writeAtomically } from './files.js';
+import { LibraryBusyError, readLedger, withLock } from './ledger.js';
 import { readCatalog } from './libraryFolder.js';
 import { readPinned, SourceUnavailableError } from './pinned.js';
 import { publishWorks } from './publishWorks.js';
@@ -40,9 +41,17 @@ export async function publishStarterShelf({
   log = console.log,
 }) {
   const books = (await readCatalog(libraryDir)).filter((book) => !isQuranFallback(book));
-  const wanted = await worksToAdd(libraryDir, works, books);
+  const { withdrawn } = await readLedger(libraryDir);
+  const isAllowed = ({ id }) => !withdrawn.includes(id);
+  const wanted = (await worksToAdd(libraryDir, works, books)).filter(isAllowed);
   if (wanted.length === 0) return;
+  await withLock(libraryDir, () => addWorks(wanted, { libraryDir, books, log })).catch((error) => {
+    if (!(error instanceof LibraryBusyError)) throw error;
+    log(error.message);
+  });
+}
 
+async function addWorks(wanted, { libraryDir, books, log }) {
   const unfetched = await fetchSources(wanted);
   const available = wanted.filter((work) => !unfetched.some(({ id }) => id === work.id));
   if (available.length === 0 && books.length === 0) {

@@ -2,7 +2,7 @@ import compression from 'compression';
 import express from 'express';
 import path from 'node:path';
 import { createGeocodeRoute } from './geocode.js';
-import { readSightings } from './sightings.js';
+import { readSightings } from './libraryFiles.js';
 
 /** Ranges count the bytes of the file itself, so a ranged answer is never compressed. */
 const compressible = (request, response) =>

@@ -1,12 +1,14 @@
 import { libraryDir, WEB_DIR } from '../scripts/paths.js';
 import { createApp } from './app.js';
+import { readCatalog, readSightings } from './libraryFiles.js';
 import { listen } from './listen.js';
-import { readSightings } from './sightings.js';
 
 const host = process.env.HOST || '127.0.0.1';
 const port = Number(process.env.PORT || 8080);
 
-await readSightings(libraryDir()).catch((error) => console.warn(error.message));
+for (const read of [readCatalog, readSightings]) {
+  await read(libraryDir()).catch((error) => console.warn(error.message));
+}
 
 const app = createApp({ libraryDir: libraryDir(), webDir: WEB_DIR });
 try {

@@ -2,8 +2,10 @@ import * as v from 'valibot';
 import { parse } from 'yaml';
 import { CATEGORIES, TRADITIONS } from '../../src/utils/library/catalog.js';
 import { parseWholeNumber } from '../../src/utils/text/digits.js';
+import { HIGHEST_VOLUME } from './volumeNumbers.js';
 
 const ID = /^[a-z0-9]+(?:-[a-z0-9]+)*$/;
+const VOLUMES_FORM = 'needs an indented line for each file, such as "  intro.pdf: 0"';
 
 const text = v.pipe(
   v.string('must be plain text; put it in quotes'),
@@ -13,6 +15,12 @@ const text = v.pipe(
 const keyword = (check) => v.pipe(text, v.toLowerCase(), check);
 const oneOf = (choices) =>
   keyword(v.picklist(choices, ({ input }) => `is "${input}", not one of ${choices.join(', ')}`));
+const wholeNumber = (least, most, message) =>
+  v.pipe(
+    text,
+    v.transform(parseWholeNumber),
+    v.check((number) => number !== null && number >= least && number <= most, message),
+  );
 
 const FIELDS = {
   id: v.pipe(
@@ -26,17 +34,29 @@ const FIELDS = {
   language: keyword(v.regex(/^[a-z]{2,3}$/, 'must be a code such as ar, ur, fa or en')),
   titleArabic: v.optional(text),
   authorArabic: v.optional(text),
-  died: v.optional(
-    v.pipe(
-      text,
-      v.transform(parseWholeNumber),
-      v.check((year) => year >= 1 && year <= 1600, 'must be a Hijri year, such as 460'),
-    ),
-  ),
+  died: v.optional(wholeNumber(1, 1600, 'must be a Hijri year, such as 460')),
   edition: v.optional(text),
   credit: v.optional(text),
   licence: v.optional(text),
+  volumes: v.optional(
+    v.pipe(
+      v.custom((value) => value.constructor === Object, VOLUMES_FORM),
+      v.record(
+        v.pipe(v.string(), v.regex(/\.pdf$/i, VOLUMES_FORM)),
+        wholeNumber(0, HIGHEST_VOLUME, `must be a volume's number, from 0 to ${HIGHEST_VOLUME}`),
+      ),
+    ),
+  ),
 };
+const FREE_TEXT = [
+  'title',
+  'author',
+  'titleArabic',
+  'authorArabic',
+  'edition',
+  'credit',
+  'licence',
+];
 const schema = v.strictObject(FIELDS, ({ expected }) =>
   expected === 'never' ? `is not a field; use ${Object.keys(FIELDS).join(', ')}` : 'is missing',
 );
@@ -49,6 +69,16 @@ const spelling = (name) =>
 const fieldNamed = (name) =>
   Object.keys(FIELDS).find((field) => spelling(field) === spelling(name)) ?? name;
 
+/** YAML cuts "Majalis #3" short, drops the first word of "!a b", and reads on from "'Uyun". */
+function assertTextIsWhole(line, at) {
+  const [, name, value] = /^([^\s#][^:]*):\s+([^\s"].*)$/.exec(line.trimEnd()) ?? [];
+  if (!value || !FREE_TEXT.includes(fieldNamed(name))) return;
+  const isQuoted = /^'(?:[^']|'')*'(?:\s+#.*)?$/.test(value);
+  if (isQuoted || !/^[#'&!*[{@%`]|\s#/.test(value)) return;
+  const advice = `${name}: ${JSON.stringify(value)}`;
+  throw new Error(`line ${at + 1} needs double quotes round all that belongs to it: ${advice}`);
+}
+
 function readFields(bytes) {
   let source;
   try {
@@ -56,9 +86,10 @@ function readFields(bytes) {
   } catch {
     throw new Error('it is not UTF-8 text; save it as UTF-8');
   }
+  const plain = source.replaceAll('\u00a0', ' ').replace(/\r\n?/g, '\n');
+  plain.split('\n').forEach(assertTextIsWhole);
   let fields;
   try {
-    const plain = source.replaceAll('\u00a0', ' ').replace(/\r\n?/g, '\n');
     // Every value stays text, so that a title such as 1001 or "No" is not read as something else.
     fields = parse(plain, { schema: 'failsafe', logLevel: 'error' });
   } catch (error) {

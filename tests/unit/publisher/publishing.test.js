@@ -159,3 +159,11 @@ test('a partly fetched shelf is completed by a later start, and only once', asyn
   await start(works);
   assert.deepEqual(await listedIds(), ['first']);
 });
+
+test('a start does not bring back a starter work that was withdrawn', async (t) => {
+  const { pinnedWork, start, listedIds, libraryDir } = await setUp(t);
+  await start([pinnedWork('first')]);
+  await removeFromCatalog(libraryDir, ['first']);
+  await start([pinnedWork('first')]);
+  assert.deepEqual(await listedIds(), []);
+});

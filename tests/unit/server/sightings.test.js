@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { readSightings } from '../../../server/sightings.js';
+import { readSightings } from '../../../server/libraryFiles.js';
 import { scratchFolder } from '../publisher/support.js';
 
 const SIGHTING = { monthKey: '1448-09', offsetDays: -1, timezones: ['Asia/Kolkata', 'UTC'] };

@@ -1,3 +1,4 @@
+// The two files of a library that people also write by hand.
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import * as v from 'valibot';
@@ -34,17 +35,42 @@ function describe({ path: [entry, field] = [], input }) {
   return `${place} must be ${EXPECTED[field.key]}, and has ${JSON.stringify(input) ?? 'nothing'}`;
 }
 
+/** A JSON file's value, or `[]` without the file. Throws with the cause. */
+async function readList(file) {
+  let text;
+  try {
+    text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(file));
+    return JSON.parse(text);
+  } catch (error) {
+    if (error.code === 'ENOENT') return [];
+    if (error.syscall) throw error;
+    if (text === undefined) throw new Error('it is not UTF-8 text; save it as UTF-8');
+    throw new Error(`it is not JSON (${error.message.replace(/\s+/g, ' ')})`);
+  }
+}
+
 /** The entries of a library's hijri.json, or none without one. Throws with its first mistake. */
 export async function readSightings(libraryDir) {
   try {
-    const text = new TextDecoder().decode(await readFile(path.join(libraryDir, 'hijri.json')));
-    return v.parse(schema, JSON.parse(text), { abortEarly: true });
+    const entries = await readList(path.join(libraryDir, 'hijri.json'));
+    return v.parse(schema, entries, { abortEarly: true });
   } catch (error) {
-    if (error.code === 'ENOENT') return [];
-    const cause =
-      error instanceof SyntaxError
-        ? `it is not JSON in UTF-8 (${error.message.replace(/\s+/g, ' ')})`
-        : (error.code ?? describe(error.issues[0]));
+    const cause = error.issues ? describe(error.issues[0]) : (error.code ?? error.message);
     throw new Error(`hijri.json cannot be used: ${cause}.`);
+  }
+}
+
+/** The books of a library as they are written, or none where there is no catalog yet. */
+export async function readCatalog(libraryDir) {
+  const file = path.join(libraryDir, 'catalog.json');
+  try {
+    const books = await readList(file);
+    if (!Array.isArray(books)) throw new Error('it is not a list of books');
+    const isRecord = (value) => value?.constructor === Object;
+    const at = books.findIndex((book) => !book?.volumes?.every?.(isRecord));
+    if (at >= 0) throw new Error(`entry ${at + 1} has no list of "volumes", each in { }`);
+    return books;
+  } catch (error) {
+    throw new Error(`${file} cannot be read: ${error.code ?? error.message}.`);
   }
 }
