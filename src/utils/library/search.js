@@ -1,4 +1,4 @@
-import { consonantsOf, foldedWordsOf, readingsOf } from './spelling.js';
+import { consonantsOf, foldedWordsOf, readingsOf } from '../text/spelling.js';
 
 const TRADITION_WORDS = {
   shia: "shia shi'i shiite shias شيعة شيعي",

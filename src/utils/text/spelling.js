@@ -1,4 +1,4 @@
-import { normalize } from '../text/normalize.js';
+import { normalize } from './normalize.js';
 
 const APOSTROPHES = /['`´‘’ʻʼʾʿء]/g;
 /** The article, also where it takes the next letter's sound (an-Nawawi), and Urdu's joining e. */
