@@ -74,7 +74,7 @@ function assertTextIsWhole(line, at) {
   const [, name, value] = /^([^\s#][^:]*):\s+([^\s"].*)$/.exec(line.trimEnd()) ?? [];
   if (!value || !FREE_TEXT.includes(fieldNamed(name))) return;
   const isQuoted = /^'(?:[^']|'')*'(?:\s+#.*)?$/.test(value);
-  if (isQuoted || !/^[#'&!*[{@%`]|\s#/.test(value)) return;
+  if (isQuoted || !/^[#'&!*[{@%`]|\s#(?:\S|\s*\p{N})/u.test(value)) return;
   const advice = `${name}: ${JSON.stringify(value)}`;
   throw new Error(`line ${at + 1} needs double quotes round all that belongs to it: ${advice}`);
 }
@@ -86,7 +86,7 @@ function readFields(bytes) {
   } catch {
     throw new Error('it is not UTF-8 text; save it as UTF-8');
   }
-  const plain = source.replaceAll('\u00a0', ' ').replace(/\r\n?/g, '\n');
+  const plain = source.replace(/[\u00a0\t]/g, ' ').replace(/\r\n?/g, '\n');
   plain.split('\n').forEach(assertTextIsWhole);
   let fields;
   try {

@@ -56,8 +56,8 @@ test('text that YAML would cut short is refused, with the line to write', () => 
     assert.equal(facts(METADATA.replace('title: A Book', advice)).title, title);
   }
   const commented = METADATA.replace('A Book', "'A Book' # short").replace('hadith', 'hadith # !');
-  assert.deepEqual(facts(commented), facts(METADATA));
-  assert.deepEqual(facts(`${METADATA}Volumes:\n  مقدمة.pdf: ٠`).volumes, { 'مقدمة.pdf': 0 });
+  assert.deepEqual(facts(commented.replace('Someone', 'Someone  # checked')), facts(METADATA));
+  assert.deepEqual(facts(`${METADATA}Volumes:\n\tمقدمة.pdf: ٠`).volumes, { 'مقدمة.pdf': 0 });
   for (const volumes of [' 3', '\n  0: intro.pdf', '\n  - intro.pdf']) {
     assert.throws(() => facts(`${METADATA}volumes:${volumes}`), /an indented line for each file/);
   }
