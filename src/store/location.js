@@ -61,11 +61,16 @@ export const isLeftBehind = (place) => place?.source === 'gps' && place.deviceZo
  * satellites are left off, unless the device's zone shows that it has travelled.
  */
 export async function checkPlace({ sparesBattery } = {}) {
+  const before = currentPlace();
+  if (before?.source !== 'gps') return;
+  const fix = await readPosition({
+    mayAsk: false,
+    sparesBattery: sparesBattery && !isLeftBehind(before),
+  });
+  // Another check may have ended meanwhile, with a better fix.
   const place = currentPlace();
   if (place?.source !== 'gps') return;
-  const hasTravelled = isLeftBehind(place);
-  const fix = await readPosition({ mayAsk: false, sparesBattery: sparesBattery && !hasTravelled });
-  if (fix.failure) useFailedCheck.setState({ place });
-  else if (hasTravelled || hasMoved(place, fix)) await saveFix(fix.point, place);
-  else if (currentPlace() === place) setPlace(place, 'gps');
+  if (fix.failure) useFailedCheck.setState({ place: before });
+  else if (isLeftBehind(place) || hasMoved(place, fix)) await saveFix(fix.point, place);
+  else setPlace(place, 'gps');
 }

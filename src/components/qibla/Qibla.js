@@ -40,40 +40,6 @@ function Figure({ value, label, testID }) {
   );
 }
 
-function Direction({ place }) {
-  const t = useT();
-  const { bearing, distanceKm } = qiblaFrom(place.lat, place.lon);
-  const isCentreWithin = (km) => isCityCentre(place) && distanceKm < km;
-  const name = placeLabel(place);
-  if (isCentreWithin(CENTRE_USELESS_KM)) {
-    return <EmptyState icon="locate-outline" message={t('qibla.centre.tooNear', { name })} />;
-  }
-  if (distanceKm < IN_SIGHT_KM) {
-    return <EmptyState icon="cube-outline" message={t('qibla.atKaaba')} />;
-  }
-  return (
-    <>
-      {isCentreWithin(CENTRE_ROUGH_KM) ? (
-        <Banner message={t('qibla.centre.rough', { name })} />
-      ) : null}
-      <Compass place={place} bearing={bearing}>
-        <View style={styles.figures}>
-          <Figure
-            testID="qibla-bearing"
-            value={`${bearing.toFixed(1)}°`}
-            label={t('qibla.bearing')}
-          />
-          <Figure
-            testID="qibla-distance"
-            value={`${formatKm(distanceKm)} km`}
-            label={t('qibla.distance')}
-          />
-        </View>
-      </Compass>
-    </>
-  );
-}
-
 const checkWhileInView = () =>
   foregroundOnly(() => {
     checkPlace();
@@ -84,13 +50,48 @@ export default function Qibla({ place }) {
   const t = useT();
   const age = usePlaceAge(place);
   useFocusEffect(checkWhileInView);
+
+  const { bearing, distanceKm } = qiblaFrom(place.lat, place.lon);
+  const isCentreWithin = (km) => isCityCentre(place) && distanceKm < km;
+  const name = placeLabel(place);
+  if (isCentreWithin(CENTRE_USELESS_KM)) {
+    return (
+      <>
+        <EmptyState icon="locate-outline" message={t('qibla.centre.tooNear', { name })} />
+        <UpdatePlaceButton />
+      </>
+    );
+  }
+  const doubt = isCentreWithin(CENTRE_ROUGH_KM)
+    ? t('qibla.centre.rough', { name })
+    : age && t('qibla.unchecked', { age });
   return (
     <>
-      {age ? (
-        <Banner testID="qibla-age" icon="time-outline" message={t('qibla.unchecked', { age })} />
+      {doubt ? (
+        <>
+          <Banner testID="qibla-doubt" message={doubt} />
+          <UpdatePlaceButton />
+        </>
       ) : null}
-      <Direction place={place} />
-      <UpdatePlaceButton />
+      {distanceKm < IN_SIGHT_KM ? (
+        <EmptyState icon="cube-outline" message={t('qibla.atKaaba')} />
+      ) : (
+        <Compass place={place} bearing={bearing}>
+          <View style={styles.figures}>
+            <Figure
+              testID="qibla-bearing"
+              value={`${bearing.toFixed(1)}°`}
+              label={t('qibla.bearing')}
+            />
+            <Figure
+              testID="qibla-distance"
+              value={`${formatKm(distanceKm)} km`}
+              label={t('qibla.distance')}
+            />
+          </View>
+        </Compass>
+      )}
+      {doubt ? null : <UpdatePlaceButton />}
     </>
   );
 }

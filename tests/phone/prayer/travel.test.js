@@ -74,12 +74,24 @@ describe('a measured place', () => {
     await launchMeasured('/', MEDINA, AZIZIYAH);
     expectText('place-age', 'Last located 3 days ago');
     await tap('tile-qibla');
-    expectText('qibla-age', 'Last located 3 days ago');
+    expectText('qibla-doubt', 'Last located 3 days ago');
     expectText('qibla-bearing', '176.');
     expect(gpsDevice.permission).toBe('undetermined');
     await tap('locate');
     await waitFor(() => expectText('qibla-bearing', '291.1°'));
-    expect(screen.queryByTestId('qibla-age')).toBeNull();
+    expect(screen.queryByTestId('qibla-doubt')).toBeNull();
+  });
+
+  test('keeps Qibla’s exact fix when the app’s rough one comes later', async () => {
+    let arrive;
+    const slow = new Promise((resolve) => (arrive = resolve));
+    jest.spyOn(require('expo-location'), 'getLastKnownPositionAsync').mockReturnValueOnce(slow);
+    await launchMeasured('/', MEDINA, AZIZIYAH);
+    await tap('tile-qibla');
+    gpsDevice.position = { lat: 21.415, lon: 39.87, accuracy: 2000 };
+    arrive(null);
+    await passTime(MINUTE_MS);
+    expectText('qibla-bearing', '291.1°');
   });
 
   test('gives way to a place that is typed while the check waits', async () => {
