@@ -1,5 +1,5 @@
-/** On a phone a timer waits for the next frame, so a slice takes about half of one. */
-const SLICE_MS = 9;
+/** On a phone a timer waits for the next frame, so a slice takes most of one. */
+const SLICE_MS = 11;
 
 /** When the slice of this turn of the event loop is spent, or null before its first work. */
 let slice = null;
@@ -15,23 +15,29 @@ function endTurn(ended) {
   });
 }
 
+function beginSlice() {
+  if (!slice) endTurn((slice = { end: Date.now() + SLICE_MS }));
+}
+
 /** Does a short piece of `work` now, or in a later frame if all paced work has had its share. */
 export async function paced(work) {
   while (isSpent()) await endTurn(slice);
-  if (!slice) endTurn((slice = { end: Date.now() + SLICE_MS }));
+  beginSlice();
   return work();
 }
 
-/** Runs a generator to its end, with a pause at any `yield`. Gives up once `signal` aborts. */
+/**
+ * Runs a generator to its end, with a pause at any `yield`. It may yield a promise, and is given
+ * the result. Rejects once `signal` aborts.
+ */
 export async function pacedSteps(steps, signal) {
-  function advance() {
-    let step = steps.next();
-    while (!step.done && !isSpent()) step = steps.next();
-    return step;
-  }
-  while (!signal?.aborted) {
-    const { done, value } = await paced(advance);
+  let result;
+  for (;;) {
+    while (isSpent()) await endTurn(slice);
+    if (signal?.aborted) throw new Error('Stopped');
+    beginSlice();
+    const { done, value } = steps.next(result);
     if (done) return value;
+    result = value && (await value);
   }
-  throw new Error('Stopped');
 }

@@ -1,7 +1,7 @@
 import { countHits } from '../../utils/search/hits.js';
 import { createLookUp } from '../../utils/search/lookUp.js';
 import { createScan } from '../../utils/search/scan.js';
-import { paced, pacedSteps } from '../pace.js';
+import { pacedSteps } from '../pace.js';
 
 /** Each report redraws the list, so after the first results they are spaced out. */
 const REPORT_MS = 200;
@@ -17,20 +17,19 @@ const REPORT_MS = 200;
  */
 export async function searchVolumes(options) {
   const { query, volumeIds, inBook, openIndex, onDamaged, signal, report } = options;
-  const runSteps = (steps) => pacedSteps(steps, signal);
-  const lookUp = createLookUp(query, { inBook, runSteps });
+  const lookUp = createLookUp(query, { inBook });
   let scan;
   const found = [];
   const skipped = [];
   let reported = { at: Date.now(), count: 0 };
 
-  async function search(volumeId) {
-    const index = await paced(() => openIndex(volumeId));
+  function* search(volumeId) {
+    const index = yield openIndex(volumeId);
     if (typeof index === 'string') return { problem: index };
     if (!index.hasText) return { problem: 'noText' };
-    if (index.version > 1) return { kinds: await lookUp(index) };
+    if (index.version > 1) return { kinds: yield* lookUp(index) };
     scan ??= createScan(query);
-    return { kinds: await runSteps(scan(index.texts)) };
+    return { kinds: yield* scan(index.texts) };
   }
 
   function send(searched) {
@@ -43,12 +42,12 @@ export async function searchVolumes(options) {
     const areFirst = reported.count === 0 && found.length > 0;
     if (areFirst || Date.now() - reported.at >= REPORT_MS) send(at);
     const volumeId = volumeIds[at];
-    const { kinds, problem } = await search(volumeId).catch(() => ({ problem: 'damaged' }));
+    const { kinds, problem } = await pacedSteps(search(volumeId), signal).catch(() => ({ problem: 'damaged' }));
     if (signal.aborted) return;
     if (problem === 'damaged') onDamaged(volumeId);
     const hits = kinds && countHits(kinds);
     if (problem) skipped.push({ volumeId, problem });
-    else if (hits.count > 0) found.push({ volumeId, ...hits, kinds });
+    else if (hits?.count > 0) found.push({ volumeId, ...hits, kinds });
   }
   send(volumeIds.length);
 }

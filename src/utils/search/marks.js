@@ -33,7 +33,10 @@ function sourceOf(text) {
   }
   const board = createBoard();
   board.fit(spans.length);
-  return { spans, groupsOf, board };
+  function* load(terms) {
+    return terms.map(groupsOf);
+  }
+  return { spans, groupsOf, load, board };
 }
 
 /** The centre of a near match, and the nearest form of each other word. */
@@ -54,14 +57,14 @@ export function matchesIn(text, query) {
     finish(findPhrase(phrase, source)).map((match) => ({ ...match, kind: kindOf(phrase, match) })),
   );
   const phrases = matches.flatMap(({ kind, starts, length }) =>
-    starts.map((first) => ({
+    Array.from(starts, (first) => ({
       kind,
       at: spans[first].start,
       spans: [{ start: spans[first].start, end: spans[first + length - 1].end }],
     })),
   );
-  const centres = finish(findNear(query, source, { matches, wanted: (all) => all }));
-  const near = centres.map((centre) => ({
+  const centres = finish(findNear(query, source, matches));
+  const near = Array.from(centres, (centre) => ({
     kind: NEAR,
     at: spans[centre].start,
     get spans() {

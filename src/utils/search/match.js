@@ -1,15 +1,19 @@
 // The one matcher, for a volume's dictionary and for a page's words alike. Its `source` has:
 //
-// - `groupsOf(term)`: `[{ fit, size, positions() }]`, one for each word that answers the term;
+// - `load(terms)`: a generator that gives for each term `[{ fit, size, positions() }]`, one for
+//   each word that answers it;
 // - `board`: from `createBoard`.
 //
-// The generators yield between steps, so that the caller can leave the screen its turn.
+// The generators yield between steps, so that the caller can leave the screen its turn. Positions
+// are kept in typed arrays, which Hermes fills five times as fast as others.
 import { WHOLE } from './query.js';
 
 /** The most words that a blessing may stand for. */
 const LONGEST_BLESSING = 8;
+/** Terms are looked up a few at a time, since the first of them rule out most volumes. */
+const TERMS_A_LOAD = 2;
 
-/** Scratch space with a cell for each word, which is never cleared: each use has a new stamp. */
+/** Scratch space with a cell for each word. It is never cleared: each use has a higher stamp. */
 export function createBoard() {
   let cells = new Int32Array(0);
   let stamp = 0;
@@ -17,16 +21,28 @@ export function createBoard() {
     fit(wordCount) {
       if (cells.length < wordCount) cells = new Int32Array(wordCount);
     },
-    /** Cells of whole words get `stamp + 1`, those of other words `stamp`, and the rest less. */
+    /** Gives the cells of whole words `stamp + 1`, and those of other words `stamp`. */
     mark(groups) {
       stamp += 2;
       const marked = cells;
-      for (const isWhole of [false, true]) {
-        const value = isWhole ? stamp + 1 : stamp;
-        for (const group of groups) {
-          if ((group.fit === WHOLE) !== isWhole) continue;
-          const positions = group.positions();
+      for (let value = stamp; value <= stamp + 1; value++) {
+        for (let next = 0; next < groups.length; next++) {
+          if ((groups[next].fit === WHOLE) !== value > stamp) continue;
+          const positions = groups[next].positions();
           for (let at = positions.length - 1; at >= 0; at--) marked[positions[at]] = value;
+        }
+      }
+      return { cells, stamp };
+    },
+    /** Gives `stamp` to the cells from `before` words ahead of each position to `after` past it. */
+    markAround(lists, before, after) {
+      const value = (stamp += 2);
+      const marked = cells;
+      for (let next = 0; next < lists.length; next++) {
+        const positions = lists[next];
+        for (let at = positions.length - 1; at >= 0; at--) {
+          const position = positions[at];
+          marked.fill(value, position > before ? position - before : 0, position + after + 1);
         }
       }
       return { cells, stamp };
@@ -35,49 +51,64 @@ export function createBoard() {
 }
 
 const sizeOf = (groups) => groups.reduce((sum, { size }) => sum + size, 0);
+const lengthOf = (lists) => lists.reduce((sum, { length }) => sum + length, 0);
 
-const rarestFirst = (terms, source) =>
-  terms
-    .map((term, offset) => {
-      const groups = source.groupsOf(term);
-      return { groups, offset, size: sizeOf(groups) };
-    })
+/** The groups of some `terms` as `{ groups, offset }`, the rarest first. */
+function* loadRarestFirst(terms, source) {
+  const loaded = yield* source.load(terms);
+  return loaded
+    .map((groups, at) => ({ groups, offset: terms[at].offset, size: sizeOf(groups) }))
     .sort((a, b) => a.size - b.size);
+}
 
-/** Keeps the positions that have a marked word `distance` further on. */
+/** Keeps the starts that have a marked word `distance` further on. */
 function followedBy({ cells, stamp }, distance, matches) {
-  const whole = [];
-  const inside = [];
-  for (const { isWhole, starts } of matches) {
-    const best = isWhole ? whole : inside;
+  const room = lengthOf(matches.map(({ starts }) => starts));
+  const kept = new Int32Array(room);
+  // Those that are still whole fill it from the front, and the others from the back.
+  let whole = 0;
+  let inside = room;
+  for (let next = 0; next < matches.length; next++) {
+    const { isWhole, starts } = matches[next];
     for (let at = 0, { length } = starts; at < length; at++) {
-      const cell = cells[starts[at] + distance];
-      if (cell >= stamp) (cell > stamp ? best : inside).push(starts[at]);
+      const start = starts[at];
+      const cell = cells[start + distance];
+      if (cell >= stamp) kept[isWhole && cell > stamp ? whole++ : --inside] = start;
     }
   }
   return [
-    { isWhole: true, starts: whole },
-    { isWhole: false, starts: inside },
+    { isWhole: true, starts: kept.subarray(0, whole) },
+    { isWhole: false, starts: kept.subarray(inside) },
   ].filter(({ starts }) => starts.length > 0);
 }
 
+function shift(positions, distance) {
+  for (let at = positions.length - 1; at >= 0; at--) positions[at] += distance;
+}
+
 function* findStretch(terms, source) {
-  const [rarest, ...others] = rarestFirst(terms, source);
-  let matches = [];
-  for (const { fit, positions } of rarest.groups) {
-    matches.push({ isWhole: fit === WHOLE, starts: positions() });
-    if (matches.length % 64 === 0) yield;
+  let matches;
+  let anchor;
+  for (let from = 0; from < terms.length; from += TERMS_A_LOAD) {
+    const loaded = yield* loadRarestFirst(terms.slice(from, from + TERMS_A_LOAD), source);
+    for (const { groups, offset } of loaded) {
+      if (matches) {
+        matches = followedBy(source.board.mark(groups), offset - anchor, matches);
+      } else {
+        anchor = offset;
+        matches = [];
+        for (let at = 0; at < groups.length; at++) {
+          matches.push({ isWhole: groups[at].fit === WHOLE, starts: groups[at].positions() });
+          if (at % 64 === 63) yield;
+        }
+      }
+      if (matches.length === 0) return [];
+      yield;
+    }
   }
-  for (const { groups, offset } of others) {
-    if (matches.length === 0) break;
-    yield;
-    matches = followedBy(source.board.mark(groups), offset - rarest.offset, matches);
-  }
-  return matches.map(({ isWhole, starts }) => ({
-    isWhole,
-    length: terms.length,
-    starts: rarest.offset === 0 ? starts : starts.map((start) => start - rarest.offset),
-  }));
+  if (anchor > 0) matches.forEach(({ starts }) => shift(starts, -anchor));
+  for (const match of matches) match.length = terms.length;
+  return matches;
 }
 
 function joinOverBlessing(before, after, { board }) {
@@ -104,43 +135,45 @@ export function* findPhrase({ stretches }, source) {
   return matches;
 }
 
-function withMarkInReach({ cells, stamp }, reach, centres) {
-  const kept = [];
-  for (let at = 0, { length } = centres; at < length; at++) {
-    const centre = centres[at];
-    for (let distance = 1; distance <= reach; distance++) {
-      if (cells[centre + distance] >= stamp || cells[centre - distance] >= stamp) {
-        kept.push(centre);
-        break;
-      }
-    }
+/** Those of `positions` whose cell is marked, or with `isMarked` false, the others. */
+function keep({ cells, stamp }, positions, isMarked) {
+  const kept = new Int32Array(positions.length);
+  let count = 0;
+  for (let at = 0, { length } = positions; at < length; at++) {
+    if (cells[positions[at]] >= stamp === isMarked) kept[count++] = positions[at];
   }
-  return kept;
+  return kept.subarray(0, count);
 }
 
-function outside({ starts, length }, centres, board) {
-  if (length === 1 || centres.length === 0) return centres;
-  const { cells, stamp } = board.mark([{ positions: () => starts }]);
-  return centres.filter((centre) => {
-    for (let back = 0; back < length; back++) if (cells[centre - back] >= stamp) return false;
-    return true;
-  });
+function positionsOf(groups) {
+  const lists = groups.map(({ positions }) => positions());
+  if (lists.length === 1) return lists[0];
+  const all = new Int32Array(lengthOf(lists));
+  lists.reduce((offset, list) => (all.set(list, offset), offset + list.length), 0);
+  return all;
 }
 
 /**
  * The positions of the first near term that have every other within reach, and are not a word of
- * one of the phrase's `matches`. `wanted` keeps those of a list that are worth trying.
+ * one of the phrase's `matches`.
  */
-export function* findNear({ near: [centre, ...others], reach }, source, { matches, wanted }) {
-  const terms = rarestFirst(others, source);
-  if (!centre || terms[0]?.size === 0) return [];
-  let centres = source.groupsOf(centre).flatMap(({ positions }) => wanted(positions()));
-  for (const { groups } of terms) {
-    if (centres.length === 0) break;
-    yield;
-    centres = withMarkInReach(source.board.mark(groups), reach, centres);
+export function* findNear({ near: [centre, ...others], reach }, source, matches) {
+  if (!centre) return [];
+  const { board } = source;
+  let centres = positionsOf((yield* source.load([centre]))[0]);
+  for (const { starts, length } of others.length > 0 ? matches : []) {
+    centres = keep(board.markAround([starts], 0, length - 1), centres, false);
   }
-  return matches.reduce((rest, match) => outside(match, rest, source.board), centres);
+  for (let from = 0; from < others.length && centres.length > 0; from += TERMS_A_LOAD) {
+    const loaded = yield* loadRarestFirst(others.slice(from, from + TERMS_A_LOAD), source);
+    for (const { groups } of loaded) {
+      if (centres.length === 0) break;
+      const lists = groups.map(({ positions }) => positions());
+      centres = keep(board.markAround(lists, reach, reach), centres, true);
+      yield;
+    }
+  }
+  return centres;
 }
 
 export function finish(steps) {

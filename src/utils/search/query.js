@@ -33,7 +33,7 @@ function phraseTerm(spellings, isFirst, isLast) {
   return {
     length: spellings[0].length,
     needles,
-    openNeedles: isFirst || isLast ? needles : [],
+    isOpen: isFirst || isLast,
     relatives: spellings,
     fitOf(word) {
       const isWhole = spellings.some((one) => word === one || (isFirst && isLed(word, one)));
@@ -54,23 +54,26 @@ function formTerm(spellings) {
   return {
     length: spellings[0].length,
     needles: stems.filter((one) => !stems.some((other) => other !== one && one.includes(other))),
-    openNeedles: [],
     relatives: stems,
-    endings: ENDINGS,
+    endings: hasForms ? ENDINGS : [''],
     fitOf: (word) => (form.test(word) ? FORM : 0),
   };
 }
 
+/** A long word is likely to be rare, and one whose ends are known is quicker to look up. */
+const promiseOf = ({ length, isOpen }) => (isOpen ? length - 2.5 : length);
+const byPromise = (a, b) => promiseOf(b) - promiseOf(a) || a.offset - b.offset;
+
 /** `stretches` are the words between blessings, each word as its spellings. */
 const phraseOf = (stretches) =>
   stretches.map((words, stretch) =>
-    words.map((spellings, at) =>
-      phraseTerm(
-        spellings,
-        stretch === 0 && at === 0,
-        stretch === stretches.length - 1 && at === words.length - 1,
-      ),
-    ),
+    words
+      .map((spellings, offset) => {
+        const isFirst = stretch === 0 && offset === 0;
+        const isLast = stretch === stretches.length - 1 && offset === words.length - 1;
+        return { ...phraseTerm(spellings, isFirst, isLast), offset };
+      })
+      .sort(byPromise),
   );
 
 /** The longest word comes first: a near match is found, and placed, by it. */
@@ -78,8 +81,8 @@ function nearTerms(words) {
   const distinct = [...new Map(words.map((spellings) => [spellings[0], spellings])).values()];
   const telling = distinct.filter(([word]) => word.length > 1);
   return (telling.length > 0 ? telling : distinct)
-    .map((spellings, at) => ({ ...formTerm(spellings), at }))
-    .sort((a, b) => b.length - a.length || a.at - b.at);
+    .map((spellings, offset) => ({ ...formTerm(spellings), offset }))
+    .sort(byPromise);
 }
 
 function ordinarySpellings(typed, isQuranic) {
@@ -91,12 +94,13 @@ function ordinarySpellings(typed, isQuranic) {
 /**
  * What the engine looks for, or null if `given` has no letter.
  *
- * - `phrases`: each `{ stretches, isNear }`, where a stretch is terms that follow one another.
+ * - `phrases`: each `{ stretches, isNear }`, where a stretch is terms that follow one another
+ *   by their `offset`.
  * - `near`: terms that may stand in any order, up to `reach` words from the first.
  *
  * A term's `fitOf(word)` says how a normalised word answers it. Every word that does holds one of
- * its `needles`, and either is of the family of one of its `relatives` (with one of its `endings`),
- * or holds one of its `openNeedles`.
+ * its `needles`. Unless the term `isOpen` at an end, that word is also of the family of one of its
+ * `relatives`, with one of its `endings`.
  */
 export function parseQuery(given) {
   // A longer paste is cut by the field, perhaps in the middle of a word.

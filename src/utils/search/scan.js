@@ -46,11 +46,11 @@ function pagesWith(pattern, { text, ends }, accepts = () => true) {
   return pages;
 }
 
-/** For each word that any other kind of match needs, a pattern of its letters. The longest leads. */
+/** For each word that any other kind of match needs, a pattern of its letters. */
 function sievesOf({ near, phrases: [{ stretches }, literal] }) {
   const isPlain = stretches.length === 1 && stretches[0].every(({ needles }) => needles.length < 2);
   if (near.length === 0 && isPlain && !literal) return [];
-  const terms = near.length > 0 ? near : stretches.flat().sort((a, b) => b.length - a.length);
+  const terms = near.length > 0 ? near : stretches.flat();
   return terms.map(({ needles }) => compileWords(needles.map((needle) => needle.trim())));
 }
 

@@ -1,11 +1,12 @@
 // From words to their positions, counted in words from the start of the volume.
 //
 // A word is filed in a bucket by its family, so that its forms lie together. A bucket is the length
-// of its list of words, that list (packed, with a space on both sides of each word), the length of
+// of its list of words, that list (packed and sorted, a space each side of a word), the length of
 // each word's positions, and those positions as differences. Numbers are LEB128.
 //
 // To find part of a word, each run of three characters of a list, spaces included, is hashed to a
 // row, in which a bit stands for the bucket.
+import { lastUpTo } from '../sorted.js';
 import { bytesOf, pack, stringOf } from './packing.js';
 import { wordsIn } from './parts.js';
 
@@ -36,7 +37,9 @@ function writeNumber(bytes, number) {
   bytes.push(rest);
 }
 
-function encodeBucket(words, positionsOf) {
+function encodeBucket(unsorted, positionsOf) {
+  const byPacked = new Map(unsorted.map((word) => [pack(word), word]));
+  const words = [...byPacked.keys()].sort().map((packed) => byPacked.get(packed));
   const list = bytesOf(pack(` ${words.join(' ')} `));
   const bytes = [];
   const differences = [];
@@ -59,7 +62,7 @@ export function encodeDictionary(positionsOf) {
   const partLength = length * ROWS_A_PART;
   const rows = Array.from({ length: Math.ceil(ROW_COUNT / ROWS_A_PART) });
   const bits = new Int32Array(rows.length * partLength);
-  for (const word of [...positionsOf.keys()].sort()) {
+  for (const word of positionsOf.keys()) {
     const bucket = familyOf(word) % buckets.length;
     buckets[bucket].push(word);
     for (const row of rowsOf(` ${word} `)) bits[row * length + (bucket >> 5)] |= 1 << (bucket & 31);
@@ -72,41 +75,37 @@ export function encodeDictionary(positionsOf) {
 
 export const rowPartOf = (row) => Math.floor(row / ROWS_A_PART);
 
-/** The buckets that have their bit in all of `rows`. `partWith(row)` gives a row's part. */
-export function bucketsWithBits(rows, partWith, bucketCount) {
+/** Adds to `buckets` those that have their bit in all of `rows`. `partWith(row)` gives its part. */
+export function bucketsWithBits(rows, partWith, bucketCount, buckets) {
   const length = rowLength(bucketCount);
-  const shared = Array(length).fill(-1);
-  for (const row of rows) {
-    const bits = wordsIn(partWith(row));
-    const first = (row % ROWS_A_PART) * length;
-    for (let at = 0; at < length; at++) shared[at] &= bits[first + at];
-  }
-  const buckets = [];
+  const bitsOf = rows.map((row) => wordsIn(partWith(row)));
+  const firsts = rows.map((row) => (row % ROWS_A_PART) * length);
   for (let at = 0; at < length; at++) {
-    for (let bits = shared[at]; bits !== 0; bits &= bits - 1) {
+    let bits = -1;
+    for (let row = 0; row < rows.length; row++) bits &= bitsOf[row][firsts[row] + at];
+    for (; bits !== 0; bits &= bits - 1) {
       const bucket = at * 32 + 31 - Math.clz32(bits & -bits);
       if (bucket < bucketCount) buckets.push(bucket);
     }
   }
-  return buckets;
 }
 
-/** Reads numbers from `bytes[start]` up to `end`, or `most` of them, each added to the one before. */
-function readSums(bytes, start, end, most) {
-  const sums = [];
+/** Fills `sums` from `bytes[start]` up to `end`, each number added to the one before. */
+function readSums(bytes, start, end, sums) {
+  const most = sums.length;
   let count = 0;
   let sum = 0;
   let at = start;
   while (at < end && count < most) {
     let byte = bytes[at++];
-    sum += byte & 0x7f;
-    for (let shift = 7; byte > 0x7f; shift += 7) {
-      byte = bytes[at++];
-      sum += (byte & 0x7f) << shift;
+    let scale = 1;
+    for (; byte >= 0x80; byte = bytes[at++]) {
+      sum += (byte - 0x80) * scale;
+      scale *= 0x80;
     }
-    sums[count++] = sum;
+    sums[count++] = sum += byte * scale;
   }
-  return { sums, end: at };
+  return { count, end: at };
 }
 
 /**
@@ -114,23 +113,35 @@ function readSums(bytes, start, end, most) {
  * packed `needles` and has a fit. `size` is roughly the number of its positions.
  */
 export function openBucket(bytes) {
-  const opening = readSums(bytes, 0, bytes.length, 1);
-  const listEnd = opening.end + opening.sums[0];
-  const list = stringOf(bytes.subarray(opening.end, listEnd));
+  const listLength = [0];
+  const listStart = readSums(bytes, 0, Infinity, listLength).end;
+  const listEnd = listStart + listLength[0];
+  const list = stringOf(bytes.subarray(listStart, listEnd));
   let words;
   let ends;
+  let first;
   let decoded;
+
+  function decode(start, end) {
+    const sums = new Int32Array(end - start);
+    const { count } = readSums(bytes, start, end, sums);
+    return sums.subarray(0, count);
+  }
 
   function groupOf(word, fit) {
     if (!words) {
       words = list.slice(1, -1).split(' ');
-      ends = readSums(bytes, listEnd, bytes.length, words.length);
-      decoded = [];
+      ends = new Int32Array(words.length);
+      first = readSums(bytes, listEnd, Infinity, ends).end;
+      decoded = new Map();
     }
-    const at = words.indexOf(word);
-    const start = ends.end + (at > 0 ? ends.sums[at - 1] : 0);
-    const end = ends.end + ends.sums[at];
-    const positions = () => (decoded[at] ??= readSums(bytes, start, end, end).sums);
+    const at = lastUpTo(words, word);
+    const start = first + (at > 0 ? ends[at - 1] : 0);
+    const end = first + ends[at];
+    function positions() {
+      if (!decoded.has(at)) decoded.set(at, decode(start, end));
+      return decoded.get(at);
+    }
     return { fit, size: end - start, positions };
   }
 

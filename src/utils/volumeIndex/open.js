@@ -1,5 +1,6 @@
 import { inflateSync } from 'fflate';
 import * as v from 'valibot';
+import { lastUpTo } from '../sorted.js';
 import { wholeNumber } from '../wholeNumber.js';
 import { plainBlocks, restore } from './blocks.js';
 import { unpack } from './packing.js';
@@ -46,18 +47,6 @@ export function remembering(load, most = 1) {
     if (kept.size > most) kept.delete(kept.keys().next().value);
     return loading;
   };
-}
-
-/** The position of the last of the rising `numbers` that is at most `value`, or -1. */
-export function lastUpTo(numbers, value) {
-  let low = -1;
-  let high = numbers.length - 1;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (numbers[middle] <= value) low = middle;
-    else high = middle - 1;
-  }
-  return low;
 }
 
 async function openSecondVersion(readParts, paced) {

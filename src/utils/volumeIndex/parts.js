@@ -11,7 +11,7 @@ const HEADER_WORDS = 3;
 /** Holds the directory and the first part of nearly every index. */
 const FIRST_READ = 8192;
 /** Reading over a gap this long costs less than another read. */
-const LONGEST_GAP = 12_000;
+const LONGEST_GAP = 8192;
 const MOST_PARTS = 1_000_000;
 
 const aligned = (offset) => (offset + 3) & ~3;

@@ -234,7 +234,7 @@ test('in a volume of many buckets, any stretch of the text is found wherever a p
     fc.pre(words.length > 0);
     if (!pages.some((one) => one.includes(query))) crossings++;
     const hasShortEdge =
-      words.join(' ').length < 3 || [words[0], words.at(-1)].some((one) => one.length < 2);
+[words[0], words.at(-1)].some((one) => one.length < 3);
     for (const inBook of hasShortEdge ? [true] : [true, false]) {
       const hits = await hitsIn(pages, query, { inBook });
       assert.deepEqual(pagesOf(hits.filter(isPhrase)), plainScan(pages, query));
