@@ -14,17 +14,26 @@ function withFolder(file) {
 
 export const readText = async (name) => fileAt(name).text();
 
+/** A search reads each index several times in a row, so the last file stays open for the frame. */
+let reading = null;
+
+function stopReading() {
+  reading?.handle.close();
+  reading = null;
+}
+
 /** The bytes of each `{ start, end }`, or as many of them as the file has. */
 export async function readRanges(name, ranges) {
-  const handle = fileAt(name).open(FileMode.ReadOnly);
-  try {
-    return ranges.map(({ start, end }) => {
-      handle.offset = start;
-      return handle.readBytes(end - start);
-    });
-  } finally {
-    handle.close();
+  if (reading?.name !== name) {
+    stopReading();
+    reading = { name, handle: fileAt(name).open(FileMode.ReadOnly) };
+    setTimeout(stopReading, 0);
   }
+  const { handle } = reading;
+  return ranges.map(({ start, end }) => {
+    handle.offset = start;
+    return handle.readBytes(end - start);
+  });
 }
 
 /** Replaces a file whole, so that a kill leaves no half of it. */

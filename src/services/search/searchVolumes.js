@@ -42,7 +42,9 @@ export async function searchVolumes(options) {
     const areFirst = reported.count === 0 && found.length > 0;
     if (areFirst || Date.now() - reported.at >= REPORT_MS) send(at);
     const volumeId = volumeIds[at];
-    const { kinds, problem } = await pacedSteps(search(volumeId), signal).catch(() => ({ problem: 'damaged' }));
+    const { kinds, problem } = await pacedSteps(search(volumeId), signal).catch(() => ({
+      problem: 'damaged',
+    }));
     if (signal.aborted) return;
     if (problem === 'damaged') onDamaged(volumeId);
     const hits = kinds && countHits(kinds);

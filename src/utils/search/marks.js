@@ -41,7 +41,7 @@ function sourceOf(text) {
 
 /** The centre of a near match, and the nearest form of each other word. */
 function nearSpans(centre, { near }, { spans, groupsOf }) {
-  const distance = (position) => Math.abs(position - centre) || Infinity;
+  const distance = (position) => Math.abs(position - centre);
   const nearest = (term) =>
     groupsOf(term)
       .flatMap(({ positions }) => positions())
@@ -94,7 +94,7 @@ function matchPage(blocks, query, { before = [], after = [] } = {}) {
   });
   const matches = matchesIn(text, query);
   const own = matches.filter(({ at }) => at >= start && at < end);
-  return { text, places, matches, own };
+  return { text, page: { start, end }, places, matches, own };
 }
 
 /** In order, with those that overlap or have only a space between them made one. */
@@ -130,7 +130,11 @@ export function marksIn(blocks, query, neighbours) {
 
 const oneLine = (text) => text.replace(/\s+/g, ' ');
 
-function snippetOf(text, spans) {
+/** The words round `spans`. It leaves its `page` only to follow them. */
+function snippetOf(whole, page, marks) {
+  const opening = Math.min(page.start, marks[0].start);
+  const text = whole.slice(opening, Math.max(page.end, marks.at(-1).end));
+  const spans = marks.map(({ start, end }) => ({ start: start - opening, end: end - opening }));
   const first = spans[0].start;
   const last = Math.min(spans.at(-1).end, first + SNIPPET.marked);
   const wordEnd = (at) => at + text.slice(at).search(/\s|$/);
@@ -154,7 +158,7 @@ function snippetOf(text, spans) {
  * `kind` is the hit's.
  */
 export function passageOf(blocks, query, { kind, ...neighbours }) {
-  const { text, places, own } = matchPage(blocks, query, neighbours);
+  const { text, page, places, own } = matchPage(blocks, query, neighbours);
   const blockAt = (at) =>
     Math.max(
       0,
@@ -168,6 +172,6 @@ export function passageOf(blocks, query, { kind, ...neighbours }) {
   return {
     block,
     offset: at - (places[block]?.start ?? 0),
-    parts: snippetOf(text, merged(match?.spans ?? [{ start: at, end: at }])),
+    parts: snippetOf(text, page, merged(match?.spans ?? [{ start: at, end: at }])),
   };
 }

@@ -145,11 +145,27 @@ function keep({ cells, stamp }, positions, isMarked) {
   return kept.subarray(0, count);
 }
 
+function keepInReach({ cells, stamp }, positions, reach) {
+  const kept = new Int32Array(positions.length);
+  let count = 0;
+  for (let at = 0, { length } = positions; at < length; at++) {
+    const position = positions[at];
+    let near = position - reach;
+    while (near <= position + reach && !(cells[near] >= stamp)) near++;
+    if (near <= position + reach) kept[count++] = position;
+  }
+  return kept.subarray(0, count);
+}
+
 function positionsOf(groups) {
   const lists = groups.map(({ positions }) => positions());
   if (lists.length === 1) return lists[0];
   const all = new Int32Array(lengthOf(lists));
-  lists.reduce((offset, list) => (all.set(list, offset), offset + list.length), 0);
+  let offset = 0;
+  for (const list of lists) {
+    all.set(list, offset);
+    offset += list.length;
+  }
   return all;
 }
 
@@ -166,10 +182,21 @@ export function* findNear({ near: [centre, ...others], reach }, source, matches)
   }
   for (let from = 0; from < others.length && centres.length > 0; from += TERMS_A_LOAD) {
     const loaded = yield* loadRarestFirst(others.slice(from, from + TERMS_A_LOAD), source);
-    for (const { groups } of loaded) {
+    for (const { groups, size } of loaded) {
       if (centres.length === 0) break;
-      const lists = groups.map(({ positions }) => positions());
-      centres = keep(board.markAround(lists, reach, reach), centres, true);
+      // The cheaper of two ways to the same end.
+      centres =
+        centres.length * 3 < size
+          ? keepInReach(board.mark(groups), centres, reach)
+          : keep(
+              board.markAround(
+                groups.map(({ positions }) => positions()),
+                reach,
+                reach,
+              ),
+              centres,
+              true,
+            );
       yield;
     }
   }

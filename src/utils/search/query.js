@@ -115,7 +115,11 @@ export function parseQuery(given) {
   if (typed[0].length === 0) return null;
 
   const isQuranic = QURANIC_SIGN.test(text);
-  const spelt = (words) => words.flatMap((word) => ordinarySpellings(word, isQuranic));
+  // A pasted ayah often brings its number.
+  const spelt = (words) =>
+    words
+      .flatMap((word) => ordinarySpellings(word, isQuranic))
+      .filter(([word], at) => !(isQuranic && at > 0 && /^\d+$/.test(word)));
   const stretches = typed.map(spelt);
   const words = stretches.flat();
   const phrases = [{ stretches: phraseOf(stretches), isNear: false }];

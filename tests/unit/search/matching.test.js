@@ -57,6 +57,7 @@ for (const [kind, query, text] of [
   ['a cut through a joined name', 'بن عبدا', 'زيد بن عبدالله'],
   ['the Uthmani spelling of a paste', 'ذَٰلِكَ ٱلْكِتَٰبُ', 'ذلك الكتاب'],
   ['a waw that stands for an alef', 'وَأَقِيمُوا۟ ٱلصَّلَوٰةَ', 'وأقيموا الصلاة'],
+  ['the number of a pasted ayah', 'هُدًى لِّلْمُتَّقِينَ ٱلَّذِينَ ۝٢', 'هدى للمتقين الذين'],
   ['a joined vocative', 'يَـٰٓأَيُّهَا ٱلَّذِينَ ءَامَنُوا۟', 'يا أيها الذين آمنوا'],
   ['the blessing’s wording', 'قال رسول الله ﷺ', 'قال رسول الله صلى الله عليه وآله'],
   ['a blessing within the phrase', 'رسول الله ﷺ خرج', 'رسول الله ( صلى الله عليه وآله ) خرج'],
@@ -233,8 +234,7 @@ test('in a volume of many buckets, any stretch of the text is found wherever a p
     const words = wordsOf(query);
     fc.pre(words.length > 0);
     if (!pages.some((one) => one.includes(query))) crossings++;
-    const hasShortEdge =
-[words[0], words.at(-1)].some((one) => one.length < 3);
+    const hasShortEdge = [words[0], words.at(-1)].some((one) => one.length < 3);
     for (const inBook of hasShortEdge ? [true] : [true, false]) {
       const hits = await hitsIn(pages, query, { inBook });
       assert.deepEqual(pagesOf(hits.filter(isPhrase)), plainScan(pages, query));
