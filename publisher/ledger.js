@@ -32,7 +32,12 @@ export function recordOf({ id, title, author, language, volumes }, ledger) {
     const name = volume.name ?? known.get(number)?.name;
     known.set(number, { number, sha256: `${volume.sha256}`.toLowerCase(), pageCount, name });
   }
-  return { title, author, language, volumes: [...known.values()] };
+  // A file that was given a new number no longer holds its old one.
+  const hasMoved = ({ number, sha256 }) =>
+    !volumes.some((volume) => Number(volume.number) === number) &&
+    volumes.some((volume) => volume.sha256 === sha256);
+  const kept = [...known.values()].filter((volume) => !hasMoved(volume));
+  return { title, author, language, volumes: kept };
 }
 
 export class LibraryBusyError extends Error {}

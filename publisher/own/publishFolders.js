@@ -17,7 +17,7 @@ import { numberVolumes } from './volumeNumbers.js';
 
 const LARGEST = { metadata: 100_000, pdf: 1_000_000_000 };
 const SEARCH_NOTES = {
-  none: 'cannot be searched: it has no text that can be read',
+  none: 'cannot be searched: it has no text that can be read in the book’s language',
   part: 'can be searched only in part: some of its text cannot be read',
 };
 
@@ -120,7 +120,7 @@ async function publishFolder(folder, { libraryDir, catalog, ledger, takenIds }) 
   const known = record.volumes.map((volume) => ({
     ...volume,
     id: idOf(volume.number),
-    isWithdrawn: isWithdrawn(volume.number),
+    isUnlisted: !published.has(volume.number),
   }));
   const files = numberVolumes(surveyed, { stated: facts.volumes, known });
   const wanted = files.filter(({ number }) => !isWithdrawn(number));

@@ -93,8 +93,8 @@ function numberOf(file, { given, named, known, isAlone }) {
   const same = known.filter(({ sha256 }) => sha256 === file.sha256);
   const twin = same.find(({ number }) => number === (given ?? named)) ?? same[0];
   if (given !== undefined) {
-    if (!twin || twin.number === given || twin.isWithdrawn) return { number: given };
-    const advice = `to renumber it, first run --remove ${twin.id}`;
+    if (!twin || twin.number === given || twin.isUnlisted) return { number: given };
+    const advice = `to renumber it, first run --remove ${twin.id}, then --restore ${twin.id}`;
     return { doubt: `is published as volume ${twin.number}, not ${given}; ${advice}` };
   }
   const earlier = twin ?? known.find(({ name }) => nameKey(name) === nameKey(file.name));

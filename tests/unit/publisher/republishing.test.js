@@ -83,6 +83,18 @@ for (const hasLedger of [true, false]) {
   });
 }
 
+test('wrong numbers can be put right on request', async (t) => {
+  const { publish, assertHolds, libraryDir } = await published(t);
+  const files = { '1.pdf': one, '2.pdf': two };
+  const stated = { ...files, 'book.yaml': `${METADATA}volumes:\n  1.pdf: 2\n  2.pdf: 5` };
+  assert.match((await publish(stated)).error.message, /--remove book-1, then --restore/);
+  await removeFromCatalog(libraryDir, ['book-1', 'book-2']);
+  await restore(libraryDir, ['book-1', 'book-2']);
+  await publish(stated);
+  await publish(files);
+  await assertHolds({ 2: one, 5: two });
+});
+
 test('a run ends by naming the works whose rights need clearing, which can be withdrawn for good', async (t) => {
   const { libraryDir, root, run } = await setUp(t, { 'book.yaml': METADATA, '1.pdf': one });
   const ids = ['usul-al-kafi', 'sahih-muslim', 'al-istibsar'];
