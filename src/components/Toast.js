@@ -10,7 +10,7 @@ const SHOWN_MS = { plain: 4000, withAction: 8000 };
 /** Clears the tab bar and the Reader's bottom bar. */
 const LIFT = 116;
 
-function Message({ toast }) {
+function Message({ toast, isWide }) {
   const { topic, message, action } = toast;
 
   useEffect(() => {
@@ -25,7 +25,7 @@ function Message({ toast }) {
     action.onPress();
   };
   return (
-    <View role="status" style={styles.toast}>
+    <View role="status" style={[styles.toast, isWide && styles.wide]}>
       <View style={styles.message}>
         <AppText>{message}</AppText>
       </View>
@@ -38,7 +38,7 @@ function Message({ toast }) {
 export default function Toast() {
   const toasts = useToast((state) => state.toasts);
   const isLowered = useToast((state) => state.isLowered);
-  const bottom = useSafeAreaInsets().bottom + (isLowered ? space.md : LIFT);
+  const bottom = useSafeAreaInsets().bottom + (isLowered ? space.lg : LIFT);
   return (
     <ThemeContext value={palettes.dark}>
       <View
@@ -47,7 +47,7 @@ export default function Toast() {
         onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
       >
         {toasts.map((toast) => (
-          <Message key={toast.topic} toast={toast} />
+          <Message key={toast.topic} toast={toast} isWide={isLowered || toasts.length > 1} />
         ))}
       </View>
     </ThemeContext>
@@ -76,7 +76,9 @@ const styles = StyleSheet.create({
     backgroundColor: palettes.dark.border,
     pointerEvents: 'box-none',
   },
+  wide: { width: '100%', maxWidth: 420, minHeight: TOUCH_TARGET + space.md },
   message: {
+    flexGrow: 1,
     flexShrink: 1,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

@@ -12,7 +12,7 @@ import Pressable from '../Pressable';
 
 const SIZE = { min: 144, max: 220 };
 /** The height that the rest of the screen needs, upright and on its side. */
-const REST_HEIGHT = { tall: 440, low: 240 };
+const REST_HEIGHT = { tall: 410, low: 240 };
 const STROKE = 10;
 
 /** The name, the ring and the count. All the space around them counts a tap too. */

@@ -118,3 +118,17 @@ test('a stepper repeats', async () => {
   for (const afterMs of [1000, 80, 80]) touch(await findButton(/^Increase/), { afterMs });
   expect(screen.getByText(/\+3/)).toBeOnTheScreen();
 });
+
+test('the second tap moves no slider', async () => {
+  await open('/duas/quran-guidance');
+  const slider = () => screen.getByTestId('dua-font-size');
+  const { value } = slider().props;
+  tapOnEarlierScreen();
+  touch(slider(), { afterMs: 150 }, ['slidingStart']);
+  fireEvent(slider(), 'valueChange', value + 4);
+  fireEvent(slider(), 'slidingComplete', value + 4);
+  expect(slider().props.value).toBe(value);
+  touch(slider(), {}, ['slidingStart']);
+  fireEvent(slider(), 'valueChange', value + 4);
+  expect(slider().props.value).toBe(value + 4);
+});
