@@ -33,13 +33,13 @@ const test = base.extend({
 
 /** Runs in the page. One control of each kind that a finger can reach: a list's rows are one kind. */
 function kindsOf(controls) {
+  const ROW_ID =
+    /^(alert|book|cancel|downloaded|dua-category|dua|method|pause|resume|section|star|tab|time|voice)-.*/;
   const scope = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
   const kinds = new Map();
   controls.forEach((control, at) => {
     const name = control.dataset.testid ?? control.ariaLabel ?? control.textContent;
-    const kind = name
-      .split(/[\s\d]/)[0]
-      .replace(/^(book|dua|section|tab|time|alert|method|voice)-.*/, '$1');
+    const kind = name.split(/[\s\d]/)[0].replace(ROW_ID, '$1');
     const isOff = control.disabled || control.closest('[aria-hidden=true], [aria-disabled=true]');
     if (scope.contains(control) && !isOff && !kinds.has(kind)) kinds.set(kind, { kind, name, at });
   });
