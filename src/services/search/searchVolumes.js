@@ -13,7 +13,7 @@ const REPORT_MS = 200;
  *
  * `report` is given `{ found, skipped, searched, done }` as results come, and never after `signal`
  * aborts. `found` has `{ volumeId, count, counts, kinds }` for each volume with a hit, counted in
- * pages, and `skipped` has `{ volumeId, problem }`.
+ * pages, and `skipped` has `{ volumeId, problem }`. A volume with 'partText' may be in both.
  */
 export async function searchVolumes(options) {
   const { query, volumeIds, inBook, openIndex, onDamaged, signal, report } = options;
@@ -27,7 +27,8 @@ export async function searchVolumes(options) {
     const index = yield openIndex(volumeId);
     if (typeof index === 'string') return { problem: index };
     if (!index.hasText) return { problem: 'noText' };
-    if (index.version > 1) return { kinds: yield* lookUp(index) };
+    const problem = index.isPartial ? 'partText' : undefined;
+    if (index.version > 1) return { kinds: yield* lookUp(index), problem };
     scan ??= createScan(query);
     return { kinds: yield* scan(index.texts) };
   }
@@ -49,7 +50,7 @@ export async function searchVolumes(options) {
     if (problem === 'damaged') onDamaged(volumeId);
     const hits = kinds && countHits(kinds);
     if (problem) skipped.push({ volumeId, problem });
-    else if (hits?.count > 0) found.push({ volumeId, ...hits, kinds });
+    if (hits?.count > 0) found.push({ volumeId, ...hits, kinds });
   }
   send(volumeIds.length);
 }

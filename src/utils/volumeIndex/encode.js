@@ -66,9 +66,10 @@ export const withBlocks = (pages) =>
 
 /**
  * The bytes of a version 2 index, the same for the same content. Each of `pages` is its blocks
- * `{ kind, runs, continues, anchors? }`, or else just its text.
+ * `{ kind, runs, continues, anchors? }`, or else just its text. `isPartial` says that the
+ * volume has text which they lack.
  */
-export function encodeIndex({ labels, contents, pages: given }) {
+export function encodeIndex({ labels, contents, pages: given, isPartial }) {
   const pages = withBlocks(given);
   const { positionsOf, pageStarts, nameStarts } = locateWords(pages);
   const text = encodeList(pages.map((blocks) => blocks.map(shorten)));
@@ -83,6 +84,7 @@ export function encodeIndex({ labels, contents, pages: given }) {
     text: text.parts,
   };
   const head = { pageCount: pages.length, wordCount: pageStarts.at(-1), sections: {} };
+  if (isPartial) head.isPartial = true;
   let first = 1;
   for (const [name, { length }] of Object.entries(sections)) {
     head.sections[name] = { first, count: length };

@@ -51,7 +51,7 @@ export function remembering(load, most = 1) {
 
 async function openSecondVersion(readParts, paced) {
   const [head] = await readParts([0]);
-  const { pageCount, wordCount, sections } = JSON.parse(unpack(head));
+  const { pageCount, wordCount, isPartial, sections } = JSON.parse(unpack(head));
 
   async function readItems(section, at) {
     const [part] = await readParts([sections[section].first + at]);
@@ -81,6 +81,7 @@ async function openSecondVersion(readParts, paced) {
     version: 2,
     pageCount,
     hasText: wordCount > 0,
+    isPartial,
     wordCount,
     sections,
     readParts,

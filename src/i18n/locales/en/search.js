@@ -17,6 +17,7 @@ export default {
   'search.noText': 'This volume has no text to search.',
   'search.notLoaded':
     'The text of this volume is not on the device yet. It downloads when there is a connection.',
+  'search.partText': 'Only part of this volume can be searched, and that part has no match.',
   'search.position': '{number} of {count}',
   'search.previous': 'Previous result',
   'search.restart': 'Search again',
@@ -30,6 +31,8 @@ export default {
   'search.skipped.noText.one': 'Volume {numbers} has no text to search.',
   'search.skipped.notLoaded': 'The text of volumes {numbers} is not on the device yet.',
   'search.skipped.notLoaded.one': 'The text of volume {numbers} is not on the device yet.',
+  'search.skipped.partText': 'Only parts of volumes {numbers} can be searched.',
+  'search.skipped.partText.one': 'Only part of volume {numbers} can be searched.',
   'search.stop': 'Stop',
   'search.stopped': 'Stopped, with {count} found',
   'search.thisVolume': 'This volume',
