@@ -1,4 +1,5 @@
 // Finds a query again in the text of one page, to show where it stands.
+import { wordsOf } from '../text/normalize.js';
 import { blockText, pageText } from '../volumeIndex/blocks.js';
 import { forEachWord } from '../volumeIndex/words.js';
 import { ENTRY, kindOf, KINDS, NEAR } from './hits.js';
@@ -8,6 +9,7 @@ import { createBoard, findNear, findPhrase, finish } from './match.js';
 const LONG_WORD = 24;
 /** Characters that a snippet shows round its marks, and the most that it shows of those. */
 const SNIPPET = { before: 40, after: 65, marked: 220 };
+const HEADINGS = ['chapter', 'heading'];
 
 function sourceOf(text) {
   const spans = [];
@@ -94,7 +96,7 @@ function matchPage(blocks, query, { before = [], after = [] } = {}) {
   });
   const matches = matchesIn(text, query);
   const own = matches.filter(({ at }) => at >= start && at < end);
-  return { text, page: { start, end }, places, matches, own };
+  return { text, end, places, matches, own };
 }
 
 /** In order, with those that overlap or have only a space between them made one. */
@@ -130,10 +132,10 @@ export function marksIn(blocks, query, neighbours) {
 
 const oneLine = (text) => text.replace(/\s+/g, ' ');
 
-/** The words round `spans`. It leaves its `page` only to follow them. */
-function snippetOf(whole, page, marks) {
-  const opening = Math.min(page.start, marks[0].start);
-  const text = whole.slice(opening, Math.max(page.end, marks.at(-1).end));
+/** The words round `spans`. It goes outside `bounds` only to follow them. */
+function snippetOf(whole, bounds, marks) {
+  const opening = Math.min(bounds.start, marks[0].start);
+  const text = whole.slice(opening, Math.max(bounds.end, marks.at(-1).end));
   const spans = marks.map(({ start, end }) => ({ start: start - opening, end: end - opening }));
   const first = spans[0].start;
   const last = Math.min(spans.at(-1).end, first + SNIPPET.marked);
@@ -153,25 +155,31 @@ function snippetOf(whole, page, marks) {
   return parts.filter((part) => part.text);
 }
 
+const firstWordOf = (text) => wordsOf(text)[0];
+
 /**
  * A hit's place on its page and its wording: `{ block, offset, parts: [{ text, isMatch }] }`.
  * `kind` is the hit's.
  */
 export function passageOf(blocks, query, { kind, ...neighbours }) {
-  const { text, page, places, own } = matchPage(blocks, query, neighbours);
+  const { text, end, places, own } = matchPage(blocks, query, neighbours);
   const blockAt = (at) =>
     Math.max(
       0,
-      places.findIndex(({ end }) => at < end),
+      places.findIndex((place) => at < place.end),
     );
-  const isEntry = ({ at }) => blocks[blockAt(at)].anchors?.some(({ type }) => type === 'narrator');
-  const match = (kind === KINDS[ENTRY - 1] && own.find(isEntry)) || own[0];
+  function opensName({ at, spans }) {
+    const name = blocks[blockAt(at)].anchors?.find(({ type }) => type === 'narrator')?.name;
+    return name && firstWordOf(name) === firstWordOf(text.slice(at, spans[0].end));
+  }
+  // A heading often quotes the hadith under it, which is the one to cite.
+  const isInText = (match) => !HEADINGS.includes(blocks[blockAt(match.at)].kind);
+  const best = own.filter((match) => match.kind === own[0].kind);
+  const match = best.find(kind === KINDS[ENTRY - 1] ? opensName : isInText) ?? best[0];
   // A phrase that runs over more than the next page shows the end of its own.
-  const at = match?.at ?? places.at(-1)?.end ?? 0;
+  const at = match?.at ?? end;
   const block = blockAt(match ? at : at - 1);
-  return {
-    block,
-    offset: at - (places[block]?.start ?? 0),
-    parts: snippetOf(text, page, merged(match?.spans ?? [{ start: at, end: at }])),
-  };
+  const start = places[block]?.start ?? at;
+  const spans = merged(match?.spans ?? [{ start: at, end: at }]);
+  return { block, offset: at - start, parts: snippetOf(text, { start, end }, spans) };
 }

@@ -100,7 +100,7 @@ const narrator = (name, text) => ({
 
 test('a narrator’s own entry comes first, then the phrase, part of a word, and near matches', async () => {
   const own = [
-    ...plainBlocks('وروى زرارة بن أعين'),
+    narrator('رومي بن زرارة', 'رومي بن زرارة بن أعين'),
     narrator('زرارة بن أعين', '٤٦٣ - زرارة بن أعين بن سنسن'),
   ];
   const pages = [
@@ -144,6 +144,13 @@ test('a passage keeps the original wording, and cuts no word in two', () => {
   assert.match(after, /^( كَلِمَةٌ)+…$/);
   assert.deepEqual(partsOf('«والبيتان»، هنا', 'بيت'), ['«', 'والبيتان', '»، هنا']);
   assert.deepEqual(partsOf('عبد ﷲ هنا', 'الله'), ['عبد ', 'ﷲ', ' هنا']);
+});
+
+test('a passage is the hadith rather than the heading that quotes it, and starts in its block', () => {
+  const [heading, hadith] = plainBlocks('باب ماء البئر\nقال هذا ماء البئر');
+  const blocks = [{ ...heading, kind: 'heading' }, hadith];
+  const { block, parts } = passageOf(blocks, parseQuery('ماء البئر'), { kind: 'exact' });
+  assert.deepEqual([block, parts[0].text], [1, 'قال هذا ']);
 });
 
 test('marks cover every match, in each block and on each page that it touches', () => {
