@@ -1,4 +1,4 @@
-import { compileQuery } from '../search/pattern.js';
+import { compileQuery, spellOut } from '../search/pattern.js';
 import { wordsOf } from '../text/normalize.js';
 import { blockText } from '../volumeIndex/blocks.js';
 
@@ -41,7 +41,7 @@ export function matchingEntries(contents, query) {
   const matching = [];
   contents.forEach(({ title }, at) => {
     // Outlines may hold letters in their joined display forms.
-    const letters = title.normalize('NFKC');
+    const letters = spellOut(title);
     if (patterns.every((pattern) => letters.search(pattern) >= 0)) matching.push(at);
   });
   return matching;

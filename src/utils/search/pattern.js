@@ -15,6 +15,11 @@ const GAP = `[${SEPARATORS}][${SEPARATORS}${IGNORED}]*`;
  * text can be matched in many ways, which would take very long.
  */
 const DAGGER_ALEF = `\u0670(?!${MARKS}?\u0670)`;
+const PRESENTATION_FORMS = /[\ufb00-\ufd3d\ufd50-\ufdfc\ufe70-\ufefc\uff01-\uff5e]/g;
+
+/** No class of single letters can match a ligature or a shaped letter, such as ﷲ and ﻻ. */
+export const spellOut = (text) =>
+  text.replace(PRESENTATION_FORMS, (form) => form.normalize('NFKC'));
 
 let formsByLetter;
 

@@ -1,18 +1,14 @@
 // Searches a version 1 index, which has nothing but each page's text.
 import { EXACT } from './hits.js';
 import { inContext, matchesIn } from './marks.js';
-import { compileQuery, compileWords } from './pattern.js';
+import { compileQuery, compileWords, spellOut } from './pattern.js';
 
 /** Pages are scanned in runs of about this many characters, each a small part of a frame. */
 const RUN_LENGTH = 16_000;
 /** How far past a run's last page a phrase may end: the longest query, fully vowelled. */
 const OVERLAP = 800;
-const PRESENTATION_FORMS = /[\ufb00-\ufd3d\ufd50-\ufdfc\ufe70-\ufefc\uff01-\uff5e]/g;
 /** Characters of a word and its punctuation, on average over a few vowelled ones, at most. */
 const WORD_LENGTH = 14;
-
-/** No class of single letters can match a ligature or a shaped letter, such as ﷲ and ﻻ. */
-const spellOut = (text) => text.replace(PRESENTATION_FORMS, (form) => form.normalize('NFKC'));
 
 /** Pages from `first` on as one text, and where in it each ends. The next pages' start follows. */
 function runFrom(pages, first) {

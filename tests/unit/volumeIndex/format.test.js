@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { reachOf } from '../../../publisher/libraryFolder.js';
@@ -128,4 +129,20 @@ test('the catalog is told which numbers and ayat a volume reaches', () => {
       ayat: { from: [2, 255], to: [3, 6] },
     },
   );
+});
+
+// Indexes on devices were written with today's words, hashes and layout.
+test('the bytes of version 2 do not drift', async () => {
+  const text = 'قال عبدالله ﷺ: «هٰذَا شيء» والصلوٰة، کتاب گھر Shāfiʿī ۱۲۳';
+  const { readParts, sections } = await openIndexBytes(
+    encodeIndex({ labels: [null], contents: [], pages: [text] }),
+  );
+  const uncompressed = Array.from({ length: sections.labels.first }, (_, at) => at);
+  const hashed = await openIndexBytes(encodeIndex(longVolume(200)));
+  const { first, count } = hashed.sections.buckets;
+  const parts = [
+    ...(await readParts(uncompressed)),
+    ...(await hashed.readParts(Array.from({ length: count }, (_, at) => first + at))),
+  ];
+  assert.equal(hash('sha256', Buffer.concat(parts)).slice(0, 16), '0dec4d3f216e88e7');
 });

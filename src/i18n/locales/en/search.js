@@ -3,7 +3,8 @@ export default {
   'search.close': 'Hide the results',
   'search.listSeparator': ', ',
   'search.place': 'Vol. {number} · {place}',
-  'search.damaged': 'The text of this volume was damaged, and is being downloaded again.',
+  'search.damaged':
+    'The text of this volume could not be read. If it is damaged, it is downloaded again.',
   'search.done': 'Found on {count} pages',
   'search.done.one': 'Found on 1 page',
   'search.field': 'Search in this book',
@@ -24,9 +25,9 @@ export default {
   'search.scope': 'Where to search',
   'search.searching': 'Searching',
   'search.skipped.damaged':
-    'The text of volumes {numbers} was damaged, and is being downloaded again.',
+    'The text of volumes {numbers} could not be read. If it is damaged, it is downloaded again.',
   'search.skipped.damaged.one':
-    'The text of volume {numbers} was damaged, and is being downloaded again.',
+    'The text of volume {numbers} could not be read. If it is damaged, it is downloaded again.',
   'search.skipped.noText': 'Volumes {numbers} have no text to search.',
   'search.skipped.noText.one': 'Volume {numbers} has no text to search.',
   'search.skipped.notLoaded': 'The text of volumes {numbers} is not on the device yet.',

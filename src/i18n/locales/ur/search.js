@@ -3,7 +3,7 @@ export default {
   'search.close': 'نتائج چھپائیں',
   'search.listSeparator': '، ',
   'search.place': 'جلد {number}، {place}',
-  'search.damaged': 'اس جلد کا متن خراب ہو گیا تھا، اور دوبارہ ڈاؤن لوڈ ہو رہا ہے۔',
+  'search.damaged': 'اس جلد کا متن پڑھا نہیں جا سکا۔ خراب ہوا تو دوبارہ ڈاؤن لوڈ ہو جائے گا۔',
   'search.done': '{count} صفحات پر ملا',
   'search.done.one': '1 صفحے پر ملا',
   'search.field': 'اس کتاب میں تلاش کریں',
@@ -22,9 +22,10 @@ export default {
   'search.restart': 'دوبارہ تلاش کریں',
   'search.scope': 'کہاں تلاش کریں',
   'search.searching': 'تلاش جاری ہے',
-  'search.skipped.damaged': 'جلد {numbers} کا متن خراب ہو گیا تھا، اور دوبارہ ڈاؤن لوڈ ہو رہا ہے۔',
+  'search.skipped.damaged':
+    'جلد {numbers} کا متن پڑھا نہیں جا سکا۔ خراب ہوا تو دوبارہ ڈاؤن لوڈ ہو جائے گا۔',
   'search.skipped.damaged.one':
-    'جلد {numbers} کا متن خراب ہو گیا تھا، اور دوبارہ ڈاؤن لوڈ ہو رہا ہے۔',
+    'جلد {numbers} کا متن پڑھا نہیں جا سکا۔ خراب ہوا تو دوبارہ ڈاؤن لوڈ ہو جائے گا۔',
   'search.skipped.noText': 'جلد {numbers} میں تلاش کے لیے متن نہیں۔',
   'search.skipped.noText.one': 'جلد {numbers} میں تلاش کے لیے متن نہیں۔',
   'search.skipped.notLoaded': 'جلد {numbers} کا متن ابھی آلے میں نہیں۔',
