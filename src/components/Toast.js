@@ -39,6 +39,7 @@ export default function Toast() {
   const toasts = useToast((state) => state.toasts);
   const isLowered = useToast((state) => state.isLowered);
   const bottom = useSafeAreaInsets().bottom + (isLowered ? space.lg : LIFT);
+  const isWide = isLowered || toasts.some(({ items }) => items);
   return (
     <ThemeContext value={palettes.dark}>
       <View
@@ -47,7 +48,7 @@ export default function Toast() {
         onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height)}
       >
         {toasts.map((toast) => (
-          <Message key={toast.topic} toast={toast} isWide={isLowered || toasts.length > 1} />
+          <Message key={toast.topic} toast={toast} isWide={isWide} />
         ))}
       </View>
     </ThemeContext>
