@@ -21,6 +21,7 @@ export const TAB_ROUTES = {
 };
 
 export const STACK_ROUTES = {
+  Search: { path: 'search', load: () => require('../screens/SearchScreen') },
   BookDetail: { path: 'book/:bookId', load: () => require('../screens/BookDetailScreen') },
   Reader: {
     path: 'read/:volumeId',

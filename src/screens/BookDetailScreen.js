@@ -2,6 +2,7 @@ import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import Colophon from '../components/library/Colophon';
 import { DownloadBooks, UpdateAll } from '../components/downloads/DownloadBooks';
 import { useFreshCatalog } from '../components/books/useFreshCatalog';
+import LinkedReading from '../components/find/LinkedReading';
 import NotInLibrary from '../components/library/NotInLibrary';
 import QueueBar from '../components/downloads/QueueBar';
 import TitlePage from '../components/library/TitlePage';
@@ -30,6 +31,7 @@ export default function BookDetailScreen({ route }) {
   const isSet = book.volumes.length > 1;
   const header = (
     <View style={styles.header}>
+      <LinkedReading book={book} params={route.params} />
       {isSplit ? null : <TitlePage book={book} />}
       {isSet ? <UpdateAll bookId={book.id} testID="update-set" /> : null}
       {isSet ? <DownloadBooks books={[book]} testID="download-all" /> : null}

@@ -2,6 +2,7 @@
 export const SCREENS = {
   '/': 'countdown',
   '/library': 'book-kafi',
+  '/search?q=Kafi+1/2': 'reading',
   '/book/set': 'read-set-1',
   '/read/set-1': 'page-indicator',
   '/bookmarks': 'tab-bookmarks',

@@ -6,17 +6,17 @@ import AppText from '../AppText';
 import FilterField from '../FilterField';
 import SectionTabs from './SectionTabs';
 
-/** The search field over the section tabs. In a low window they share one line with the title. */
-export default function LibraryBar({ query, onQuery, section, onSection }) {
+/** The search field over the section tabs. In a low window they share one line with any `title`. */
+export default function LibraryBar({ title, query, onQuery, section, onSection }) {
   const t = useT();
   const colors = useColors();
   const { isLow } = useWindowShape();
   return (
     <View style={[styles.edge, { borderColor: colors.border }]}>
       <View style={[column, isLow && styles.line]}>
-        {isLow ? (
+        {title ? (
           <AppText role="heading" aria-level={1} variant="title" maxFontSizeMultiplier={1.2}>
-            {t('tab.library')}
+            {title}
           </AppText>
         ) : null}
         <FilterField

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TRANSLATIONS } from '../../data/textCredits';
@@ -16,6 +17,7 @@ const PASSAGE_PROP = { en: 'english', ur: 'urdu' };
 function AyahRow({ surah, ayah, translationId }) {
   const t = useT();
   const colors = useColors();
+  const navigation = useNavigation();
   const bookmarked = useAyahBookmarked(surah.number, ayah);
   const reference = `${surah.number}:${ayah}`;
   const toggle = () => toggleAyahBookmark({ surah: surah.number, ayah, surahName: surah.name });
@@ -32,6 +34,15 @@ function AyahRow({ surah, ayah, translationId }) {
             {reference}
           </AppText>
         </View>
+        <IconButton
+          testID={`ayah-tafsir-${reference}`}
+          icon="library-outline"
+          size={18}
+          tone="muted"
+          label={t('find.tafsirOf', { reference })}
+          style={styles.tafsir}
+          onPress={() => navigation.navigate('Search', { q: reference })}
+        />
         <IconButton
           testID={`ayah-bookmark-${reference}`}
           icon={bookmarked ? 'bookmark' : 'bookmark-outline'}
@@ -70,8 +81,9 @@ const styles = StyleSheet.create({
     paddingBottom: space.lg,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  strip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  strip: { flexDirection: 'row', alignItems: 'center' },
   reference: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.pill },
+  tafsir: { marginStart: 'auto' },
   bookmark: { marginEnd: -space.md },
   // In a browser, a long press would otherwise select a word.
   text: { userSelect: 'none' },

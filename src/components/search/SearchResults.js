@@ -1,47 +1,28 @@
 import { memo, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { openResult, stopSearch, useSearch } from '../../store/search';
 import { space, TOUCH_TARGET } from '../../theme';
 import AppText from '../AppText';
 import Banner from '../Banner';
-import usePlaceName from '../books/usePlaceName';
 import Button from '../Button';
-import Card from '../Card';
 import EmptyState from '../EmptyState';
 import ProgressBar from '../ProgressBar';
 import UnevenList from '../UnevenList';
-import Snippet from './Snippet';
-import usePassage from './usePassage';
-
-/** About as tall as a snippet, so that the list holds still while they are read. */
-const SNIPPET_ROOM = 96;
+import HitCard from './HitCard';
 
 const ResultCard = memo(function ResultCard({ result, sought, position, language, onJump }) {
-  const nameOf = usePlaceName();
-  const t = useT();
   const isCurrent = useSearch((state) => state.current === position);
-  const passage = usePassage(result, sought);
-  const place = nameOf({ page: result.page, label: passage?.label });
-  function open() {
-    Keyboard.dismiss();
-    onJump(openResult(position));
-  }
   return (
-    <Card testID="search-result" selected={isCurrent} style={styles.card} onPress={open}>
-      <View style={styles.heading}>
-        <AppText variant="label" tone="accent">
-          {t('search.place', { number: result.volumeNumber, place })}
-        </AppText>
-        {result.kind === 'exact' ? null : (
-          <AppText testID="search-kind" variant="detail" tone="muted">
-            {t(`search.kind.${result.kind}`)}
-          </AppText>
-        )}
-      </View>
-      {passage ? <Snippet parts={passage.parts} language={language} /> : null}
-      {passage === undefined ? <View style={styles.awaited} /> : null}
-    </Card>
+    <HitCard
+      testID="search-result"
+      hit={result}
+      query={sought}
+      language={language}
+      selected={isCurrent}
+      style={styles.spaced}
+      onOpen={() => onJump(openResult(position))}
+    />
   );
 });
 
@@ -77,7 +58,11 @@ function SkippedVolumes() {
     const numbers = skipped.filter((s) => s.problem === problem).map((s) => s.volumeNumber);
     const values = { count: numbers.length, numbers: numbers.join(t('search.listSeparator')) };
     return (
-      <Banner key={problem} message={t(`search.skipped.${problem}`, values)} style={styles.note} />
+      <Banner
+        key={problem}
+        message={t(`search.skipped.${problem}`, values)}
+        style={styles.spaced}
+      />
     );
   });
 }
@@ -144,15 +129,6 @@ export default function SearchResults({ language, onJump, onRestart, onWiden }) 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, marginBottom: space.sm, padding: space.md },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
-  awaited: { height: SNIPPET_ROOM },
   status: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
@@ -160,7 +136,7 @@ const styles = StyleSheet.create({
     paddingStart: space.lg,
   },
   progress: { flex: 1, gap: space.xs },
-  note: { marginBottom: space.sm },
+  spaced: { marginBottom: space.sm },
   list: { paddingHorizontal: space.md },
   nothing: { flexGrow: 1, padding: space.md },
 });

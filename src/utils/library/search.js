@@ -33,6 +33,7 @@ function nameOf(words) {
   return {
     words,
     line: ` ${starts.join(' ')}`,
+    forms: new Set([...words, ...starts].flatMap((word) => [word, consonantsOf(word)])),
     consonants: ` ${starts.map(consonantsOf).join(' ')}`,
   };
 }
@@ -89,9 +90,10 @@ function keepBest(rows, scoreOf) {
 }
 
 /**
- * The `{ book, fit, isWhole }` that match the most words of `query`, and at least half of them, best
+ * The `{ book, fit, isWhole, isSpeltOut }` that match the most words of `query`, and at least half of them, best
  * first. A word may start a word of a book's names, author, category or tradition. `fit` is 1 when
- * the words are one of its names, and `isWhole` says that none of them was left over.
+ * the words are one of its names, `isWhole` says that none of them was left over, and
+ * `isSpeltOut` that none is a mere beginning, as Tabari is of Tabarsi.
  */
 export function matchBooks(books, query) {
   const terms = foldedWordsOf(query.replace(ARTICLE_BEGUN, '')).map(termOf);
@@ -114,12 +116,13 @@ export function matchBooks(books, query) {
   return [countOf, rarityOf, spellingOf]
     .reduce(keepBest, enough)
     .map(({ book, matches }) => {
-      const { titles, otherNames } = keysOf(book);
+      const { titles, otherNames, all } = keysOf(book);
       const titleFit = bestFit(titles);
       const fit = Math.max(titleFit, bestFit(otherNames));
-      return { book, fit, titleFit, isWhole: matches.every(Boolean) };
+      const isSpeltOut = needed.every(({ readings, consonants }) =>
+        [...readings, ...consonants].some((form) => all.forms.has(form)),
+      );
+      return { book, fit, titleFit, isWhole: matches.every(Boolean), isSpeltOut };
     })
     .sort((a, b) => b.fit - a.fit || b.titleFit - a.titleFit);
 }
-
-export const searchBooks = (books, query) => matchBooks(books, query).map(({ book }) => book);

@@ -24,15 +24,16 @@ test('the Library has two columns where they fit the text, and turning keeps the
   await shelveLibrary(MIXED_BOOKS, { only: [] });
   await launchApp('/library');
   const field = await screen.findByTestId('library-search');
-  fireEvent.changeText(field, 'sunni');
   expect(columnsOfBooks()).toBe(1);
+  fireEvent.changeText(field, 'sunni');
 
   setWindow(SIDEWAYS);
-  expect(columnsOfBooks()).toBe(2);
   expect(screen.getByTestId('library-search')).toBe(field);
   expect(screen.getAllByRole('heading', { name: 'Library' })).toHaveLength(1);
   expect(screen.getByTestId('book-muwatta')).toBeOnTheScreen();
   expect(screen.queryByTestId('book-kafi')).toBeNull();
+  fireEvent.changeText(field, '');
+  expect(columnsOfBooks()).toBe(2);
 
   setWindow(SIDEWAYS, 2);
   expect(columnsOfBooks()).toBe(1);

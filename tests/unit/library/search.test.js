@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { OTHER_NAMES, WORKS } from '../../../publisher/works.js';
-import { matchBooks, searchBooks } from '../../../src/utils/library/search.js';
+import { matchBooks } from '../../../src/utils/library/search.js';
 import { booksInSection, inTitleOrder } from '../../../src/utils/library/sections.js';
 
 const BOOKS = [
@@ -26,6 +26,7 @@ const BOOKS = [
   tradition,
 }));
 
+const searchBooks = (books, query) => matchBooks(books, query).map(({ book }) => book);
 const idsOf = (books) => books.map((book) => book.id);
 const SHIA = ['kafi', 'nahj', 'qummi', 'barqi', 'siffin'];
 

@@ -3,6 +3,7 @@ import calendar from './calendar.js';
 import common from './common.js';
 import downloads from './downloads.js';
 import duas from './duas.js';
+import find from './find.js';
 import library from './library.js';
 import prayer from './prayer.js';
 import qibla from './qibla.js';
@@ -18,6 +19,7 @@ export default {
   ...common,
   ...downloads,
   ...duas,
+  ...find,
   ...library,
   ...prayer,
   ...qibla,

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { useT } from '../../i18n';
+import { space } from '../../theme';
+import { ANY_TRADITION } from '../../utils/library/sections';
+import ChipGroup from '../ChipGroup';
+import { DownloadBooks } from '../downloads/DownloadBooks';
+import CatalogNotice from './CatalogNotice';
+
+/** What heads a list of the library: any notice, then `children`, then the choice of tradition. */
+export function Filters({ books, tradition, onTradition, children }) {
+  const t = useT();
+  const traditions = [...new Set(books.map((book) => book.tradition))].sort();
+  return (
+    <View style={styles.filters}>
+      <CatalogNotice />
+      {children}
+      {traditions.length > 1 ? (
+        <ChipGroup
+          fill
+          label={t('library.tradition')}
+          value={tradition}
+          onChange={onTradition}
+          options={[ANY_TRADITION, ...traditions].map((value) => ({
+            value,
+            label: t(value === ANY_TRADITION ? 'library.anyTradition' : `tradition.${value}`),
+            testID: `tradition-${value}`,
+          }))}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+function nameOf(t, section, tradition) {
+  const sectionName = t(`library.section.${section}`);
+  if (tradition === ANY_TRADITION) {
+    return section === 'all' ? t('download.wholeLibrary') : sectionName;
+  }
+  const names = { section: sectionName, tradition: t(`tradition.${tradition}`) };
+  return t(section === 'all' ? 'library.ofTradition' : 'library.sectionOfTradition', names);
+}
+
+/** Downloads what `books`, those of a `section` and a `tradition`, still lack. */
+export function DownloadSection({ books, section, tradition, kind }) {
+  const t = useT();
+  const name = nameOf(t, section, tradition);
+  return <DownloadBooks testID="shelf-download" kind={kind} books={books} name={name} />;
+}
+
+const styles = StyleSheet.create({ filters: { gap: space.sm } });
