@@ -1,4 +1,4 @@
-import { consonantsOf, foldedWordsOf, readingsOf } from '../library/spelling.js';
+import { consonantsOf, foldedWordsOf, readingsOf } from '../text/spelling.js';
 
 /** Names that a surah also goes by, and spellings that no rule reaches. */
 const OTHER_NAMES = {
