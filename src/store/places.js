@@ -1,3 +1,4 @@
+import { isNumbered } from '../utils/find/readings';
 import { nearestVolumes } from '../utils/reader/anchors';
 import { findPrintedPages, nearestLabel } from '../utils/reader/place';
 import { locate } from './references';
@@ -5,17 +6,6 @@ import { useShelf } from './shelf';
 import { openVolumeIndex } from './volumeIndex';
 
 const entryOf = (volume) => useShelf.getState()[volume.id];
-
-const isNumbered = ({ numbers, ayat }) => Boolean(numbers || ayat);
-
-/** A set whose stored files are too old to have numbers is read by those of their updates. */
-export function withLatestNumbers(book, listings) {
-  const latestOf = (volume) => {
-    const latest = listings.get(volume.id)?.volume;
-    return latest && isNumbered(latest) && !isNumbered(volume) ? latest : volume;
-  };
-  return { ...book, volumes: book.volumes.map(latestOf) };
-}
 
 async function absent(reading, nearest) {
   const other = { book: reading.book, ...nearest };

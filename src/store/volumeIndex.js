@@ -70,12 +70,20 @@ function openForSearch(volumeId) {
 export const searchShelf = (options) =>
   searchVolumes({ ...options, openIndex: openForSearch, onDamaged: reportFailure });
 
-/** Resolves to a hit's `{ label, block, offset, parts }`, or to null if it cannot be read. */
+/** The number anchor of the hadith or entry that a block is, which may have begun pages before. */
+async function numberOfBlock(index, page, at) {
+  const block = (await index.blocksOf(page)).at(at);
+  if (block?.continues && page > 1) return numberOfBlock(index, page - 1, -1);
+  return block?.anchors?.find(({ type }) => type === 'number');
+}
+
+/** Resolves to a hit's `{ label, number, block, offset, parts }`, or to null if it cannot be read. */
 export async function readPassage({ volumeId, page, kind }, query) {
   const index = await openVolumeIndex(volumeId);
   const pages = index && Promise.all([page - 1, page, page + 1].map(index.blocksOf));
   const [before, blocks, after] = (await pages?.catch(() => null)) ?? [];
   if (!blocks) return null;
   const passage = await paced(() => passageOf(blocks, query, { kind, before, after }));
-  return { ...passage, label: labelAt(index.labels, page) };
+  const number = await numberOfBlock(index, page, passage.block).catch(() => undefined);
+  return { ...passage, label: labelAt(index.labels, page), number };
 }

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { paced } from '../../services/pace';
 import { useBooks } from '../../store/books';
 import { useCatalog } from '../../store/catalog';
 import { useWindowShape } from '../../theme/windowShape';
+import { keysOf } from '../../utils/library/search';
 import { ANY_TRADITION } from '../../utils/library/sections';
 import { useFreshCatalog } from '../books/useFreshCatalog';
 import QueueBar from '../downloads/QueueBar';
@@ -12,6 +14,9 @@ import Shelves from '../library/Shelves';
 import Loading from '../Loading';
 import Screen from '../Screen';
 import Findings from './Findings';
+
+/** The names are made ready for the first key once the shelves have been drawn. */
+const SETTLE_MS = 300;
 
 /** The screen of the library's one field: its shelves while that is empty, and else what it finds. */
 export default function Finder({ title, isTab, firstQuery = '' }) {
@@ -28,6 +33,10 @@ export default function Finder({ title, isTab, firstQuery = '' }) {
   const footer = useIsFocused() ? <QueueBar /> : null;
   const filters = { books, section, tradition, onSection, onTradition };
   useFreshCatalog();
+  useEffect(() => {
+    const timer = setTimeout(() => books.forEach((book) => paced(() => keysOf(book))), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [books]);
 
   return (
     <Screen title={barHasTitle ? null : title} scroll={false} footer={footer}>

@@ -97,7 +97,6 @@ export default function ReadingCard({ reading, place, opensAtOnce = false }) {
   ]);
   const openBook = () => navigation.navigate('BookDetail', { bookId: book.id });
   const onPress = problem ? !opensAtOnce && openBook : (isFound || !place) && ask;
-  const mayPassOver = place?.status === 'missing' && reading.reference?.ayah;
 
   function askNearest() {
     chooseNearest(true);
@@ -125,9 +124,9 @@ export default function ReadingCard({ reading, place, opensAtOnce = false }) {
         </View>
         {onPress ? <Icon name="chevron-forward" size={18} tone="muted" /> : null}
       </View>
-      {note || mayPassOver ? (
-        <AppText testID="reading-note" variant="detail" tone={note ? 'text' : 'muted'}>
-          {note ?? t('find.mayPassOver')}
+      {note ? (
+        <AppText testID="reading-note" variant="detail">
+          {note}
         </AppText>
       ) : null}
       {nearest && goal.status !== 'missing' ? (

@@ -3,8 +3,7 @@ import { useMemo } from 'react';
 import { useLanguage, useT } from '../../i18n';
 import { loadSurahList } from '../../services/texts';
 import { useCatalog } from '../../store/catalog';
-import { withLatestNumbers } from '../../store/places';
-import { inTafsirs, keyOf, readReferences } from '../../utils/find/readings';
+import { inTafsirs, keyOf, readReferences, withLatestNumbers } from '../../utils/find/readings';
 import { booksOfTradition } from '../../utils/library/sections';
 import { surahName } from '../../utils/quran/names';
 import { joinFacts } from '../../utils/text/facts';
@@ -60,6 +59,9 @@ function TafsirHeading({ places }) {
     <>
       <SectionTitle>{t('find.tafsirs')}</SectionTitle>
       <Hint testID="tafsir-count">{joinFacts(counts) || t('find.tafsirs.none')}</Hint>
+      {places.some(({ status }) => status === 'missing') ? (
+        <Hint>{t('find.mayPassOver')}</Hint>
+      ) : null}
     </>
   );
 }

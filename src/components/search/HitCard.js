@@ -1,6 +1,7 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
+import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import usePlaceName from '../books/usePlaceName';
 import Card from '../Card';
@@ -19,7 +20,12 @@ export default function HitCard({ hit, query, language, onOpen, style, ...cardPr
   const nameOf = usePlaceName();
   const passage = usePassage(hit, query);
   const place = nameOf({ page: hit.page, label: passage?.label });
-  const number = hit.volumeNumber;
+  const { volumeNumber } = hit;
+  const { series = 'number', label } = passage?.number ?? {};
+  const citation = joinFacts([
+    volumeNumber === undefined ? place : t('search.place', { number: volumeNumber, place }),
+    label && t(`find.point.${series}`, { number: label }),
+  ]);
   function open() {
     Keyboard.dismiss();
     onOpen(passage ?? undefined);
@@ -27,8 +33,8 @@ export default function HitCard({ hit, query, language, onOpen, style, ...cardPr
   return (
     <Card style={[styles.card, style]} onPress={open} {...cardProps}>
       <View style={styles.heading}>
-        <AppText variant="label" tone="accent">
-          {number === undefined ? place : t('search.place', { number, place })}
+        <AppText variant="label" tone="accent" style={styles.citation}>
+          {citation}
         </AppText>
         {hit.kind === 'exact' ? null : (
           <AppText testID="search-kind" variant="detail" tone="muted">
@@ -51,5 +57,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  citation: { flexShrink: 1 },
   awaited: { height: SNIPPET_ROOM },
 });

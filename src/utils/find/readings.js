@@ -1,6 +1,6 @@
 import { matchBooks } from '../library/search.js';
 import { inDeathOrder } from '../library/sections.js';
-import { matchSurahs } from '../quran/matchSurahs.js';
+import { findSurahs } from '../quran/names.js';
 import { nearestVolumes, seriesOf } from '../reader/anchors.js';
 import { normalize } from '../text/normalize.js';
 import { parseCitations } from './citation.js';
@@ -18,6 +18,17 @@ const MOST_BOOKS = 4;
 const QURAN_WORDS = new Set(
   normalize('the holy al of quran koran tafsir tafseer القرآن قرآن الكريم مجید تفسير').split(' '),
 );
+
+export const isNumbered = ({ numbers, ayat }) => Boolean(numbers || ayat);
+
+/** A set whose stored files are too old to have numbers is read by those of their updates. */
+export function withLatestNumbers(book, listings) {
+  const volumes = book.volumes.map((volume) => {
+    const latest = listings.get(volume.id)?.volume;
+    return latest && isNumbered(latest) && !isNumbered(volume) ? latest : volume;
+  });
+  return { ...book, volumes };
+}
 
 export const keyOf = ({ book, volume, printed, reference, surah, ayah, problem }) =>
   JSON.stringify([book?.id, volume?.id, printed, reference, surah?.number, ayah, problem]);
@@ -39,7 +50,6 @@ function ayatIn(words, citation, surahs) {
   if (page !== undefined) return [];
   const name = words.filter((word) => !QURAN_WORDS.has(word)).join(' ');
   const [surahNumber, pairedAyah] = pair ?? [citation.surah, ayah];
-  const matches = matchSurahs(surahs, name);
   if (!name || /^(surah?|سوره)$/.test(name)) {
     return surahNumber === undefined || pairedAyah === undefined
       ? []
@@ -48,7 +58,7 @@ function ayatIn(words, citation, surahs) {
   // After a surah's name, v. is a verse, and so is a mere number.
   const wanted = pairedAyah ?? number ?? volume ?? hadith;
   if (wanted === undefined) return [];
-  return matches
+  return findSurahs(surahs, name)
     .filter(({ surah, isWhole }) => isWhole && (surahNumber ?? surah.number) === surah.number)
     .map(({ surah }) => ayahReading(surah, wanted));
 }

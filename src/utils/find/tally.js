@@ -27,7 +27,7 @@ export function tally(books, outcomes, shelf) {
       if (outcome?.entry.localPath !== shelf[volume.id].localPath) continue;
       sums.searched++;
       if (outcome.problem) sums.skipped.push({ book, volume, problem: outcome.problem });
-      else read++;
+      if (!outcome.problem || outcome.problem === 'partText') read++;
       if (outcome.found) found.push(outcome.found);
     }
     if (found.length > 0) sums.works.push(workOf(book, found));

@@ -38,26 +38,40 @@ function nameOf(words) {
   };
 }
 
-const keysByBook = new WeakMap();
+const NAMING = [
+  'title',
+  'titleArabic',
+  'otherNames',
+  'author',
+  'authorArabic',
+  'category',
+  'tradition',
+];
 
-function keysOf(book) {
-  if (!keysByBook.has(book)) {
-    const wordsIn = (texts) => texts.filter(Boolean).map(foldedWordsOf);
-    const titles = wordsIn([book.title, book.titleArabic]);
-    const otherNames = wordsIn(book.otherNames ?? []);
-    const about = wordsIn([
-      book.author,
-      book.authorArabic,
-      CATEGORY_WORDS[book.category],
-      TRADITION_WORDS[book.tradition],
-    ]);
-    keysByBook.set(book, {
-      titles,
-      otherNames,
-      all: nameOf([...titles, ...otherNames, ...about].flat()),
-    });
-  }
-  return keysByBook.get(book);
+/** By id, since a download makes its book anew under the same names. */
+const keysById = new Map();
+
+/** A book's names as they are compared. Making them all takes a phone two frames, so it is done ahead. */
+export function keysOf(book) {
+  const known = keysById.get(book.id);
+  if (known && NAMING.every((field) => known.book[field] === book[field])) return known;
+  const wordsIn = (texts) => texts.filter(Boolean).map(foldedWordsOf);
+  const titles = wordsIn([book.title, book.titleArabic]);
+  const otherNames = wordsIn(book.otherNames ?? []);
+  const about = wordsIn([
+    book.author,
+    book.authorArabic,
+    CATEGORY_WORDS[book.category],
+    TRADITION_WORDS[book.tradition],
+  ]);
+  const keys = {
+    book,
+    titles,
+    otherNames,
+    all: nameOf([...titles, ...otherNames, ...about].flat()),
+  };
+  keysById.set(book.id, keys);
+  return keys;
 }
 
 function termOf(word) {
