@@ -1,5 +1,11 @@
 import { createStore } from 'zustand';
-import { chapterAt, countedLabels, followPlace, labelAt } from '../../utils/reader/place';
+import {
+  chapterAt,
+  countedLabels,
+  followPlace,
+  isSameLine,
+  labelAt,
+} from '../../utils/reader/place';
 import { visitAfterTurn } from '../../utils/reader/target';
 import { parsePage } from '../../utils/reader/typedPage';
 import { findVolume } from '../books';
@@ -124,9 +130,7 @@ export function followView(session, page, line) {
   const state = session.getState();
   const isSamePage = page === state.page;
   const shownLine = line ?? (isSamePage ? state.line : null);
-  const isSameLine =
-    shownLine?.block === state.line?.block && shownLine?.offset === state.line?.offset;
-  if (state.hasShownPage && isSamePage && isSameLine) return;
+  if (state.hasShownPage && isSamePage && isSameLine(shownLine, state.line)) return;
   const chapter = isSamePage ? state.chapter : null;
   setPlace(session, { page, line: shownLine, chapter }, visitAfterTurn(state.visit, page));
 }

@@ -2,6 +2,10 @@
 
 export const labelAt = (labels, page) => labels?.[page - 1] || null;
 
+/** A line is `{ block, offset }` on its page. None is the page's top. */
+export const isSameLine = (a, b) =>
+  (a?.block ?? 0) === (b?.block ?? 0) && (a?.offset ?? 0) === (b?.offset ?? 0);
+
 /** The file pages where the printed page `label` begins: several if the numbering restarts, nearest first. */
 export function findPrintedPages(labels, label, nearPage) {
   const wanted = label.toLowerCase();

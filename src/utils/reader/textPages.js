@@ -1,12 +1,13 @@
-import { sumOf } from '../numbers.js';
 import { marksIn } from '../search/marks.js';
-import { firstPageFor, placeOf, rowsBeginningOn, spotOf } from './textRows.js';
+import { firstPageFor, placeOf, rowsBeginningOn, spotOf, withoutVowels } from './textRows.js';
 
 // The text view holds a short run of pages, each `{ page, rows }` with the rows that begin on it.
 // They come from a `source`, `{ index, query }`, whose parsed query may be null.
 
 /** In heights of the view: how much text is kept ready beyond each edge, and how much at most. */
 const SPARE = { least: 2, most: 5 };
+
+const LEAD_IN_ROWS = 2;
 
 export const rowsOf = (pages) => pages.flatMap(({ rows }) => rows);
 
@@ -45,34 +46,42 @@ export async function loadPage(source, page) {
   return { page, rows: rows.map((row) => ({ ...row, hits: rangesIn(row, hits) })) };
 }
 
+/** The rows from `spot` on that fill a `screenful`, `{ lines, letters }`, or null if `rows` are too few. */
+function rowsToFill(rows, spot, { lines, letters }) {
+  const first = rows.indexOf(spot.row);
+  let filled = 0;
+  for (let at = first; at < rows.length; at++) {
+    const text = rows[at].text.slice(at === first ? spot.at : 0);
+    filled += Math.ceil(withoutVowels(text).length / letters);
+    if (filled >= lines) return rows.slice(first, at + 1);
+  }
+  return null;
+}
+
 /**
- * The first `pages` to show for `{ page, line?, seeksHit?, isHit? }`: those that hold about
- * `letters` of text from that `place` on, which lies at `spot`. With `seeksHit` and no line, the
- * place is the page's first hit. A place that `isHit` comes with some text before it.
+ * Loads the `pages` that fill a `screenful` from `{ page, line?, seeksHit?, isHit? }`. Gives that
+ * `place`, its `spot`, and the `firstRows`, which are all that need drawing at once. With `seeksHit`
+ * and no line, the place is the page's first hit. One that `isHit` comes with the text before it.
  */
-export async function loadLanding(source, { page: asked, line, seeksHit, isHit }, letters) {
-  const page = Math.min(asked, source.index.pageCount);
+export async function loadLanding(source, { page: asked, line, seeksHit, isHit }, screenful) {
+  const { index } = source;
+  const page = Math.min(asked, index.pageCount);
   const [hit] = seeksHit && !line ? await hitsOn(source, page) : [];
   const hasLeadIn = Boolean(isHit || hit || (seeksHit && line));
-  const first = await firstPageFor(page, source.index);
   const pages = [];
-  const addNext = async () =>
-    pages.push(await loadPage(source, (pages.at(-1)?.page ?? first - 1) + 1));
-  while (!(pages.at(-1)?.page >= page)) await addNext();
+  let next = await firstPageFor(hasLeadIn ? Math.max(1, page - 1) : page, index);
+  while (next <= page) pages.push(await loadPage(source, next++));
 
-  const spot = spotOf(rowsOf(pages), {
-    page,
-    ...(hit ? { block: hit.block, offset: hit.from } : line),
-  });
-  // A row costs at least a line, however short it is.
-  const lettersIn = (rows) => sumOf(rows, ({ text }) => text.length + letters / 30);
-  const lettersAfter = () =>
-    lettersIn(rowsOf(pages).slice(rowsOf(pages).indexOf(spot.row))) - spot.at;
-  while (lettersAfter() < letters && pages.at(-1).page < source.index.pageCount) await addNext();
-  if (hasLeadIn && first > 1 && spot.row === rowsOf(pages)[0]) {
-    pages.unshift(await loadPage(source, first - 1));
+  const wanted = hit ? { block: hit.block, offset: hit.from } : line;
+  const spot = spotOf(rowsOf(pages), { page, ...wanted });
+  while (!rowsToFill(rowsOf(pages), spot, screenful) && next <= index.pageCount) {
+    pages.push(await loadPage(source, next++));
   }
-  return { pages, spot, place: placeOf(spot), isHit: hasLeadIn };
+  const rows = rowsOf(pages);
+  const at = rows.indexOf(spot.row);
+  const before = rows.slice(Math.max(0, at - (hasLeadIn ? LEAD_IN_ROWS : 0)), at);
+  const firstRows = [...before, ...(rowsToFill(rows, spot, screenful) ?? rows.slice(at))];
+  return { pages, firstRows, spot, place: placeOf(spot), isHit: hasLeadIn };
 }
 
 /**

@@ -9,8 +9,8 @@ import { blockText } from '../volumeIndex/blocks.js';
 /** A paragraph that fills whole pages is cut at every page of this multiple, to keep rows short. */
 const CUT_EVERY = 4;
 
-/** Fatha to sukun. Hamza, madda and the dagger alef are spelling, and stay. */
-const VOWEL_MARKS = /[\u064b-\u0652]/g;
+/** Drops fatha to sukun. Hamza, madda and the dagger alef are spelling, and stay. */
+export const withoutVowels = (text) => text.replace(/[\u064b-\u0652]/g, '');
 
 const QURAN_KINDS = ['scripture', 'basmala', 'ayah'];
 
@@ -83,7 +83,7 @@ export function placeOf({ row, at }) {
 /** The Quran keeps its marks, without which its spelling would read as other words. */
 function shownText(row, { style, text }, showsVowels) {
   const isQuran = style === 'quran' || QURAN_KINDS.includes(row.kind);
-  return showsVowels || isQuran ? text : text.replace(VOWEL_MARKS, '');
+  return showsVowels || isQuran ? text : withoutVowels(text);
 }
 
 /**

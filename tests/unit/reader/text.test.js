@@ -10,6 +10,8 @@ import {
 import { piecesOf, placeOf, shownOffset, spotOf } from '../../../src/utils/reader/textRows.js';
 import { blockText } from '../../../src/utils/volumeIndex/blocks.js';
 
+const SCREENFUL = { lines: 5, letters: 10 };
+
 const word = fc.constantFrom('بَيْتٌ', 'نَهْر', 'سوق', 'هٰذَا', 'road', '١٢');
 const run = fc.record({
   style: fc.constantFrom('plain', 'quran', 'ornament'),
@@ -79,7 +81,7 @@ test('a landing finds any place, and puts a line that the page lacks at its top'
     const number = 1 + (at % book.pageCount);
     const held = (await book.blocksOf(number))[block];
     const line = { block, offset: held ? far % blockText(held).length : far };
-    const { place, spot } = await loadLanding({ index: book }, { page: number, line }, 50);
+    const { place, spot } = await loadLanding({ index: book }, { page: number, line }, SCREENFUL);
     assert.deepEqual(place, { page: number, ...(held ? line : { block: 0, offset: 0 }) });
     assert.deepEqual(placeOf(spotOf(await allRows(book), place)), placeOf(spot));
   }));
@@ -114,7 +116,7 @@ test('a paragraph as long as the book is read a few pages at a time', async () =
   );
   const read = new Set();
   const watched = { ...book, blocksOf: (number) => read.add(number) && book.blocksOf(number) };
-  await loadLanding({ index: watched }, { page: 9003 }, 3);
+  await loadLanding({ index: watched }, { page: 9003 }, { lines: 1, letters: 3 });
   assert.ok(read.size <= 10);
 });
 

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BottomBar from './BottomBar';
 import FloatingStack from './FloatingStack';
 import RunningHead from './RunningHead';
-import { useReader } from '../session';
+import { useReader, useShownView } from '../session';
 import TopBar from './TopBar';
 
 /** All that floats over the page. Only this layer gives way to the keyboard, so the page is never resized. */
@@ -28,9 +28,11 @@ function Layer({ children }) {
 }
 
 function ReaderBars() {
-  // The bars are built just after the page is asked for, while it is being drawn.
-  const isPageRequested = useDeferredValue(true, false);
-  if (!isPageRequested) return null;
+  // The bars are built while a PDF page is being drawn. Text is drawn by this thread, and goes first.
+  const isPdf = useShownView() === 'pdf';
+  const hasShownPage = useReader((state) => state.hasShownPage);
+  const isTheirTurn = useDeferredValue(isPdf || hasShownPage, false);
+  if (!isTheirTurn) return null;
   return (
     <Layer>
       <TopBar />

@@ -23,7 +23,8 @@ const LEAD_IN = 0.15;
 export default function TextColumn({ landing, height, paper, highlights, emit }) {
   const t = useT();
   const { source, look, spot } = landing;
-  const [pages, setPages] = useState(landing.pages);
+  /** Null while only the landing's first rows are drawn. */
+  const [pages, setPages] = useState(null);
   const [start, setStart] = useState({ y: 0, isExact: false });
   const [lineReports, setLineReports] = useState(0);
   const [stretch, setStretch] = useState(null);
@@ -33,7 +34,7 @@ export default function TextColumn({ landing, height, paper, highlights, emit })
       onLines: (row) => row === spot.row && setLineReports((count) => count + 1),
     }),
   );
-  const rows = useMemo(() => rowsOf(pages), [pages]);
+  const rows = useMemo(() => (pages ? rowsOf(pages) : landing.firstRows), [pages, landing]);
   // The last line can be brought up to the reading line, clear of whatever floats below.
   const paddingBottom = height - READING_LINE - NUDGE;
   /** The view's top, measured from a row in it, so that it holds when rows come and go. */
@@ -53,7 +54,8 @@ export default function TextColumn({ landing, height, paper, highlights, emit })
     let isCurrent = true;
     // One page a frame, so that neither the first screen nor a scroll waits for spare ones.
     const frame = requestAnimationFrame(async () => {
-      if (!ruler.isLaidOut(rows.at(-1))) return;
+      if (!pages) setPages(landing.pages);
+      if (!pages || !ruler.isLaidOut(rows.at(-1))) return;
       const top = ruler.topOf(view.current.row) + view.current.depth;
       const { pageCount } = source.index;
       const { add, keep } = changeOfPages(pages, { ...ruler, top, height, pageCount });
@@ -66,7 +68,7 @@ export default function TextColumn({ landing, height, paper, highlights, emit })
       isCurrent = false;
       cancelAnimationFrame(frame);
     };
-  }, [pages, rows, source, ruler, height, start, stretch, emit]);
+  }, [landing, pages, rows, source, ruler, height, start, stretch, emit]);
 
   // A scroll can be reported after a later render, so it goes to the newest handler.
   const emitHere = useEmitter({

@@ -1,5 +1,5 @@
 import { Amiri_700Bold } from '@expo-google-fonts/amiri/700Bold';
-import { useFonts } from 'expo-font';
+import { isLoaded, loadAsync } from 'expo-font';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTextLook } from '../../../store/reader/preferences';
@@ -11,10 +11,23 @@ import { parseQuery } from '../../../utils/search/query';
 import Direction from '../../Direction';
 import { useEmitter } from './useEmitter';
 import { paletteOn } from '../look';
-import { BOLD_FAMILY, lettersToFill } from './setting';
+import { BOLD_FAMILY, screenfulOf } from './setting';
 import TextColumn from './TextColumn';
 
 const NO_HIGHLIGHTS = [];
+
+/** Only headings need the bold face, so it loads once there is text to read. They can do without it. */
+function useBoldFace(isWanted) {
+  const [hasBold, setHasBold] = useState(() => isLoaded(BOLD_FAMILY));
+  useEffect(() => {
+    if (!isWanted || hasBold) return;
+    loadAsync(BOLD_FAMILY, Amiri_700Bold).then(
+      () => setHasBold(true),
+      () => {},
+    );
+  }, [isWanted, hasBold]);
+  return hasBold;
+}
 
 /**
  * Reflows the pages of an open `index` in a frame of `width` by `height`, from `start`:
@@ -36,8 +49,8 @@ export default function TextView({
   ...callbacks
 }) {
   const { size, spacing, showsVowels } = useTextLook();
-  // Only headings need the bold face, so nothing waits for it.
-  const [hasBold] = useFonts({ [BOLD_FAMILY]: Amiri_700Bold });
+  const [landing, setLanding] = useState(null);
+  const hasBold = useBoldFace(landing !== null);
   const look = useMemo(
     () => ({ book, width, size, spacing, showsVowels, hasBold }),
     [book, width, size, spacing, showsVowels, hasBold],
@@ -45,7 +58,6 @@ export default function TextView({
   /** The place to show. It changes only by a scroll or a jump, so no series of resizes moves it. */
   const wanted = useRef(start);
   const [jumps, setJumps] = useState(0);
-  const [landing, setLanding] = useState(null);
   const isLanding = useRef(true);
 
   function report({ page, block, offset }, isHit) {
@@ -61,7 +73,7 @@ export default function TextView({
       report(landed.place, landed.isHit);
       setLanding((before) => ({ ...landed, key: (before?.key ?? 0) + 1 }));
     },
-    lettersToFill: () => lettersToFill(look, height),
+    screenful: () => screenfulOf(look, height),
   });
 
   useImperativeHandle(
@@ -81,7 +93,7 @@ export default function TextView({
     let isCurrent = true;
     isLanding.current = true;
     const source = { index, query: query && parseQuery(query) };
-    loadLanding(source, wanted.current, emit('lettersToFill')).then(
+    loadLanding(source, wanted.current, emit('screenful')).then(
       (landed) => isCurrent && emit('onLanded', { ...landed, source, look }),
       () => isCurrent && emit('onError'),
     );

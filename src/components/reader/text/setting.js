@@ -58,9 +58,11 @@ export const BOLD_FAMILY = 'AmiriBold';
 export const marginOf = ({ width, size }) =>
   Math.max(MARGIN, Math.round((width - clamp(size * MEASURE.longest, 480, 900)) / 2));
 
-/** Enough letters to fill a view of `height`, allowing for vowel marks, which take no room. */
-export const lettersToFill = (look, height) =>
-  (2.6 * (look.width - 2 * marginOf(look)) * height) / look.size ** 2;
+/** Generously, how many `lines` of how many `letters` fill a view of `height`. */
+export const screenfulOf = (look, height) => ({
+  lines: height / (look.size * 1.6 * SPACINGS[look.spacing]),
+  letters: (look.width - 2 * marginOf(look)) / (look.size * 0.36),
+});
 
 function scriptIn(text, book) {
   const isRtlBook = readsRightToLeft(book);
