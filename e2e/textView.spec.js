@@ -100,6 +100,7 @@ test('the line stays through sizes, rotation, the PDF and a reload, and 40 pt ne
   await tap(page, 'text-toggle');
   await expectKept();
   await page.reload();
+  await expectPage(page, 41);
   await expect(page.getByTestId('text-view')).toBeVisible();
   await expectKept();
 });
@@ -152,7 +153,9 @@ test('the last line of a volume comes clear of the bars and "Read volume 2", in 
   const { y: offerTop } = await page.getByTestId('next-volume').boundingBox();
   expect(await bottomOf(page.getByTestId('row-120/2'))).toBeLessThan(offerTop);
   await tap(page, 'text-toggle');
-  await expect.poll(() => bottomOf(page.locator('[data-page="120"]'))).toBeLessThanOrEqual(offerTop);
+  await expect
+    .poll(() => bottomOf(page.locator('[data-page="120"]')))
+    .toBeLessThanOrEqual(offerTop);
 });
 
 for (const [uiLang, night] of [

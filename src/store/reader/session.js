@@ -177,7 +177,10 @@ export const failText = (session) => session.setState({ hasText: false });
 export const retryOpening = (session) => session.setState({ failure: null });
 
 export async function openIndex(session) {
-  const index = await openVolumeIndex(session.getState().stored.volume.id);
+  const { stored, index: held, hasText, indexStatus } = session.getState();
+  // A new handle would make the text view start again under the reader's finger.
+  if (hasText && indexStatus !== 'failed') return held;
+  const index = await openVolumeIndex(stored.volume.id);
   session.setState({ index, hasText: Boolean(index?.hasText) });
   return index;
 }

@@ -1,11 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
-import { Dimensions } from 'react-native';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { Dimensions, ScrollView } from 'react-native';
 import { setTextSize } from '../../../src/store/reader/preferences';
 import { PAPERS } from '../../../src/theme/papers';
 import { SCAN } from '../../support/readerBooks';
 import { settingsRecord } from '../../support/records';
 import { RARE_PHRASE, tagsIn, TEXT_BOOK } from '../../support/textBook';
+import { storageDevice } from '../standins/asyncStorage';
+import { disk } from '../standins/fileSystem';
+import { network } from '../standins/netInfo';
 import { linesBetween, moveScroller, scrollEventOf, textDevice } from '../standins/textLayout';
 import { launchApp, restartApp, seedRecords } from '../support/app';
 import { pdfDevice } from '../support/pdf';
@@ -65,6 +69,25 @@ test('a book opens as its PDF, is one tap from its text, and remembers the choic
   await restartApp('/read/scan-1');
   await expectPage(1);
   expect(screen.queryByTestId('text-toggle')).toBeNull();
+});
+
+test('the text is laid out once, though the contents and printed numbers load after it', async () => {
+  const mount = jest.spyOn(ScrollView.prototype, 'componentDidMount');
+  await readText('/read/prose-1?page=50');
+  await screen.findByTestId('chapter');
+  await settle();
+  expect(mount.mock.contexts.filter(({ props }) => props.testID === 'text-view')).toHaveLength(1);
+  mount.mockRestore();
+});
+
+test('text that cannot be read gives way to the PDF at the same page', async () => {
+  await readText('/read/prose-1?page=2');
+  const { indexPath } = JSON.parse(storageDevice.rows.get('shelf/prose-1')).data;
+  network.switchTo('none');
+  writeFileSync(disk.pathOf(indexPath), readFileSync(disk.pathOf(indexPath)).fill(0));
+  await typePage('110');
+  await expectPage(110);
+  expect(screen.getByText(/so the PDF is shown/)).toBeOnTheScreen();
 });
 
 test('reading on passes every line once, follows the page, and holds only a few pages', async () => {

@@ -9,8 +9,11 @@ const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 const middle = (a, b) => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 
 export function pointOf(event) {
-  const { left, top } = event.currentTarget.getBoundingClientRect();
-  return { x: event.clientX - left, y: event.clientY - top, time: event.timeStamp };
+  const { currentTarget, clientX, clientY, timeStamp: time } = event;
+  const { left, top, width } = currentTarget.getBoundingClientRect();
+  // The Reader shrinks the view to fit between its bars.
+  const scale = width / currentTarget.offsetWidth;
+  return { x: (clientX - left) / scale, y: (clientY - top) / scale, time };
 }
 
 function velocityOf(trail, end) {

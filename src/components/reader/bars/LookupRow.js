@@ -5,6 +5,7 @@ import { jumpBack, jumpToHit, stayHere } from '../../../store/reader/jumps';
 import { clearQuery } from '../../../store/reader/session';
 import { closeResult, openResult, useSearch } from '../../../store/search';
 import { space, TOUCH_TARGET } from '../../../theme';
+import { labelAt } from '../../../utils/reader/place';
 import AppText from '../../AppText';
 import usePlaceName from '../../books/usePlaceName';
 import Icon from '../../Icon';
@@ -17,9 +18,12 @@ import { useReader, useSession, useSitting } from '../session';
 function BackButton({ place, isShort }) {
   const t = useT();
   const session = useSession();
-  const inline = usePlaceName('inline')(place);
-  const short = usePlaceName('short')(place);
   const isHere = useReader((state) => state.stored.volume.id === place.volumeId);
+  // The place may have been left before the volume's printed numbers had loaded.
+  const printed = useReader((state) => isHere && labelAt(state.labels, place.page));
+  const named = { page: place.page, label: printed || place.label };
+  const inline = usePlaceName('inline')(named);
+  const short = usePlaceName('short')(named);
   const number = findVolume(place.volumeId)?.volume.number;
   const label = t(isHere ? 'reader.backTo' : 'reader.backToVolume', { place: inline, number });
   const shortLabel = isHere ? short : t('reader.volumeShort', { number });

@@ -16,6 +16,7 @@ import {
 } from '../../../store/reader/session';
 import { showToast } from '../../../store/toast';
 import { space } from '../../../theme';
+import { PAPERS } from '../../../theme/papers';
 import { clearanceOf } from '../../../utils/reader/clearance';
 import { readsRightToLeft } from '../../../utils/reader/direction';
 import PageRibbon from '../../bookmarks/PageRibbon';
@@ -97,6 +98,7 @@ function ReflowedText({ frame }) {
 /** Moves the PDF, without resizing it, where the bars would cover lines that it cannot scroll clear. */
 function ClearOfBars({ frame, mode, children }) {
   const insets = useSafeAreaInsets();
+  const backgroundColor = PAPERS[usePaper()].surround;
   const select = ({ barsShown, covers, page, pageCount }) =>
     clearanceOf({
       ...frame,
@@ -122,12 +124,11 @@ function ClearOfBars({ frame, mode, children }) {
   }, [translateY, scale, shift, size]);
 
   return (
-    <Animated.View
-      testID="page-frame"
-      style={[styles.fill, { transform: [{ translateY }, { scale }] }]}
-    >
-      {children}
-    </Animated.View>
+    <View style={[styles.fill, { backgroundColor }]}>
+      <Animated.View style={[styles.fill, { transform: [{ translateY }, { scale }] }]}>
+        {children}
+      </Animated.View>
+    </View>
   );
 }
 

@@ -12,7 +12,8 @@ export default function Scroller({ startY, style, ...scrollProps }) {
 
   useLayoutEffect(() => {
     const node = scroller.current;
-    const kept = rowTops.current.find(({ row }) => row.isConnected);
+    const left = rowTops.current.filter(({ row }) => row.isConnected);
+    const kept = left.findLast(({ top }) => top <= node.scrollTop) ?? left[0];
     const shift = kept ? kept.row.offsetTop - kept.top : 0;
     if (shift !== 0) node.scrollTop += shift;
     rowTops.current = Array.from(node.firstChild.children, (row) => ({ row, top: row.offsetTop }));

@@ -20,7 +20,7 @@ const LEAD_IN = 0.15;
  * The scrolling text round one `landing`, which is what `loadLanding` gives with its `source` and
  * its `look`. It adds and drops pages as the reader moves.
  */
-export default function TextColumn({ landing, height, paper, highlights, emit }) {
+export default function TextColumn({ landing, height, paper, hasBold, highlights, emit }) {
   const t = useT();
   const { source, look, spot } = landing;
   /** Null while only the landing's first rows are drawn. */
@@ -105,6 +105,7 @@ export default function TextColumn({ landing, height, paper, highlights, emit })
           marks={marksOf(row, highlights)}
           look={look}
           paper={paper}
+          hasBold={hasBold}
           ruler={ruler}
           emit={emit}
         />

@@ -46,7 +46,7 @@ function renderPiece({ style, mark, text }, at, paper) {
 }
 
 /** One paragraph, heading or line of verse. `ruler` is given its views, to measure. */
-function TextRow({ row, marks, look, paper, ruler, emit }) {
+function TextRow({ row, marks, look, paper, hasBold, ruler, emit }) {
   const t = useT();
   const frame = useRef(null);
   const text = useRef(null);
@@ -55,7 +55,10 @@ function TextRow({ row, marks, look, paper, ruler, emit }) {
     () => ({ frame: frame.current, text: text.current }),
     [],
   );
-  const { script, size, align, style, above, ink, isHeading, isRuled } = settingOf(row, look);
+  const { script, size, align, style, above, ink, isHeading, isRuled } = settingOf(row, {
+    ...look,
+    hasBold,
+  });
   const language = LANGUAGES[script];
   return (
     <Pressable
@@ -97,7 +100,9 @@ function TextRow({ row, marks, look, paper, ruler, emit }) {
 }
 
 const isSame = (before, after) =>
-  before.paper === after.paper && JSON.stringify(before.marks) === JSON.stringify(after.marks);
+  before.paper === after.paper &&
+  before.hasBold === after.hasBold &&
+  JSON.stringify(before.marks) === JSON.stringify(after.marks);
 
 // The other props last as long as the column that holds the row.
 export default memo(TextRow, isSame);

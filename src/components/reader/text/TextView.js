@@ -52,8 +52,8 @@ export default function TextView({
   const [landing, setLanding] = useState(null);
   const hasBold = useBoldFace(landing !== null);
   const look = useMemo(
-    () => ({ book, width, size, spacing, showsVowels, hasBold }),
-    [book, width, size, spacing, showsVowels, hasBold],
+    () => ({ book, width, size, spacing, showsVowels }),
+    [book, width, size, spacing, showsVowels],
   );
   /** The place to show. It changes only by a scroll or a jump, so no series of resizes moves it. */
   const wanted = useRef(start);
@@ -114,6 +114,7 @@ export default function TextView({
           key={landing.key}
           landing={landing}
           height={height}
+          hasBold={hasBold}
           paper={PAPERS[paper]}
           highlights={highlights}
           emit={emit}
