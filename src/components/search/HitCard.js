@@ -9,7 +9,7 @@ import Snippet from './Snippet';
 import usePassage from './usePassage';
 
 /** About as tall as a snippet, so that the list holds still while they are read. */
-const SNIPPET_ROOM = 96;
+const SNIPPET_ROOM = 72;
 
 /**
  * A page that a search found, with its wording. `hit` is `{ volumeId, volumeNumber?, page, kind }`,

@@ -25,13 +25,19 @@ function ignoreAbsence(error) {
 /** Decoding a volume's text would hold up the page for longer than a frame. */
 export const readText = (name) => askWorker('readText', name);
 
+/** A search reads each index several times in a row. A `File` is a snapshot, so it is not kept long. */
+const KEEP_FILE_MS = 250;
+let reading = null;
+
+/** Each request is a round trip to another process, so all the rising `ranges` are read as one. */
 export async function readRanges(name, ranges) {
-  const file = await openFile(name);
-  return Promise.all(
-    ranges.map(
-      async ({ start, end }) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
-    ),
-  );
+  if (reading?.name !== name || Date.now() > reading.until) {
+    reading = { name, file: openFile(name), until: Date.now() + KEEP_FILE_MS };
+  }
+  const file = await reading.file;
+  const first = ranges[0].start;
+  const bytes = new Uint8Array(await file.slice(first, ranges.at(-1).end).arrayBuffer());
+  return ranges.map(({ start, end }) => bytes.subarray(start - first, end - first));
 }
 
 export async function writeText(name, text) {
@@ -57,6 +63,7 @@ export async function move(from, to) {
   const { folder, leaf } = await locate(to, { create: true });
   const file = await fileHandle(from);
   await afterReaders(() => file.move(folder, leaf));
+  reading = null;
   // Asks the browser not to evict the books when its disk runs low.
   navigator.storage.persist();
 }
