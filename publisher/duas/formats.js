@@ -18,24 +18,44 @@ function fromQuran({ ayat }, { quran }) {
   };
 }
 
-/** Some cells were stored with an apostrophe's SQL escape, or with a field separator. */
-const textOfCell = (cell) => cell?.replaceAll("''", "'").replaceAll('\x1f', '').trim() || undefined;
+/** Some cells hold an apostrophe's SQL escape, a field separator, or only dots for no text. */
+const textOfCell = (cell) =>
+  /\p{L}/u.test(cell ?? '') ? cell.replaceAll("''", "'").replaceAll('\x1f', '').trim() : undefined;
+
+/**
+ * The list names the rows, from 1, that their table does not tell apart: `directions` say what to
+ * do, also in their Arabic cell; `directed` have words to recite, and a direction for their English;
+ * `midWord` begin within the last word of the row before.
+ */
+function linesOfRows(rows, { directions = [], directed = [], midWord = [] }) {
+  const lines = [];
+  rows.forEach(({ arabic, ...rest }, at) => {
+    const direction = { instruction: true, ...rest };
+    if (directions.includes(at + 1) || !hasArabicScript(arabic)) lines.push(direction);
+    else if (directed.includes(at + 1)) lines.push(direction, { arabic });
+    else if (midWord.includes(at + 1)) {
+      const before = lines.at(-1);
+      before.arabic += arabic;
+      before.english += ` ${rest.english}`;
+      before.urdu &&= `${before.urdu} ${rest.urdu}`;
+    } else lines.push({ arabic, ...rest });
+  });
+  return lines;
+}
 
 /** `lacksDay` marks a table with a row for each day of the month but that one. */
-async function fromMobi({ table, lacksDay }, { database }) {
+async function fromMobi({ table, lacksDay, ...namedRows }, { database }) {
   const query = await database('duas/duas-mobi/duas.sqlite');
   const hasUrdu = query(`SELECT 1 FROM pragma_table_info(?) WHERE name = 'urdu'`, [table]).length;
-  const rows = query(`SELECT arabic, english, ${hasUrdu ? 'urdu' : 'NULL'} FROM ${table}`);
-  const lines = rows
-    .map((row) => row.map(textOfCell))
-    .filter(([arabic]) => arabic)
+  const rows = query(`SELECT arabic, english, ${hasUrdu ? 'urdu' : 'NULL'} FROM ${table}`)
+    .filter(([arabic]) => arabic?.trim())
     .map(([arabic, english, urdu], at) => ({
-      ...(hasArabicScript(arabic) ? { arabic } : { instruction: true }),
-      english,
-      urdu,
+      arabic: textOfCell(arabic) ?? '',
+      english: textOfCell(english),
+      urdu: textOfCell(urdu),
       day: lacksDay && (at + 1 < lacksDay ? at + 1 : at + 2),
     }));
-  return { lines, lacksDay };
+  return { lines: linesOfRows(rows, namedRows), lacksDay };
 }
 
 async function fromCompanion({ file }, { json }) {

@@ -13,7 +13,7 @@ morningEvening:
     en: Dua al-Sabah
     ur: دعائے صباح
     tradition: shia
-    text: { format: mobi, table: sabah }
+    text: { format: mobi, table: sabah, directions: [86] }
   - id: morning-and-evening
     en: Dua for morning and evening
     ur: صبح و شام کی دعا
@@ -42,11 +42,6 @@ afterPrayer:
     ur: تعقیباتِ نمازِ عصر
     tradition: shia
     text: { format: companion, file: D7 }
-  - id: taqibat-maghrib
-    en: Ta'qibat of Maghrib
-    ur: تعقیباتِ نمازِ مغرب
-    tradition: shia
-    text: { format: companion, file: D9 }
   - id: taqibat-isha
     en: Ta'qibat of Isha
     ur: تعقیباتِ نمازِ عشاء

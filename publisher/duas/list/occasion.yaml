@@ -30,7 +30,7 @@ wellKnown:
     en: Dua Faraj
     ur: دعائے فرج
     tradition: shia
-    text: { format: mobi, table: azamulbala }
+    text: { format: mobi, table: azamulbala, midWord: [10] }
     occasions: [mahdi-birth]
 
 months:
@@ -99,12 +99,6 @@ ramadan:
     tradition: shia
     text: { format: mobi, table: yamafzayee }
     occasions: [ramadan]
-  - id: ramadan-iftar
-    en: On breaking the fast
-    ur: افطار کی دعا
-    tradition: shia
-    text: { format: mobi, table: iftaar }
-    occasions: [ramadan]
   - id: iftar
     en: On breaking the fast
     ur: افطار کی دعا
@@ -143,12 +137,6 @@ qadr:
     tradition: shia
     text: { format: mobi, table: ramadhanlast10nights }
     occasions: [qadr-21, qadr-23, qadr-27]
-  - id: night-21
-    en: Dua for the 21st night
-    ur: اکیسویں رات کی دعا
-    tradition: shia
-    text: { format: mobi, table: ramadhan21 }
-    occasions: [qadr-21]
   - id: night-23
     en: Dua for the 23rd night
     ur: تئیسویں رات کی دعا
@@ -200,6 +188,6 @@ eid:
     en: Dua for Eid al-Adha
     ur: عید الاضحیٰ کی دعا
     tradition: shia
-    text: { format: mobi, table: sacrifice }
+    text: { format: mobi, table: sacrifice, directions: [193] }
     works: [sahifa]
     occasions: [eid-al-adha]

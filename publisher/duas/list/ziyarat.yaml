@@ -3,7 +3,7 @@ ziyarat:
     en: Ziyarat Ashura
     ur: زیارتِ عاشورا
     tradition: shia
-    text: { format: mobi, table: ashura }
+    text: { format: mobi, table: ashura, directions: [55] }
     works: [kamil, misbah]
     occasions: [tasua, ashura]
   - id: ziyarat-warith
@@ -24,7 +24,7 @@ ziyarat:
     en: Ziyarat Jami'a Kabira
     ur: زیارتِ جامعہ کبیرہ
     tradition: shia
-    text: { format: mobi, table: jamiakabeer }
+    text: { format: mobi, table: jamiakabeer, directed: [4, 5, 6, 314] }
     works: [faqih, uyun]
     occasions: [hadi-birth, hadi-death, mubahala]
   - id: ziyarat-al-yasin
@@ -45,7 +45,7 @@ ziyarat:
     en: Ziyarat of Abbas ibn Ali
     ur: زیارتِ حضرت عباس
     tradition: shia
-    text: { format: mobi, table: abbas }
+    text: { format: mobi, table: abbas, directions: [29] }
     occasions: [tasua, abbas-birth]
 
 weekdayZiyarat:
