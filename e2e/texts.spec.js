@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { KARACHI, prayerRecords } from '../tests/support/prayer.js';
 import { settingsRecord } from '../tests/support/records.js';
-import { bundledSurah } from '../tests/support/texts.js';
+import { bundledDua, bundledSurah, hasAllDuas } from '../tests/support/texts.js';
 import { accessibilityFaults } from './support/axe.js';
 import { expect, seedRecords, storedRecord, test } from './support/test.js';
 import { drag } from './support/touch.js';
@@ -10,6 +10,17 @@ import { drag } from './support/touch.js';
 async function middleOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Waits until a list has reported its rows in view, and what it saved is stored. */
+const settle = (page) => page.waitForTimeout(1200);
+
+async function scrollBy(page, testID, distance) {
+  await page
+    .getByTestId(testID)
+    .last()
+    .evaluate((list, by) => (list.scrollTop += by), distance);
+  await settle(page);
 }
 
 test.describe('the tasbih', () => {
@@ -94,6 +105,14 @@ test.describe('the calendar', () => {
     await expect(page.getByTestId('day-2027-02-09').getByTestId('mark-ramadan')).toBeVisible();
   });
 
+  test('the next occasions have their Gregorian dates, and open', async ({ page, serve }) => {
+    await page.goto(`${(await serve()).url}/calendar`);
+    const next = page.getByTestId('next-occasions').getByRole('button').first();
+    await expect(next).toContainText(/22 February 2027\s15 Ramadan/);
+    await next.click();
+    await expect(page.getByTestId('occasion-hasan-birth')).toBeVisible();
+  });
+
   test('an occasion on 30 Safar is marked on the 29th in 1449', async ({ page, serve }) => {
     await page.goto(`${(await serve()).url}/calendar`);
     for (let month = 0; month < 5; month++) await page.getByLabel('Next month').click();
@@ -157,11 +176,45 @@ test.describe('the Quran', () => {
     await expect.poll(() => offsetOf(page, '2:255')).toBeLessThan(8);
   });
 
+  test('a visit moves the place only once the user reads on, and its row resumes it', async ({
+    page,
+    serve,
+  }) => {
+    const position = { surah: 2, ayah: 255 };
+    const saved = async () => (await storedRecord(page, 'quranPosition')).position;
+    await seedRecords(page, { quranPosition: { position } });
+    await page.goto(`${(await serve()).url}/quran`);
+    await page.getByTestId('surah-3').click();
+    await settle(page);
+    await scrollBy(page, 'ayah-list', 300);
+    await page.getByTestId('back').last().click();
+    await page.getByTestId('surah-2').click();
+    await expect.poll(() => offsetOf(page, '2:255')).toBeLessThan(8);
+
+    await page.getByTestId('go-to-ayah').click();
+    await page.getByTestId('ayah-number').fill('۱۰۰');
+    await page.keyboard.press('Enter');
+    await expect.poll(() => offsetOf(page, '2:100')).toBeLessThan(8);
+    await settle(page);
+    expect(await saved()).toEqual(position);
+    await scrollBy(page, 'ayah-list', 2500);
+    expect((await saved()).ayah).toBeGreaterThan(102);
+    expect((await saved()).ayah).toBeLessThan(120);
+  });
+
+  test('a name and a number, typed and entered, open that ayah', async ({ page, serve }) => {
+    await page.goto(`${(await serve()).url}/quran`);
+    await page.getByTestId('surah-filter').fill('baqara 255');
+    await page.keyboard.press('Enter');
+    await expect.poll(() => offsetOf(page, '2:255')).toBeLessThan(8);
+  });
+
   test('the place scrolled to is kept', async ({ page, serve }) => {
     const { url } = await serve();
     const savedAyah = async () => (await storedRecord(page, 'quranPosition'))?.position.ayah;
     await page.goto(`${url}/quran/18`);
-    await expect.poll(savedAyah).toBe(1);
+    await expect(page.getByTestId('ayah-18:1')).toBeVisible();
+    await settle(page);
     await page.getByTestId('ayah-list').evaluate((list) => (list.scrollTop = 3000));
     await expect.poll(savedAyah).toBeGreaterThan(5);
 
@@ -201,13 +254,47 @@ for (const [uiLang, theme] of Object.entries({ en: 'light', ur: 'dark' })) {
   });
 }
 
-test('a dua keeps its line in view when the font size changes', async ({ page, serve }) => {
-  const { url } = await serve();
-  await page.setViewportSize({ width: 390, height: 480 });
-  await page.goto(`${url}/duas/quran-guidance`);
-  const line = page.getByTestId('dua-line').nth(3);
-  await line.evaluate((element) => element.scrollIntoView());
-  await page.getByTestId('dua-font-size').press('End');
-  await expect(page.getByTestId('dua-font-size')).toHaveValue('44');
-  await expect(line).toBeInViewport();
+test.describe('Dua Kumayl', () => {
+  test.skip(!hasAllDuas(), 'needs the pinned dua files');
+
+  /** The row, from 0, that is first wholly in view. */
+  async function topRow(page) {
+    const text = await page.getByTestId('dua-text').evaluate((list) => {
+      const below = (row) => row.getBoundingClientRect().top - list.getBoundingClientRect().top;
+      const rows = [...list.querySelectorAll('[data-testid=dua-line]')];
+      const inView = rows.filter((row) => below(row) > -8).sort((a, b) => below(a) - below(b));
+      return inView[0]?.querySelector('[lang=ar]').textContent;
+    });
+    return bundledDua('kumayl').lines.findIndex(({ arabic }) => arabic === text);
+  }
+
+  test('keeps line 111 at every size and with either translation', async ({ page, serve }) => {
+    await seedRecords(page, { 'duaPlaces/kumayl': { line: 110 } });
+    await page.goto(`${(await serve()).url}/duas/kumayl`);
+    await expect.poll(() => topRow(page)).toBe(110);
+    const slider = page.getByTestId('dua-font-size');
+    for (const keys of [['End'], ['Home'], Array(9).fill('ArrowRight')]) {
+      for (const key of keys) await slider.press(key);
+      await settle(page);
+      expect(await topRow(page)).toBe(110);
+    }
+    await page.getByRole('checkbox', { name: 'English' }).click();
+    await settle(page);
+    expect(await topRow(page)).toBe(110);
+  });
+
+  test('reopens where it was left, and from its start once finished', async ({ page, serve }) => {
+    await page.goto(`${(await serve()).url}/duas/kumayl`);
+    await settle(page);
+    await scrollBy(page, 'dua-text', 5000);
+    const left = await topRow(page);
+    expect(left).toBeGreaterThan(20);
+    await page.reload();
+    await settle(page);
+    expect([left - 1, left]).toContain(await topRow(page));
+
+    for (let pass = 0; pass < 2; pass++) await scrollBy(page, 'dua-text', 100_000);
+    await page.reload();
+    await expect.poll(() => topRow(page)).toBe(0);
+  });
 });

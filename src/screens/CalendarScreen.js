@@ -2,7 +2,7 @@ import { useState } from 'react';
 import Banner from '../components/Banner';
 import HijriOffsetPicker from '../components/calendar/HijriOffsetPicker';
 import MonthGrid from '../components/calendar/MonthGrid';
-import MonthOccasions from '../components/calendar/MonthOccasions';
+import OccasionList from '../components/calendar/OccasionList';
 import Card from '../components/Card';
 import IconButton from '../components/IconButton';
 import Panes from '../components/Panes';
@@ -13,7 +13,7 @@ import { useHijriCalendar } from '../store/hijri';
 import { useToday } from '../store/today';
 import { hijriDateIn, LAST_MONTH_INDEX, nearestMonthIndex } from '../utils/hijri/convert';
 import { formatHijriDate } from '../utils/hijri/format';
-import { daysOfMonth } from '../utils/hijri/month';
+import { daysOfMonth, nextOccasionDays } from '../utils/hijri/month';
 
 export default function CalendarScreen({ navigation }) {
   const t = useT();
@@ -21,7 +21,8 @@ export default function CalendarScreen({ navigation }) {
   const today = useToday();
   const { hijriCivilDate } = today;
   const [browsedIndex, setBrowsedIndex] = useState(null);
-  const index = browsedIndex ?? nearestMonthIndex(calendar, hijriCivilDate);
+  const currentIndex = nearestMonthIndex(calendar, hijriCivilDate);
+  const index = browsedIndex ?? currentIndex;
   const days = daysOfMonth(calendar, index);
   const [isFirst, isLast] = [index === 0, index === LAST_MONTH_INDEX];
   const openDay = (date) => navigation.navigate('OccasionDetail', { date });
@@ -49,7 +50,23 @@ export default function CalendarScreen({ navigation }) {
     >
       {isFirst || isLast ? <Banner message={t('calendar.range')} /> : null}
       <Panes first={grid}>
-        <MonthOccasions days={days} onOpenDay={openDay} />
+        {index === currentIndex ? (
+          <>
+            <OccasionList
+              testID="next-occasions"
+              title={t('calendar.nextOccasions')}
+              days={nextOccasionDays(calendar, hijriCivilDate)}
+              onOpenDay={openDay}
+            />
+            <OccasionList
+              title={t('calendar.pastOccasions')}
+              days={days.filter(({ civilDate }) => civilDate < hijriCivilDate)}
+              onOpenDay={openDay}
+            />
+          </>
+        ) : (
+          <OccasionList title={t('calendar.occasions')} days={days} onOpenDay={openDay} />
+        )}
         <SectionTitle>{t('calendar.offset')}</SectionTitle>
         <Card>
           <HijriOffsetPicker />

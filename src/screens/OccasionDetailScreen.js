@@ -1,13 +1,32 @@
+import Button from '../components/Button';
 import OccasionCard from '../components/calendar/OccasionCard';
-import RelatedDuas from '../components/calendar/RelatedDuas';
+import DuaList from '../components/duas/DuaList';
 import EmptyState from '../components/EmptyState';
+import PendingContent from '../components/PendingContent';
 import Screen from '../components/Screen';
+import SectionTitle from '../components/SectionTitle';
+import useContent from '../components/useContent';
 import { useT } from '../i18n';
+import { loadDuaIndex } from '../services/texts';
 import { useHijriCalendar } from '../store/hijri';
 import { formatHijriDate } from '../utils/hijri/format';
 import { dayIn } from '../utils/hijri/month';
 import { isCivilDate } from '../utils/time/civilDate';
 import { formatCivilDate } from '../utils/time/format';
+
+function RelatedDuas({ occasions, onBrowse }) {
+  const t = useT();
+  const { data: index, retry } = useContent(loadDuaIndex);
+  if (!index) return <PendingContent retry={retry} />;
+  const duas = index.duas.filter((dua) => occasions.some(({ id }) => dua.occasionIds.includes(id)));
+  if (duas.length === 0) return <Button kind="plain" label={t('duas.all')} onPress={onBrowse} />;
+  return (
+    <>
+      <SectionTitle>{t('calendar.relatedDuas')}</SectionTitle>
+      <DuaList duas={duas} />
+    </>
+  );
+}
 
 export default function OccasionDetailScreen({ navigation, route }) {
   const t = useT();

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import PendingContent from '../components/PendingContent';
+import AyahDialog from '../components/quran/AyahDialog';
 import AyahList from '../components/quran/AyahList';
 import TranslationDialog from '../components/quran/TranslationDialog';
 import Screen from '../components/Screen';
@@ -15,9 +16,18 @@ import { joinFacts } from '../utils/text/facts';
 export default function SurahScreen({ navigation, route: { params } }) {
   const t = useT();
   const language = useLanguage();
-  const [choosingTranslation, setChoosingTranslation] = useState(false);
+  const [dialog, setDialog] = useState(null);
+  // Going to the same ayah again opens the list anew too.
+  const [jumps, setJumps] = useState(0);
   const { data: surah, retry } = useContent(loadSurah, numberParam(params.surah));
   const askedAyah = numberParam(params.ayah);
+  const closeDialog = () => setDialog(null);
+
+  function goTo(ayah) {
+    closeDialog();
+    navigation.setParams({ ayah });
+    setJumps(jumps + 1);
+  }
 
   if (!surah) {
     return (
@@ -44,17 +54,26 @@ export default function SurahScreen({ navigation, route: { params } }) {
         t('quran.ayahCount', { count: surah.arabic.length }),
       ])}
       actions={
-        <IconButton
-          icon="language-outline"
-          label={t('quran.translation')}
-          onPress={() => setChoosingTranslation(true)}
-        />
+        <>
+          <IconButton
+            testID="go-to-ayah"
+            icon="keypad-outline"
+            label={t('quran.goToAyah')}
+            onPress={() => setDialog('ayah')}
+          />
+          <IconButton
+            icon="language-outline"
+            label={t('quran.translation')}
+            onPress={() => setDialog('translation')}
+          />
+        </>
       }
     >
-      <AyahList key={`${surah.number}:${askedAyah}`} surah={surah} askedAyah={askedAyah} />
-      {choosingTranslation ? (
-        <TranslationDialog onClose={() => setChoosingTranslation(false)} />
+      <AyahList key={`${surah.number} ${askedAyah} ${jumps}`} surah={surah} askedAyah={askedAyah} />
+      {dialog === 'ayah' ? (
+        <AyahDialog count={surah.arabic.length} onGo={goTo} onClose={closeDialog} />
       ) : null}
+      {dialog === 'translation' ? <TranslationDialog onClose={closeDialog} /> : null}
     </Screen>
   );
 }

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import * as v from 'valibot';
+import { wholeNumber } from '../utils/wholeNumber';
 import { createPersistedCollection, createPersistedStore } from './persistence/stores';
 import { useSettings } from './settings';
 
@@ -14,7 +16,18 @@ export function toggleFavorite(duaId) {
   useFavorites.put(duaId, useFavorites.getState()[duaId] ? undefined : { createdAt: Date.now() });
 }
 
-/** `en` and `ur` say whether a translation shows. They are null until the user toggles them. */
+/** By dua id: the line, from 0, at which it was left unfinished. */
+export const useDuaPlaces = createPersistedCollection({
+  name: 'duaPlaces',
+  schema: v.object({ line: wholeNumber(1) }),
+});
+
+export function saveDuaLine(duaId, line) {
+  if (line === (useDuaPlaces.getState()[duaId]?.line ?? 0)) return;
+  useDuaPlaces.put(duaId, line > 0 ? { line } : undefined);
+}
+
+/** `en` and `ur` say whether a translation shows. Null follows the translation language. */
 export const useDuaOptions = createPersistedStore({
   key: 'duaOptions',
   schema: v.object({
@@ -25,10 +38,33 @@ export const useDuaOptions = createPersistedStore({
   defaults: { fontSize: 26, en: null, ur: null },
 });
 
-/** Which translations of a dua show. Untoggled, English stands in for Urdu that a dua lacks. */
-export function useShownTranslations(dua) {
-  const prefersUrdu = useSettings((state) => state.translationLang === 'ur');
-  const en = useDuaOptions((state) => state.en);
-  const ur = useDuaOptions((state) => state.ur);
-  return { en: en ?? !(prefersUrdu && dua.urdu === 'full'), ur: ur ?? prefersUrdu };
+/** Choosing a translation language undoes the toggles. Returns a function that stops it. */
+export const startDuas = () =>
+  useSettings.subscribe((settings, before) => {
+    if (settings.translationLang === before.translationLang) return;
+    useDuaOptions.setState({ en: null, ur: null });
+  });
+
+/**
+ * Which translations of a dua show, and a function that toggles one. English stands in for Urdu
+ * that a dua lacks; hiding it there holds for this reading only.
+ */
+export function useDuaTranslations(dua) {
+  const language = useSettings((state) => state.translationLang);
+  const en = useDuaOptions((state) => state.en) ?? language === 'en';
+  const ur = useDuaOptions((state) => state.ur) ?? language === 'ur';
+  const [allowsStandIn, setAllowsStandIn] = useState(true);
+  const needsStandIn = ur && dua.urdu !== 'full';
+  const shown = { en: en || (needsStandIn && allowsStandIn), ur };
+
+  function toggle(toggled) {
+    if (toggled === 'ur') {
+      useDuaOptions.setState({ en: shown.en, ur: !ur });
+      return;
+    }
+    if (needsStandIn) setAllowsStandIn(!shown.en);
+    useDuaOptions.setState({ en: !shown.en && !needsStandIn });
+  }
+
+  return [shown, toggle];
 }

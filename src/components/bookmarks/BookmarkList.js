@@ -1,11 +1,10 @@
 import { memo, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { space } from '../../theme';
 import { listRows } from '../../utils/bookmarks/listing';
 import { titleOf } from '../books/naming';
 import EmptyState from '../EmptyState';
-import UnevenList from '../UnevenList';
 import BookHeading from './BookHeading';
 import ListedBookmark from './ListedBookmark';
 import VolumeHeading from './VolumeHeading';
@@ -30,8 +29,9 @@ function BookmarkList({ groups, query }) {
   if (rows.length === 0)
     return <EmptyState icon="search-outline" message={t('bookmarks.noMatch')} />;
   return (
-    <UnevenList
-      screenful={7}
+    <FlatList
+      initialNumToRender={7}
+      windowSize={5}
       key={query}
       data={rows}
       keyExtractor={({ key }) => key}

@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
 import { chapterAt } from '../../utils/reader/place';
 import AppText, { scriptOf } from '../AppText';
 import EmptyState from '../EmptyState';
-import UnevenList from '../UnevenList';
 import BookmarkCard from './BookmarkCard';
 import useVolumeMarks from './useVolumeMarks';
 
@@ -44,8 +43,9 @@ export default function VolumeBookmarks({ book, volume, index, onJump }) {
     return <EmptyState icon="bookmark-outline" message={t('bookmarks.empty')} />;
   }
   return (
-    <UnevenList
-      screenful={7}
+    <FlatList
+      initialNumToRender={7}
+      windowSize={5}
       data={placedMarks}
       keyExtractor={keyOf}
       renderItem={renderMark}

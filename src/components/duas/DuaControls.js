@@ -8,7 +8,7 @@ import Icon from '../Icon';
 import Slider from '../Slider';
 
 /** The translation toggles and the font slider. */
-export default function DuaControls({ shown, fontSize }) {
+export default function DuaControls({ shown, fontSize, onToggle }) {
   const t = useT();
   const { border } = useColors();
   return (
@@ -20,7 +20,7 @@ export default function DuaControls({ shown, fontSize }) {
             role="checkbox"
             label={t(`texts.language.${language}`)}
             selected={shown[language]}
-            onPress={() => useDuaOptions.setState({ [language]: !shown[language] })}
+            onPress={() => onToggle(language)}
           />
         ))}
         <View style={styles.size}>

@@ -13,7 +13,7 @@ function DuaLine({ line, script, size, showEnglish, showUrdu }) {
 
   if (line.instruction) {
     return (
-      <View style={[styles.line, { backgroundColor: colors.goldFill }]}>
+      <View testID="dua-direction" style={[styles.line, { backgroundColor: colors.goldFill }]}>
         <AppText variant="detail" tone="goldText" align="natural">
           {(showUrdu && line.urdu) || line.english}
         </AppText>

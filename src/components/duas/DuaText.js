@@ -1,27 +1,46 @@
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DUA_COLLECTIONS } from '../../data/textCredits';
-import { useT } from '../../i18n';
-import { useDuaOptions, useShownTranslations } from '../../store/duas';
+import { useLanguage, useT } from '../../i18n';
+import { saveDuaLine, useDuaOptions, useDuaPlaces, useDuaTranslations } from '../../store/duas';
 import { column, space } from '../../theme';
 import AppText from '../AppText';
+import Banner from '../Banner';
+import Ornament from '../Ornament';
 import PassageList from '../PassageList';
 import DuaControls from './DuaControls';
 import DuaLine from './DuaLine';
-import DuaOpening from './DuaOpening';
 
-const keyOf = ({ key }) => key;
+const isEnglishOnly = (line) => !line.arabic && !line.instruction;
 
+/** The source, and what it lacks of the translations shown. */
+function Opening({ dua, shown }) {
+  const t = useT();
+  const language = useLanguage();
+  return (
+    <View style={styles.opening}>
+      <AppText testID="dua-source" variant="detail" tone="muted" align="center">
+        {t('duas.source', { source: dua.source[language] })}
+      </AppText>
+      <Ornament />
+      {shown.ur && dua.urdu !== 'full' ? <Banner message={t(`duas.urdu.${dua.urdu}`)} /> : null}
+      {dua.lacksDay ? <Banner message={t('duas.lacksDay', { day: dua.lacksDay })} /> : null}
+      {shown.en && dua.lines.some(isEnglishOnly) ? (
+        <Banner message={t('duas.englishFollows')} />
+      ) : null}
+    </View>
+  );
+}
+
+/** A dua, opened where it was left, or from its start if it was read to the end. */
 export default function DuaText({ dua }) {
   const t = useT();
-  const shown = useShownTranslations(dua);
+  const [shown, toggle] = useDuaTranslations(dua);
   const fontSize = useDuaOptions((state) => state.fontSize);
+  const [firstRow] = useState(() => useDuaPlaces.getState()[dua.id]?.line ?? 0);
   const isQuran = dua.collection === 'quran';
-  const lines = useMemo(
-    () =>
-      dua.lines
-        .map((line, key) => ({ ...line, key: String(key) }))
-        .filter((line) => shown.en || line.arabic || line.instruction),
+  const rows = useMemo(
+    () => [...dua.lines.keys()].filter((row) => shown.en || !isEnglishOnly(dua.lines[row])),
     [dua, shown.en],
   );
   const credit = (
@@ -37,13 +56,15 @@ export default function DuaText({ dua }) {
         testID="dua-text"
         // Nothing in the text takes the focus, so a keyboard could not scroll it otherwise.
         tabIndex={0}
-        data={lines}
-        keyExtractor={keyOf}
-        ListHeaderComponent={<DuaOpening dua={dua} shown={shown} />}
+        rows={rows}
+        firstRow={firstRow}
+        look={`${fontSize} ${shown.en} ${shown.ur}`}
+        onRead={({ first, last }) => saveDuaLine(dua.id, last === rows.at(-1) ? 0 : first)}
+        ListHeaderComponent={<Opening dua={dua} shown={shown} />}
         ListFooterComponent={credit}
         renderItem={({ item }) => (
           <DuaLine
-            line={item}
+            line={dua.lines[item]}
             script={isQuran ? 'quran' : 'arabic'}
             size={fontSize}
             showEnglish={shown.en}
@@ -51,9 +72,12 @@ export default function DuaText({ dua }) {
           />
         )}
       />
-      <DuaControls shown={shown} fontSize={fontSize} />
+      <DuaControls shown={shown} fontSize={fontSize} onToggle={toggle} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ credit: { ...column, padding: space.xl } });
+const styles = StyleSheet.create({
+  opening: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.xs },
+  credit: { ...column, padding: space.xl },
+});

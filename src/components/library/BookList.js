@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { listContent, space } from '../../theme';
 import { useWindowShape } from '../../theme/windowShape';
-import UnevenList from '../UnevenList';
 import BookCard from './BookCard';
 
 export default function BookList({ books, header, empty }) {
@@ -17,7 +16,7 @@ export default function BookList({ books, header, empty }) {
   }
 
   return (
-    <UnevenList
+    <FlatList
       // A list cannot change its number of columns.
       key={isWide}
       numColumns={isWide ? 2 : 1}
@@ -26,7 +25,8 @@ export default function BookList({ books, header, empty }) {
       renderItem={renderBook}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      screenful={6}
+      initialNumToRender={6}
+      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={listContent}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { space, useColors } from '../../theme';
 import { useTextWidth } from '../../theme/windowShape';
+import { lacksAyah } from '../../utils/quran/ayah';
 import { surahName } from '../../utils/quran/names';
 import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
@@ -10,7 +11,9 @@ import Card from '../Card';
 const BADGE = 36;
 const NAMES_WIDTH = 100;
 
-export default function SurahRow({ surah, onPress }) {
+/** A match of `findSurahs`, with the ayah that it asks for. */
+export default function SurahRow({ match, onPress }) {
+  const { surah, ayah } = match;
   const t = useT();
   const language = useLanguage();
   const colors = useColors();
@@ -30,6 +33,14 @@ export default function SurahRow({ surah, onPress }) {
         <AppText variant="detail" tone="muted">
           {joinFacts([surah.meaning[language], t('quran.ayahCount', { count: surah.ayahCount })])}
         </AppText>
+        {ayah === undefined ? null : (
+          <AppText variant="label" tone={lacksAyah(match) ? 'danger' : 'accent'}>
+            {t(lacksAyah(match) ? 'quran.ayahRange' : 'quran.openAt', {
+              ayah,
+              count: surah.ayahCount,
+            })}
+          </AppText>
+        )}
       </View>
       {language === 'ur' ? null : (
         <AppText

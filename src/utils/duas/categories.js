@@ -1,7 +1,12 @@
+import { consonantsOf, foldedWordsOf, readingsOf } from '../text/spelling.js';
+
 export const CATEGORIES = ['daily', 'weekday', 'occasion', 'ziyarat', 'munajat'];
 export const FAVORITES = 'favorites';
 
 const WEEK = 7;
+const MIN_CONSONANTS = 3;
+/** People add these to any title. */
+const LABELS = new Set(foldedWordsOf('dua duas of for the دعا دعائے دعاء کی کے'));
 
 /** The duas of a category as `[{ group, duas }]`. The week starts from `today` (Sunday is 0). */
 export function sectionsOf(duas, category, today) {
@@ -24,4 +29,30 @@ export function favoriteSections(duas, favorites) {
     .filter(({ id }) => favorites[id])
     .sort((a, b) => favorites[b.id].createdAt - favorites[a.id].createdAt);
   return starred.length > 0 ? [{ group: FAVORITES, duas: starred }] : [];
+}
+
+const isSpelt = (typed, word) => readingsOf(typed).some((start) => word.startsWith(start));
+
+function isGuessed(typed, word) {
+  const consonants = consonantsOf(typed);
+  const soundsAlike = consonants.length >= MIN_CONSONANTS && consonants === consonantsOf(word);
+  return soundsAlike || isSpelt(typed, word);
+}
+
+/** The duas whose title, in either language, has every word of `query`: a section a category. */
+export function sectionsTitled(duas, query) {
+  const typed = foldedWordsOf(query);
+  const telling = typed.filter((word) => !LABELS.has(word));
+  const needed = telling.length > 0 ? telling : typed;
+  const matching = (matches) =>
+    duas.filter(({ title }) => {
+      const words = foldedWordsOf(`${title.en} ${title.ur}`);
+      return needed.every((sought) => words.some((word) => matches(sought, word)));
+    });
+  const spelt = matching(isSpelt);
+  const found = spelt.length > 0 ? spelt : matching(isGuessed);
+  return CATEGORIES.map((group) => ({
+    group,
+    duas: found.filter(({ category }) => category === group),
+  })).filter((section) => section.duas.length > 0);
 }

@@ -1,8 +1,16 @@
 import { OCCASIONS } from '../../data/occasions.js';
 import { weekdayOf } from '../time/civilDate.js';
-import { civilDatesOfMonth, hijriDateIn, monthAt, monthIndex } from './convert.js';
+import {
+  civilDatesOfMonth,
+  hijriDateIn,
+  LAST_MONTH_INDEX,
+  monthAt,
+  monthIndex,
+  nearestMonthIndex,
+} from './convert.js';
 
 const WEEK = 7;
+const DAYS_AHEAD = 5;
 
 /** Each `{ civilDate, hijriDate, occasions }` of a calendar's month. */
 export function daysOfMonth(calendar, index) {
@@ -21,6 +29,20 @@ export function daysOfMonth(calendar, index) {
 export function dayIn(calendar, civilDate) {
   const hijriDate = hijriDateIn(calendar, civilDate);
   return hijriDate && daysOfMonth(calendar, monthIndex(hijriDate))[hijriDate.day - 1];
+}
+
+/** The days with an occasion from `civilDate` on: all of its month's, and at least five. */
+export function nextOccasionDays(calendar, civilDate) {
+  const comingIn = (index) =>
+    daysOfMonth(calendar, index).filter(
+      (day) => day.occasions.length > 0 && day.civilDate >= civilDate,
+    );
+  let index = nearestMonthIndex(calendar, civilDate);
+  const days = comingIn(index);
+  while (days.length < DAYS_AHEAD && index < LAST_MONTH_INDEX) {
+    days.push(...comingIn(++index).slice(0, DAYS_AHEAD - days.length));
+  }
+  return days;
 }
 
 /** The days in rows of seven from Sunday, with null in the empty cells. */

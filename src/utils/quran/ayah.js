@@ -15,3 +15,12 @@ export function openingAyah({ number, arabic }, asked, position) {
   const ayah = asked ?? (position?.surah === number ? position.ayah : 1);
   return clamp(ayah, 1, arabic.length);
 }
+
+/** Whether opening a surah looks something up, and neither resumes reading nor first begins it. */
+export function isVisit(surah, asked, position) {
+  if (!position) return asked !== null;
+  return position.surah !== surah.number || (asked !== null && asked !== position.ayah);
+}
+
+/** Whether a match of `findSurahs` names an ayah that its surah does not have. */
+export const lacksAyah = ({ surah, ayah }) => ayah < 1 || ayah > surah.ayahCount;

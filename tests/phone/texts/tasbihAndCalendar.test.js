@@ -201,6 +201,15 @@ describe('the calendar', () => {
     expect(await homeDate()).toHaveTextContent('13 Ramadan 1448 AH');
   });
 
+  test('the next occasions have their Gregorian dates, and so have those of another month', async () => {
+    await launchApp('/calendar');
+    const [next] = within(await screen.findByTestId('next-occasions')).getAllByRole('button');
+    expect(next).toHaveTextContent(/Monday, 22 February 2027 15 Ramadan/);
+    fireEvent.press(screen.getByRole('button', { name: 'Next month' }));
+    expect(screen.queryByTestId('next-occasions')).toBeNull();
+    expect(screen.getByText('Tuesday, 9 March 2027 1 Shawwal')).toBeOnTheScreen();
+  });
+
   test('an occasion on 30 Safar falls on the 29th in 1449, and names its other date', async () => {
     await launchApp('/calendar/2027-08-02');
     expect(await screen.findByText('29 Safar 1449 AH')).toBeOnTheScreen();

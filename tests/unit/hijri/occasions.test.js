@@ -8,7 +8,8 @@ import { SHARED_DIR } from '../../../scripts/paths.js';
 import { OCCASIONS } from '../../../src/data/occasions.js';
 import en from '../../../src/i18n/locales/en/calendar.js';
 import ur from '../../../src/i18n/locales/ur/calendar.js';
-import { otherDatesOf } from '../../../src/utils/hijri/month.js';
+import { UMM_AL_QURA } from '../../../src/utils/hijri/convert.js';
+import { nextOccasionDays, otherDatesOf } from '../../../src/utils/hijri/month.js';
 
 const EVENTS = path.join(SHARED_DIR, 'sources/occasions/persian-calendar-events.json.gz');
 
@@ -74,3 +75,12 @@ test(
     }
   },
 );
+
+test('the next occasions begin today, run on into later months, and end with the table', () => {
+  const next = (civilDate) => nextOccasionDays(UMM_AL_QURA, civilDate).map((day) => day.civilDate);
+  assert.equal(next('2027-02-08')[0], '2027-02-08');
+  const afterRamadan = next('2027-03-08');
+  assert.deepEqual([afterRamadan[0], afterRamadan.length], ['2027-03-09', 5]);
+  assert.deepEqual(afterRamadan, [...new Set(afterRamadan)].sort());
+  assert.deepEqual(next('2100-01-01'), []);
+});

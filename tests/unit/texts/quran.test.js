@@ -40,7 +40,7 @@ test('each bundled translation equals its source, ayah for ayah', async () => {
     saheeh: saheeh.map((it) => [it.surah_number, it.verse_number, it.content]),
     shakir: byTranslator('en', 'shakir'),
     jawadi: byTranslator('ur', 'jawadi'),
-    maududi: JSON.parse(packageFile('quran-json/dist/quran_ur.json')).flatMap(({ id, verses }) =>
+    maududi: JSON.parse(readFileSync(files.maududi)).flatMap(({ id, verses }) =>
       verses.map((verse) => [id, verse.id, verse.translation]),
     ),
   };
@@ -68,4 +68,11 @@ test('a surah opens at the ayah asked for, or where it was left, and never outsi
   assert.equal(open(undefined, { surah: 2, ayah: 9 }), 9);
   assert.equal(open(undefined, { surah: 3, ayah: 9 }), 1);
   assert.deepEqual([open('0'), open('999'), open('-4'), open('x')], [1, 286, 1, 1]);
+});
+
+test('only the saved place, or a first surah opened from its start, is not a visit', () => {
+  const visits = (position) => [null, 9, 255].map((asked) => isVisit(surahs[1], asked, position));
+  assert.deepEqual(visits({ surah: 2, ayah: 9 }), [false, false, true]);
+  assert.deepEqual(visits({ surah: 3, ayah: 9 }), [true, true, true]);
+  assert.deepEqual(visits(null), [false, true, true]);
 });

@@ -11,6 +11,7 @@ export default {
   'duas.day': 'Day {day}',
   'duas.englishFollows':
     'The source does not match the English line by line, so it follows each passage.',
+  'duas.filter': 'Find a dua by title',
   'duas.fontSize': 'Text size',
   'duas.group.afterPrayer': 'After the prayers',
   'duas.group.eid': 'The Eids and Arafah',
@@ -42,9 +43,11 @@ export default {
   'duas.missing.ziyarat':
     'The ziyarat are not in this build of the app. The duas from the Quran are under Daily.',
   'duas.noFavorites': 'Tap the star on a dua',
+  'duas.noMatch': 'No dua has this in its title. Try fewer words.',
   'duas.noSuchDua': 'This dua is not in this build of the app.',
   'duas.quranCredit':
     "The ayat are given whole. English by Saheeh International; Urdu by Abul A'la Maududi.",
+  'duas.restart': 'Start from the beginning',
   'duas.source': 'Source: {source}',
   'duas.star': 'Add {title} to favorites',
   'duas.times': '{count} times',

@@ -10,6 +10,7 @@ export default {
   'duas.credit': 'متن اور ترجمہ: {collection}۔ کسی مطبوعہ نسخے سے مقابلہ نہیں کیا گیا۔',
   'duas.day': 'دن {day}',
   'duas.englishFollows': 'ماخذ میں انگریزی ترجمہ سطر بہ سطر نہیں، اس لیے وہ ہر حصے کے بعد آتا ہے۔',
+  'duas.filter': 'دعا کا نام تلاش کریں',
   'duas.fontSize': 'حروف کا سائز',
   'duas.group.afterPrayer': 'نماز کے بعد',
   'duas.group.eid': 'عیدین اور عرفہ',
@@ -41,8 +42,10 @@ export default {
   'duas.missing.ziyarat':
     'ایپ کے اس نسخے میں زیارات شامل نہیں۔ قرآنی دعائیں ”روزانہ“ میں موجود ہیں۔',
   'duas.noFavorites': 'کسی دعا کے ستارے کو دبائیں',
+  'duas.noMatch': 'اس نام کی کوئی دعا نہیں ملی۔ کم الفاظ لکھ کر دیکھیں۔',
   'duas.noSuchDua': 'یہ دعا ایپ کے اس نسخے میں شامل نہیں۔',
   'duas.quranCredit': 'آیات مکمل درج ہیں۔ اردو ترجمہ: ابو الاعلیٰ مودودی؛ انگریزی: صحیح انٹرنیشنل۔',
+  'duas.restart': 'شروع سے پڑھیں',
   'duas.source': 'حوالہ: {source}',
   'duas.star': '{title} کو پسندیدہ میں شامل کریں',
   'duas.times': '{count} بار',
