@@ -20,30 +20,28 @@ const rankOf = ({ name, minutesBefore }) =>
   (minutesBefore ? 2 : 0) + (PRAYER_NAMES.includes(name) ? 0 : 1);
 
 /**
- * Keeps alerts `gapMinutes` apart, the most important first. A tone that comes too shortly before
- * another alert moves earlier, and is left out if it has no room there. An azan never moves.
+ * Keeps alerts `gapMinutes` apart, the most important first. One that has no room comes as much
+ * earlier as it must, as a reminder. An azan moves only for a later prayer's in the same minute.
  */
 function spaced(alerts, gapMinutes) {
   const kept = [];
-  const minutesAfter = (alert, other) => (alert.at - other.at) / MINUTE_MS;
 
   function crowds(alert, other) {
-    const minutes = minutesAfter(alert, other);
+    const minutes = (alert.at - other.at) / MINUTE_MS;
     if (isAzan(alert)) return minutes === 0;
     return (
       minutes > -gapMinutes && minutes < Math.max(gapMinutes, isAzan(other) ? AZAN_MINUTES : 0)
     );
   }
 
-  for (const wanted of [...alerts].sort((a, b) => rankOf(a) - rankOf(b) || a.at - b.at)) {
-    const next = kept.find((other) => other.at > wanted.at && crowds(wanted, other));
-    const earlier = next ? gapMinutes + minutesAfter(wanted, next) : 0;
-    const alert = {
-      ...wanted,
-      at: wanted.at - earlier * MINUTE_MS,
-      minutesBefore: wanted.minutesBefore + earlier,
-    };
-    if (!kept.some((other) => crowds(alert, other))) kept.push(alert);
+  // The latest go first, so that a move changes only what comes before it.
+  for (const wanted of [...alerts].reverse().sort((a, b) => rankOf(a) - rankOf(b) || b.at - a.at)) {
+    const alert = { ...wanted };
+    while (kept.some((other) => crowds(alert, other))) {
+      alert.at -= MINUTE_MS;
+      alert.minutesBefore += 1;
+    }
+    kept.push(alert);
   }
   return kept.sort((a, b) => a.at - b.at);
 }
