@@ -5,6 +5,7 @@ import { Platform, StyleSheet, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import NoteEditor from './src/components/bookmarks/NoteEditor';
 import Direction from './src/components/Direction';
+import AwakeForQueue from './src/components/downloads/AwakeForQueue';
 import StorageNotice from './src/components/StorageNotice';
 import useTouches from './src/components/taps/useTouches';
 import Toast from './src/components/Toast';
@@ -61,6 +62,7 @@ export default function App() {
             ) : (
               <FailureScreen messageKey="storage.loadFailed" onRetry={loadStores} />
             )}
+            <AwakeForQueue />
             <NoteEditor />
             <StorageNotice />
             <Toast />

@@ -128,6 +128,14 @@ test('a pause outlasts a restart, and resumes from the stored bytes', async () =
   expect(server.startsOf(KEY)).toEqual([0, 120_000]);
 });
 
+test('a screen that shows no download stays on while the queue runs', async () => {
+  const { server } = await startHanging();
+  server.faults.set(KEY, ({ honest }) => hang(honest, 1));
+  await restartApp('/settings');
+  await waitFor(() => expect(server.startsOf(KEY)).toHaveLength(2));
+  expect(awakeTags.size).toBe(1);
+});
+
 test('a restarted app carries on by itself', async () => {
   const { server, expectDone } = await startHanging();
   await restartApp('/downloads');
