@@ -7,8 +7,8 @@ import AppText from '../AppText';
 import Banner from '../Banner';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
+import LongList from '../LongList';
 import ProgressBar from '../ProgressBar';
-import UnevenList from '../UnevenList';
 import HitCard from './HitCard';
 
 const ResultCard = memo(function ResultCard({ result, sought, position, language, onJump }) {
@@ -92,10 +92,11 @@ function ResultList({ results, language, onJump }) {
   const [openedAt] = useState(() => useSearch.getState().current ?? 0);
   const sought = useSearch((state) => state.sought);
   return (
-    <UnevenList
-      screenful={4}
+    <LongList
       data={results}
       firstIndex={openedAt}
+      // Better results arrive above the first, and must come into view.
+      maintainVisibleContentPosition={{ disabled: openedAt === 0 }}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
         <ResultCard
