@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { readRanges, readText } from '../services/files';
 import { paced } from '../services/pace';
 import { searchVolumes } from '../services/search/searchVolumes';
@@ -9,6 +10,8 @@ import { useShelf } from './shelf';
 
 /** An index of version 1 holds a volume's whole text, so only a few stay open. */
 const KEPT_INDEXES = 4;
+/** A phone reads a file at once, and a browser waits for another process. */
+const VOLUMES_AT_ONCE = Platform.OS === 'web' ? 12 : 1;
 
 /** A file that failed may be mended or fetched again under its name, so it is opened anew. */
 let openFile;
@@ -68,7 +71,12 @@ function openForSearch(volumeId) {
 
 /** Searches downloaded volumes: `searchVolumes` has the options. */
 export const searchShelf = (options) =>
-  searchVolumes({ ...options, openIndex: openForSearch, onDamaged: reportFailure });
+  searchVolumes({
+    ...options,
+    openIndex: openForSearch,
+    onDamaged: reportFailure,
+    atOnce: VOLUMES_AT_ONCE,
+  });
 
 /** The number anchor of the hadith or entry that a block is, which may have begun pages before. */
 async function numberOfBlock(index, page, at) {

@@ -26,15 +26,16 @@ function ignoreAbsence(error) {
 export const readText = (name) => askWorker('readText', name);
 
 /** A search reads each index several times in a row. A `File` is a snapshot, so it is not kept long. */
-const KEEP_FILE_MS = 250;
-let reading = null;
+const KEEP_FILE_MS = 1000;
+const filesBeingRead = new Map();
 
 /** Each request is a round trip to another process, so all the rising `ranges` are read as one. */
 export async function readRanges(name, ranges) {
-  if (reading?.name !== name || Date.now() > reading.until) {
-    reading = { name, file: openFile(name), until: Date.now() + KEEP_FILE_MS };
+  if (!filesBeingRead.has(name)) {
+    filesBeingRead.set(name, openFile(name));
+    setTimeout(() => filesBeingRead.delete(name), KEEP_FILE_MS);
   }
-  const file = await reading.file;
+  const file = await filesBeingRead.get(name);
   const first = ranges[0].start;
   const bytes = new Uint8Array(await file.slice(first, ranges.at(-1).end).arrayBuffer());
   return ranges.map(({ start, end }) => bytes.subarray(start - first, end - first));
@@ -63,7 +64,7 @@ export async function move(from, to) {
   const { folder, leaf } = await locate(to, { create: true });
   const file = await fileHandle(from);
   await afterReaders(() => file.move(folder, leaf));
-  reading = null;
+  filesBeingRead.delete(to);
   // Asks the browser not to evict the books when its disk runs low.
   navigator.storage.persist();
 }

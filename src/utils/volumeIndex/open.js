@@ -103,5 +103,7 @@ async function openSecondVersion(readParts, paced) {
  */
 export async function openIndex({ readRanges, readText, paced }) {
   const readParts = await openParts(readRanges);
-  return readParts ? openSecondVersion(readParts, paced) : openFirstVersion(await readText());
+  if (readParts) return openSecondVersion(readParts, paced);
+  const json = await readText();
+  return paced(() => openFirstVersion(json));
 }

@@ -43,6 +43,17 @@ test('a volume that cannot be searched is named with the reason, and the rest ar
   assert.equal(found[0].volumeId, 'second');
 });
 
+test('volumes that are read at once give the same results, in the same order', async () => {
+  const pagesFor = (at) =>
+    Array.from({ length: 9 + at }, (_, page) => (page % (at + 1) ? 'دار' : 'باب البيت'));
+  const files = Object.fromEntries(
+    [5, 0, 7, 2, 1, 6, 3].map((at) => [`v${at}`, indexBytes(pagesFor(at))]),
+  );
+  const last = async (atOnce) => (await reportsOf(files, 'باب البيت', { atOnce })).at(-1);
+  assert.equal((await last(1)).found.length, 7);
+  assert.deepEqual(await last(3), await last(1));
+});
+
 test('a stopped search reports nothing more, and calls no volume damaged', async () => {
   const onReport = (controller) => controller.abort();
   assert.equal((await reportsOf({ first, second }, 'باب', { onReport })).length, 1);
