@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
@@ -17,6 +16,7 @@ import Button from '../Button';
 import Hint from '../Hint';
 import BookCard from '../library/BookCard';
 import { DownloadSection, Filters } from '../library/filters';
+import LongList from '../LongList';
 import SectionTitle from '../SectionTitle';
 import usePassageRows from './usePassageRows';
 import useReferenceRows from './useReferenceRows';
@@ -102,8 +102,11 @@ function Findings({ books, query, section, tradition, onSection, onTradition }) 
     [books, section, tradition],
   );
   const references = useReferenceRows(query, books, tradition);
-  const passages = usePassageRows(query, shownBooks);
   const hasReference = references.length > 0;
+  // A reference is seldom the wording of a passage too, so that is searched for only on request.
+  const [wordsToSearch, searchWords] = useState(null);
+  const showsPassages = !hasReference || wordsToSearch === query;
+  const passages = usePassageRows(showsPassages ? query : '', shownBooks);
   const hasPassages = passages.count > 0;
   function onShowAll() {
     onSection('all');
@@ -115,14 +118,13 @@ function Findings({ books, query, section, tradition, onSection, onTradition }) 
     list.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
   }, [query, section, tradition]);
 
-  // A reference is seldom the wording of a passage too, so that search shows only if it is.
-  const showsPassages = hasPassages || !hasReference;
   const isFruitless = passages.isDone && !hasPassages && !hasReference && titles.length === 0;
   const rows = [
     { key: 'filters', Row: Filters, props: { books, tradition, onTradition } },
     ...references,
     ...titles,
-    ...(showsPassages ? passages.rows : []),
+    ...passages.rows,
+    !showsPassages && buttonRow('words', t('find.asWords'), () => searchWords(query)),
     isFruitless && passages.covered > 0 && hintRow('rewording', t('find.hint.words')),
     showsPassages && {
       key: 'download',
@@ -133,19 +135,17 @@ function Findings({ books, query, section, tradition, onSection, onTradition }) 
   ].filter(Boolean);
 
   return (
-    <View style={styles.fill}>
-      <FlashList
-        ref={list}
-        testID="findings"
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        contentContainerStyle={styles.content}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
-    </View>
+    <LongList
+      ref={list}
+      testID="findings"
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
   );
 }
 
@@ -154,7 +154,6 @@ export default memo(Findings);
 const styles = StyleSheet.create({
   titles: { flexDirection: 'row', marginHorizontal: -space.xs },
   title: { paddingHorizontal: space.xs },
-  fill: { flex: 1 },
   content: { paddingVertical: space.lg },
   row: { ...column, paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

@@ -128,6 +128,12 @@ describe('a reference', () => {
     expect(letter).toHaveTextContent(/Letter 53/);
   });
 
+  test('is searched for as words on request', async () => {
+    await find('Bukhari 6018');
+    await press(await screen.findByRole('button', { name: 'Search the text for these words' }));
+    await expectText('shelf-done', /No passage found.*in 7 of 7 works/);
+  });
+
   test('downloads just its volume, and then opens', async () => {
     await find('al-Kafi 2/84', { only: [] });
     await press('reading-download');

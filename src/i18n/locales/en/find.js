@@ -3,6 +3,7 @@ export default {
   'find.absent.ayahBefore': 'Has nothing on {number}. It begins at {nearest}.',
   'find.absent.number': 'Nothing in this edition is numbered {number}.',
   'find.absent.page': 'No page of this volume is printed {number}.',
+  'find.asWords': 'Search the text for these words',
   'find.badLink': 'This link’s hadith number is not a whole number.',
   'find.carryOn': 'Carry on',
   'find.chapter':

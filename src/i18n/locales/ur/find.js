@@ -3,6 +3,7 @@ export default {
   'find.absent.ayahBefore': 'اس میں آیت {number} پر کچھ نہیں۔ یہ آیت {nearest} سے شروع ہوتی ہے۔',
   'find.absent.number': 'اس ایڈیشن میں نمبر {number} موجود نہیں۔',
   'find.absent.page': 'اس جلد میں مطبوعہ صفحہ {number} موجود نہیں۔',
+  'find.asWords': 'یہ الفاظ متن میں تلاش کریں',
   'find.badLink': 'اس لنک میں حدیث کا نمبر درست عدد نہیں۔',
   'find.carryOn': 'جاری رکھیں',
   'find.chapter':
