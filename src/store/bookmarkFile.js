@@ -8,11 +8,12 @@ import {
 } from '../utils/bookmarks/file';
 import { mergeBookmarks } from '../utils/bookmarks/merge';
 import { useBookmarks } from './bookmarks';
+import { bookmarksWithWordings } from './following';
 
 /** Hands the user every bookmark in one file. Rejects if the file cannot be written. */
-export function exportBookmarks() {
+export async function exportBookmarks() {
   const name = `bookmarks-${new Date().toISOString().slice(0, 10)}.json`;
-  return shareJsonFile(name, writeBookmarksFile(useBookmarks.getState()));
+  return shareJsonFile(name, writeBookmarksFile(await bookmarksWithWordings()));
 }
 
 async function mergeFile(file) {

@@ -20,7 +20,8 @@ export const useBookmarks = createPersistedCollection({
 
 const recordOf = (volumeId) => useBookmarks.getState()[volumeId] ?? EMPTY_RECORD;
 
-function change(volumeId, changes, source) {
+/** Saves and removes marks, as `changeRecord` does. `source` replaces other fields of the record. */
+export function changeBookmarks(volumeId, changes, source) {
   const record = { ...recordOf(volumeId), ...source };
   // An Undo or a note can come after all data has been cleared.
   if (!record.volume && volumeId !== QURAN_ID) return;
@@ -29,27 +30,42 @@ function change(volumeId, changes, source) {
 
 function add(volumeId, place, source) {
   const mark = newMark({ ...place, note: '', createdAt: Date.now() });
-  change(volumeId, { saved: [mark] }, source);
+  changeBookmarks(volumeId, { saved: [mark] }, source);
   return mark;
 }
 
-export function addPageBookmark({ book, volume, page, label }) {
-  const place = { page, label: label ?? null, sha256: volume.sha256 };
-  return add(volume.id, place, { book: withoutVolumes(book), volume });
+/** Has a volume's printed numbers taken afresh, for a bookmark that may have missed them. */
+const UNLABELLED = { labelledBy: undefined };
+
+/** Bookmarks a `page`, or with `line`, `passage` and `wording` marks a passage that starts on it. */
+export function addBookmark({ book, volume, label, ...place }) {
+  const source = { book: withoutVolumes(book), volume, ...(!label && UNLABELLED) };
+  return add(volume.id, { ...place, label: label ?? null, sha256: volume.sha256 }, source);
 }
 
-export function saveNote(volumeId, mark, note) {
-  change(volumeId, { saved: [{ ...mark, note: note.trim() }] });
+/** A bookmark as it is now, `{ volumeId, mark }`: an update may have moved it to another volume. */
+export function findBookmark(markId) {
+  for (const [volumeId, { marks }] of Object.entries(useBookmarks.getState())) {
+    const mark = marks.find(({ id }) => id === markId);
+    if (mark) return { volumeId, mark };
+  }
+  return undefined;
 }
 
-const restore = ({ volumeId, mark }) => change(volumeId, { saved: [mark] });
+export function saveNote(editing, note) {
+  const { volumeId, mark } = findBookmark(editing.mark.id) ?? editing;
+  changeBookmarks(volumeId, { saved: [{ ...mark, note: note.trim() }] });
+}
+
+const restore = ({ volumeId, mark }) =>
+  changeBookmarks(volumeId, { saved: [mark] }, mark.page && UNLABELLED);
 
 const offerToRestore = (removals) =>
   offerUndo('bookmarks', removals, say('bookmarks.removed', { count: removals.length }), restore);
 
 /** Undo restores every bookmark removed in a row, so a second removal costs no earlier note. */
 export function removeBookmarks(volumeId, marks) {
-  change(volumeId, { removed: marks });
+  changeBookmarks(volumeId, { removed: marks });
   offerToRestore([...undoableItems('bookmarks'), ...marks.map((mark) => ({ volumeId, mark }))]);
 }
 

@@ -5,7 +5,7 @@ import { createPersistedCollection } from './persistence/stores';
 export const MAX_PRINTED = 99_999;
 
 /** "This page is printed N", by volume id, for files that bring no printed numbers. */
-const useNumbering = createPersistedCollection({
+export const useNumbering = createPersistedCollection({
   name: 'numbering',
   schema: v.object({ sha256: v.string(), page: wholeNumber(1), printed: wholeNumber(1) }),
 });

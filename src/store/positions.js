@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { followingFields } from '../utils/bookmarks/following';
 import { wholeNumber } from '../utils/wholeNumber';
 import { createPersistedCollection } from './persistence/stores';
 
@@ -7,8 +8,8 @@ export const usePositions = createPersistedCollection({
   name: 'position',
   schema: v.object({
     page: wholeNumber(1),
-    /** Where on the page the text view was. */
-    line: v.optional(v.object({ block: wholeNumber(0), offset: wholeNumber(0) })),
+    /** Its `line` is where on the page the text view was. */
+    ...followingFields,
     sha256: v.string(),
     label: v.nullable(v.string()),
     updatedAt: v.number(),
@@ -22,5 +23,8 @@ export function savedPlaceIn(volume) {
 }
 
 export function savePosition(volume, { line, ...position }) {
-  usePositions.put(volume.id, { ...position, ...(line && { line }), sha256: volume.sha256 });
+  // An update may have just taken the wording, which holds for as long as the page does.
+  const { page, wording } = savedPlaceIn(volume) ?? {};
+  const kept = { ...(line && { line }), ...(wording && page === position.page && { wording }) };
+  usePositions.put(volume.id, { ...position, ...kept, sha256: volume.sha256 });
 }

@@ -12,6 +12,7 @@ import {
   useJobs,
   useQueueConditions,
 } from './downloads';
+import { startFollowing } from './following';
 import { useNetwork } from './network';
 
 const isLeading = () => useQueueConditions.getState().leading;
@@ -54,6 +55,7 @@ function onCatalogChange(now, before) {
 export function startLibrary() {
   const session = new AbortController();
   const stops = [
+    startFollowing(),
     downloader.start(),
     shareProgress(),
     useNetwork.subscribe(onNetworkChange),

@@ -1,5 +1,5 @@
 import { useT } from '../../i18n';
-import { addPageBookmark, removeBookmarks, restoreJustRemoved } from '../../store/bookmarks';
+import { addBookmark, removeBookmarks, restoreJustRemoved } from '../../store/bookmarks';
 import { editNote } from '../../store/noteEditor';
 import { showToast } from '../../store/toast';
 import IconButton from '../IconButton';
@@ -10,15 +10,14 @@ export default function BookmarkToggle({ book, volume, page, label }) {
   const t = useT();
   const volumeId = volume.id;
   const marks = useVolumeMarks(volume)
-    .filter((placed) => placed.page === page)
+    .filter((placed) => placed.page === page && !placed.mark.passage)
     .map(({ mark }) => mark);
   const isMarked = marks.length > 0;
 
   function add() {
-    const isHere = (mark) =>
-      mark.sha256 === volume.sha256 || !mark.label ? mark.page === page : mark.label === label;
+    const isHere = (mark) => mark.page === page && !mark.passage;
     if (restoreJustRemoved(volumeId, isHere)) return;
-    const mark = addPageBookmark({ book, volume, page, label });
+    const mark = addBookmark({ book, volume, page, label });
     showToast(t('bookmarks.added'), {
       label: t('bookmarks.addNote'),
       onPress: () => editNote(volumeId, mark.id),

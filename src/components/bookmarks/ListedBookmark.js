@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useT } from '../../i18n';
+import { findBookmark } from '../../store/bookmarks';
+import { settlePlaces } from '../../store/following';
 import { useShelf } from '../../store/shelf';
 import { showToast } from '../../store/toast';
-import { openVolumeIndex } from '../../store/volumeIndex';
 import { followPlace } from '../../utils/reader/place';
 import useOpenReader from '../books/useOpenReader';
 import BookmarkCard from './BookmarkCard';
@@ -19,10 +20,12 @@ function ListedBookmark({ volumeId, mark }) {
   async function open() {
     if (mark.surah) return navigation.navigate('Surah', { surah: mark.surah, ayah: mark.ayah });
     if (!sha256) return showToast(t('bookmarks.downloadFirst'));
-    const index = mark.sha256 === sha256 ? null : await openVolumeIndex(volumeId);
-    const { page, fromEarlierFile } = followPlace(mark, { ...volume, labels: index?.labels });
+    if (mark.sha256 !== sha256) await settlePlaces(volumeId);
+    const found = findBookmark(mark.id) ?? { volumeId, mark };
+    const file = useShelf.getState()[found.volumeId]?.volume ?? volume;
+    const { page, fromEarlierFile } = followPlace(found.mark, file);
     if (fromEarlierFile) showToast(t('bookmarks.earlierFileOpened'));
-    return openReader(volumeId, { page });
+    return openReader(found.volumeId, { page, ...(!fromEarlierFile && found.mark.line) });
   }
 
   function detail() {

@@ -16,7 +16,7 @@ function NoteDialog({ volumeId, mark, onClose }) {
   const excess = length - MAX_NOTE_LENGTH;
 
   function save() {
-    saveNote(volumeId, mark, note);
+    saveNote({ volumeId, mark }, note);
     onClose();
   }
 

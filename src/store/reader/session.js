@@ -10,6 +10,7 @@ import { visitAfterTurn } from '../../utils/reader/target';
 import { parsePage } from '../../utils/reader/typedPage';
 import { findVolume } from '../books';
 import { setPageCount } from '../downloads';
+import { settlePlaces } from '../following';
 import { numberingOf, saveNumbering } from '../numbering';
 import { savedPlaceIn, savePosition, usePositions } from '../positions';
 import { locate } from '../references';
@@ -94,8 +95,10 @@ export function createSession({ stored, target, sitting }) {
     barsShown: true,
     /** The heights of what floats over the page while the bars are shown. */
     covers: { topBar: 0, cards: 0, bottomBar: 0 },
-    /** 'drawer', 'display', 'volumes', 'numbering' or null. */
+    /** 'drawer', 'display', 'volumes', 'numbering', 'quote' or null. */
     overlay: null,
+    /** What the quote's dialog shows: see quote.js. */
+    quote: null,
     webLink: null,
   }));
 }
@@ -205,10 +208,12 @@ async function referencedPlace(session) {
 }
 
 async function followedPlace({ id, sha256, pageCount }) {
+  await settlePlaces(id);
   const saved = usePositions.getState()[id];
   if (!saved) return { page: 1 };
-  const index = await openVolumeIndex(id);
-  return followPlace(saved, { sha256, labels: index?.labels, pageCount });
+  const { page, line = null, label } = saved;
+  if (saved.sha256 !== sha256) return followPlace(saved, { sha256, pageCount });
+  return { page, line, label };
 }
 
 /**

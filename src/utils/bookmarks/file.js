@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { bookSchema, QURAN_ID, volumeSchema } from '../library/catalog.js';
 import { wholeNumber } from '../wholeNumber.js';
+import { lineSchema, passageSchema, wordingSchema } from './following.js';
 import { MAX_NOTE_LENGTH, noteLength } from './record.js';
 
 const FORMAT = 'islamic-prayer-library/bookmarks';
@@ -24,6 +25,9 @@ const pageFields = {
   page: wholeNumber(1, 1e9),
   label: v.nullish(name, null),
   sha256: volumeSchema.entries.sha256,
+  line: v.optional(lineSchema),
+  passage: v.optional(passageSchema),
+  wording: v.optional(wordingSchema),
 };
 const ayahFields = { surah: wholeNumber(1, 114), ayah: wholeNumber(1, 286), surahName: name };
 
@@ -45,7 +49,7 @@ const fileSchema = v.object({
 });
 
 const exported = (marks) =>
-  marks.map(({ id, updatedAt, createdAt, ...fields }) => ({
+  marks.map(({ id, updatedAt, soughtIn, createdAt, ...fields }) => ({
     ...fields,
     createdAt: new Date(createdAt).toISOString(),
   }));

@@ -3,7 +3,10 @@ import { compileQuery } from '../search/pattern.js';
 import { wordsOf } from '../text/normalize.js';
 
 const positionOf = ({ surah, ayah, page }) => (surah ? surah * 1000 + ayah : page);
-const byPlace = (a, b) => positionOf(a) - positionOf(b) || a.createdAt - b.createdAt;
+const depthOf = ({ line }) => (line ? line.block * 1e6 + line.offset : 0);
+
+export const byPlace = (a, b) =>
+  positionOf(a) - positionOf(b) || depthOf(a) - depthOf(b) || a.createdAt - b.createdAt;
 
 /**
  * The records as books, the one with the newest bookmark first: `{ key, book, parts }`, where a part
@@ -44,7 +47,7 @@ export function listRows(groups, query, nameOf) {
       heading.count += shown.length;
       if (volume) rows.push({ type: 'volume', key: `volume/${volumeId}`, book, volume });
       for (const mark of shown) {
-        rows.push({ type: 'mark', key: String(mark.id), volumeId, volume, mark });
+        rows.push({ type: 'mark', key: `${volumeId}/${mark.id}`, volumeId, volume, mark });
       }
     }
   }

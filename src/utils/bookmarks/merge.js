@@ -1,14 +1,29 @@
 import { QURAN_ID } from '../library/catalog.js';
 import { ImportRefusal } from './file.js';
-import { changeRecord, EMPTY_RECORD, newMark } from './record.js';
+import { changeRecord, EMPTY_RECORD, newMark, ROOM_MEGABYTES, roomIn } from './record.js';
 
-/** Android gives the app 6 MB of records in all, and 2 MB for one. */
-const ROOM_MEGABYTES = { all: 4, oneVolume: 1.5 };
+const placeOf = ({ surah, ayah, sha256, page, passage }) =>
+  surah ? `${surah}:${ayah}` : `${sha256}:${page}:${passage?.words ?? ''}`;
 
-const placeOf = ({ surah, ayah, sha256, page }) =>
-  surah ? `${surah}:${ayah}` : `${sha256}:${page}`;
+const plainNote = (note) => note.normalize().replace(/\s+/g, ' ');
 
-const wordingOf = (note) => note.normalize().replace(/\s+/g, ' ');
+/** Whether a bookmark is one of `records` as it was in another file. Its time of making tells. */
+function knownFromOtherFiles(records) {
+  const byTime = new Map();
+  for (const { book, marks } of Object.values(records)) {
+    for (const mark of marks) {
+      const key = `${book?.id} ${mark.createdAt}`;
+      if (!byTime.has(key)) byTime.set(key, new Map());
+      byTime
+        .get(key)
+        .set(mark.sha256, (byTime.get(key).get(mark.sha256) ?? new Set()).add(mark.note));
+    }
+  }
+  return (book, { createdAt, sha256, note }) =>
+    [...(byTime.get(`${book.id} ${createdAt}`) ?? [])].some(
+      ([file, notes]) => file !== sha256 && (!note || notes.has(note)),
+    );
+}
 
 /**
  * The marks to save so that `marks` holds everything in `incoming`. A place keeps one bookmark for
@@ -23,28 +38,23 @@ function newsAmong(incoming, marks) {
     return places.get(placeOf(mark));
   }
 
-  marks.forEach((mark) => placeFor(mark).set(wordingOf(mark.note), mark));
+  marks.forEach((mark) => placeFor(mark).set(plainNote(mark.note), mark));
   for (const bookmark of incoming) {
     const byNote = placeFor(bookmark);
-    const wording = wordingOf(bookmark.note);
-    if (wording ? byNote.has(wording) : byNote.size > 0) continue;
+    const note = plainNote(bookmark.note);
+    if (note ? byNote.has(note) : byNote.size > 0) continue;
     const bare = byNote.get('');
     const mark = bare ? { ...bare, note: bookmark.note } : newMark(bookmark);
     byNote.delete('');
-    byNote.set(wording, mark);
+    byNote.set(note, mark);
     saved.set(mark.id, mark);
   }
   return [...saved.values()];
 }
 
-const megabytesOf = (record) => new TextEncoder().encode(JSON.stringify(record)).length / 1e6;
-
 function assertRoom(records) {
-  const sizes = records.map(megabytesOf);
-  const total = sizes.reduce((sum, size) => sum + size, 0);
-  if (total > ROOM_MEGABYTES.all || sizes.some((size) => size > ROOM_MEGABYTES.oneVolume)) {
-    throw new ImportRefusal('noRoom', ROOM_MEGABYTES);
-  }
+  const { all, each } = roomIn(records);
+  if (Math.min(all, ...each.values()) < 0) throw new ImportRefusal('noRoom', ROOM_MEGABYTES);
 }
 
 /**
@@ -53,10 +63,11 @@ function assertRoom(records) {
  */
 export function mergeBookmarks(records, { volumes, quran }, now) {
   const incoming = new Map([[QURAN_ID, { lists: [quran] }]]);
+  const isKnown = knownFromOtherFiles(records);
   for (const { bookmarks, ...source } of volumes) {
     const id = source.volume.id;
     if (!incoming.has(id)) incoming.set(id, { source, lists: [] });
-    incoming.get(id).lists.push(bookmarks);
+    incoming.get(id).lists.push(bookmarks.filter((mark) => !isKnown(source.book, mark)));
   }
 
   const existing = new Map(Object.entries(records));
@@ -66,9 +77,10 @@ export function mergeBookmarks(records, { volumes, quran }, now) {
     const record = existing.get(id) ?? { ...source, ...EMPTY_RECORD };
     const saved = newsAmong(lists.flat(), record.marks);
     if (saved.length === 0) continue;
-    changed.set(id, changeRecord(record, { saved }, now));
+    const { labelledBy, ...unlabelled } = record;
+    changed.set(id, changeRecord(unlabelled, { saved }, now));
     count += saved.length;
   }
-  if (count > 0) assertRoom([...new Map([...existing, ...changed]).values()]);
+  if (count > 0) assertRoom(Object.fromEntries([...existing, ...changed]));
   return { changed, count };
 }

@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { sumOf } from '../numbers.js';
+import { followingFields, passageSchema } from './following.js';
 
 export const MAX_NOTE_LENGTH = 200;
 /** A removal is remembered only so that another tab cannot bring the bookmark back. */
@@ -29,12 +31,34 @@ const sourceFields = {
 export const recordSchema = v.union([
   v.object({
     ...sourceFields,
-    ...marksOf({ page: v.number(), label: v.nullable(v.string()), sha256: v.string() }),
+    /** Where the printed numbers were last taken from: an index, or a numbering by hand. */
+    labelledBy: v.optional(v.object({ index: v.string(), lead: v.optional(v.number()) })),
+    ...marksOf({
+      page: v.number(),
+      label: v.nullable(v.string()),
+      sha256: v.string(),
+      passage: v.optional(passageSchema),
+      ...followingFields,
+    }),
   }),
   v.strictObject(marksOf({ surah: v.number(), ayah: v.number(), surahName: v.string() })),
 ]);
 
 export const EMPTY_RECORD = { marks: [], removed: [] };
+
+/** Android gives the app 6 MB of records in all, and 2 MB for one. */
+export const ROOM_MEGABYTES = { all: 4, oneVolume: 1.5 };
+
+const bytesOf = (record) => new TextEncoder().encode(JSON.stringify(record)).length;
+
+/** How many bytes can be added to all `records` together, and to `each` by its id. */
+export function roomIn(records) {
+  const sizes = Object.entries(records).map(([id, record]) => [id, bytesOf(record)]);
+  return {
+    all: ROOM_MEGABYTES.all * 1e6 - sumOf(sizes, ([, size]) => size),
+    each: new Map(sizes.map(([id, size]) => [id, ROOM_MEGABYTES.oneVolume * 1e6 - size])),
+  };
+}
 
 /** Ids are random, as two tabs cannot share a counter. */
 export const newMark = (fields) => ({ id: Math.floor(Math.random() * 2 ** 48), ...fields });
