@@ -12,7 +12,6 @@ import Toast from './src/components/Toast';
 import { isRtlLanguage, LanguageContext } from './src/i18n';
 import AppNavigator from './src/navigation/AppNavigator';
 import FailureScreen from './src/screens/FailureScreen';
-import { startDuas } from './src/store/duas';
 import { startCalendar } from './src/store/hijri';
 import { loadStores, startStores, useStorageStatus } from './src/store/persistence/records';
 import { useSettings } from './src/store/settings';
@@ -34,7 +33,7 @@ export default function App() {
 
   useEffect(() => {
     if (phase !== 'ready') return undefined;
-    const stops = [startLibrary(), startPrayer(), startCalendar(), startDuas()];
+    const stops = [startLibrary(), startPrayer(), startCalendar()];
     return () => stops.forEach((stop) => stop());
   }, [phase]);
 

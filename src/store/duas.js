@@ -38,12 +38,11 @@ export const useDuaOptions = createPersistedStore({
   defaults: { fontSize: 26, en: null, ur: null },
 });
 
-/** Choosing a translation language undoes the toggles. Returns a function that stops it. */
-export const startDuas = () =>
-  useSettings.subscribe((settings, before) => {
-    if (settings.translationLang === before.translationLang) return;
-    useDuaOptions.setState({ en: null, ur: null });
-  });
+/** Sets the translation language, and has the duas follow it again. */
+export function chooseTranslationLanguage(translationLang) {
+  useSettings.setState({ translationLang });
+  useDuaOptions.setState({ en: null, ur: null });
+}
 
 /**
  * Which translations of a dua show, and a function that toggles one. English stands in for Urdu

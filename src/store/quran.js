@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { TRANSLATIONS } from '../data/textCredits';
 import { wholeNumber } from '../utils/wholeNumber';
+import { chooseTranslationLanguage } from './duas';
 import { createPersistedStore } from './persistence/stores';
 import { useSettings } from './settings';
 
@@ -38,7 +39,7 @@ export function chooseTranslation(id) {
   useQuranOptions.setState((state) => ({
     translations: { ...state.translations, [language]: id },
   }));
-  useSettings.setState({ translationLang: language });
+  if (language !== useSettings.getState().translationLang) chooseTranslationLanguage(language);
 }
 
 export function saveQuranPosition(surah, ayah) {

@@ -1,4 +1,5 @@
 import { useT } from '../../i18n';
+import { chooseTranslationLanguage } from '../../store/duas';
 import { LANGUAGES, THEMES, useSettings } from '../../store/settings';
 import CardGroup from '../CardGroup';
 import ChipGroup from '../ChipGroup';
@@ -28,7 +29,10 @@ export default function SettingChoice({ name, cards }) {
     label: t(`settings.${name}`),
     options: OPTIONS[name](t).map((option) => ({ ...option, testID: `${name}-${option.value}` })),
     value: useSettings((state) => state[name]),
-    onChange: (value) => useSettings.setState({ [name]: value }),
+    onChange:
+      name === 'translationLang'
+        ? chooseTranslationLanguage
+        : (value) => useSettings.setState({ [name]: value }),
   };
   return cards ? <CardGroup {...choice} /> : <ChipGroup fill {...choice} />;
 }

@@ -3,7 +3,6 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as texts from '../../../src/services/texts';
 import { useDuaPlaces } from '../../../src/store/duas';
 import { useQuranPosition } from '../../../src/store/quran';
-import { useSettings } from '../../../src/store/settings';
 import { settingsRecord } from '../../support/records';
 import { bundledDua, bundledSurah, hasAllDuas, readGenerated } from '../../support/texts';
 import { launchApp, restartApp, seedRecords } from '../support/app';
@@ -188,18 +187,16 @@ describe('the duas', () => {
     },
   );
 
-  test('choosing a translation language undoes the toggles', async () => {
-    await launchApp('/duas/quran-both-worlds');
-    await press('English', 'checkbox');
-    expect(screen.queryByText(line.english)).toBeNull();
-    act(() => useSettings.setState({ translationLang: 'ur' }));
-    await press('English', 'checkbox');
-    expect(screen.getByText(line.urdu)).toBeOnTheScreen();
-    await press('Urdu', 'checkbox');
-    act(() => useSettings.setState({ translationLang: 'en' }));
-    act(() => useSettings.setState({ translationLang: 'ur' }));
-    expect(screen.getByText(line.urdu)).toBeOnTheScreen();
-    expect(screen.queryByText(line.english)).toBeNull();
+  test.each([
+    ['en', line.english, line.urdu],
+    ['ur', line.urdu, line.english],
+  ])('choosing %s in Settings undoes the toggles', async (language, shown, hidden) => {
+    seedRecords({ duaOptions: { fontSize: 26, en: language !== 'en', ur: language !== 'ur' } });
+    await launchApp('/settings');
+    fireEvent.press(await screen.findByTestId(`translationLang-${language}`));
+    await restartApp('/duas/quran-both-worlds');
+    expect(await screen.findByText(shown)).toBeOnTheScreen();
+    expect(screen.queryByText(hidden)).toBeNull();
   });
 
   withAllDuas('no toggle in one dua takes the English from a dua without Urdu', async () => {
