@@ -25,20 +25,31 @@ function ignoreAbsence(error) {
 /** Decoding a volume's text would hold up the page for longer than a frame. */
 export const readText = (name) => askWorker('readText', name);
 
-/** A search reads each index several times in a row. A `File` is a snapshot, so it is not kept long. */
-const KEEP_FILE_MS = 1000;
+// Each read is a round trip to another process, and a search makes several near the start of each
+// index. So that start is read at once and kept a moment, which is as long as a snapshot is safe.
+const OPENING = { bytes: 384_000, keptMs: 1000, most: 16 };
 const filesBeingRead = new Map();
 
-/** Each request is a round trip to another process, so all the rising `ranges` are read as one. */
+const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
+
+async function beginReading(name) {
+  const file = await openFile(name);
+  return { file, opening: await bytesOf(file.slice(0, OPENING.bytes)) };
+}
+
 export async function readRanges(name, ranges) {
   if (!filesBeingRead.has(name)) {
-    filesBeingRead.set(name, openFile(name));
-    setTimeout(() => filesBeingRead.delete(name), KEEP_FILE_MS);
+    if (filesBeingRead.size >= OPENING.most)
+      filesBeingRead.delete(filesBeingRead.keys().next().value);
+    filesBeingRead.set(name, beginReading(name));
+    setTimeout(() => filesBeingRead.delete(name), OPENING.keptMs);
   }
-  const file = await filesBeingRead.get(name);
-  const first = ranges[0].start;
-  const bytes = new Uint8Array(await file.slice(first, ranges.at(-1).end).arrayBuffer());
-  return ranges.map(({ start, end }) => bytes.subarray(start - first, end - first));
+  const { file, opening } = await filesBeingRead.get(name);
+  return Promise.all(
+    ranges.map(({ start, end }) =>
+      end <= OPENING.bytes ? opening.slice(start, end) : bytesOf(file.slice(start, end)),
+    ),
+  );
 }
 
 export async function writeText(name, text) {
