@@ -4,6 +4,7 @@ import Pdf from 'react-native-pdf';
 import { PAGE_SURROUND } from '../../theme/papers';
 import { createNativeSession } from './native/session';
 import Paper from './Paper';
+import Trim from './Trim';
 import { usePageEvents } from './usePageEvents';
 
 /**
@@ -12,11 +13,15 @@ import { usePageEvents } from './usePageEvents';
  */
 export default function PdfView({ ref, paper, ...props }) {
   const { emit, isOpening } = usePageEvents(props);
-  const [{ pdfProps, frameProps, goToPage }] = useState(() => createNativeSession(props, emit));
+  const [{ pdfProps, onResize, onTouch, goToPage }] = useState(() =>
+    createNativeSession(props, emit),
+  );
   useImperativeHandle(ref, () => ({ goToPage }), [goToPage]);
   return (
-    <Paper paper={paper} opening={isOpening} {...frameProps}>
-      <Pdf {...pdfProps} style={styles.pdf} />
+    <Paper paper={paper} opening={isOpening} onTouchStart={onTouch}>
+      <Trim trim={props.trim} slides={props.mode !== 'paged'} onLayout={onResize}>
+        <Pdf {...pdfProps} style={styles.pdf} />
+      </Trim>
     </Paper>
   );
 }

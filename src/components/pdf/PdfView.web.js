@@ -1,6 +1,7 @@
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Paper from './Paper';
+import Trim from './Trim';
 import { usePageEvents } from './usePageEvents';
 import { createViewer } from './web/viewer';
 
@@ -19,7 +20,9 @@ export default function PdfView({ ref, paper, ...props }) {
 
   return (
     <Paper paper={paper} opening={isOpening}>
-      <View ref={surface} style={styles.surface} />
+      <Trim trim={props.trim} slides={props.mode !== 'paged'}>
+        <View ref={surface} style={styles.surface} />
+      </Trim>
     </Paper>
   );
 }

@@ -1,13 +1,20 @@
 import { useLayoutEffect, useState } from 'react';
 import { isSecondTap } from '../taps/guard';
+import { keptWidth } from './limits';
 
 function createEmitter(onOpened) {
   let callbacks = {};
+
+  /** An engine counts across its own view, which a trim has made wider than what is seen. */
+  function tap({ x, y }) {
+    const { trim = 0, onTap } = callbacks;
+    if (!isSecondTap()) onTap?.({ x: (x - trim) / keptWidth(trim), y });
+  }
+
   return {
     emit(name, ...args) {
-      if (name === 'onTap' && isSecondTap()) return;
       if (name === 'onShown' || name === 'onError') onOpened();
-      callbacks[name]?.(...args);
+      (name === 'onTap' ? tap : callbacks[name])?.(...args);
     },
     follow(props) {
       callbacks = props;

@@ -126,6 +126,12 @@ export function settleOpening(session) {
   }
 }
 
+/** Turns on by `step` pages, as a swipe would: it is no jump, and leaves no step in the history. */
+export function turnPage(session, step) {
+  const { view, page, pageCount, isLoaded } = session.getState();
+  if (isLoaded && page + step >= 1 && page + step <= pageCount) view?.goToPage(page + step);
+}
+
 export function noteLinkJump(session, page) {
   const label = labelAt(session.getState().labels, page);
   remember(session, { ...currentPlace(session), page, line: null, label });

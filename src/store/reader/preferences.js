@@ -48,7 +48,10 @@ export const setSpacing = (spacing) => useTextLook.setState({ spacing });
 
 export const setShowsVowels = (showsVowels) => useTextLook.setState({ showsVowels });
 
-const DEFAULT_LAYOUT = { view: 'pdf', mode: 'scroll', zoom: 1 };
+/** In percent of a page's width, at each side. */
+export const MAX_TRIM = 20;
+
+const DEFAULT_LAYOUT = { view: 'pdf', mode: 'scroll', zoom: 1, trim: 0 };
 
 const useLayouts = createPersistedCollection({
   name: 'bookLayout',
@@ -56,8 +59,9 @@ const useLayouts = createPersistedCollection({
     view: v.picklist(['pdf', 'text']),
     mode: v.picklist(MODES),
     zoom: v.pipe(v.number(), v.gtValue(0)),
+    trim: wholeNumber(0, MAX_TRIM),
   }),
-  defaults: { view: 'pdf' },
+  defaults: { view: 'pdf', trim: 0 },
 });
 
 export const layoutOf = (bookId) => useLayouts.getState()[bookId] ?? DEFAULT_LAYOUT;
@@ -67,6 +71,14 @@ export const useMode = (bookId) =>
 
 export const useChosenView = (bookId) =>
   useLayouts((layouts) => (layouts[bookId] ?? DEFAULT_LAYOUT).view);
+
+export const useTrim = (bookId) =>
+  useLayouts((layouts) => (layouts[bookId] ?? DEFAULT_LAYOUT).trim);
+
+/** A pinch back out seldom ends on exactly 1. */
+export const useIsZoomed = (bookId) => useLayouts((layouts) => layouts[bookId]?.zoom > 1.02);
+
+export const setTrim = (bookId, trim) => useLayouts.put(bookId, { ...layoutOf(bookId), trim });
 
 export const chooseView = (bookId, view) => useLayouts.put(bookId, { ...layoutOf(bookId), view });
 

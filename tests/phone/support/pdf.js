@@ -7,8 +7,8 @@ export { pdfDevice };
 /** The page of the file that the native view shows. */
 export const shownPage = () => pdfDevice.view?.shownPage;
 
-const fire = (name, nativeEvent) =>
-  fireEvent(screen.getByTestId('page-view', { includeHiddenElements: true }), name, {
+const fire = (name, nativeEvent, testID = 'page-view') =>
+  fireEvent(screen.getByTestId(testID, { includeHiddenElements: true }), name, {
     nativeEvent,
   });
 
@@ -38,12 +38,13 @@ export const tapWebLink = (url) => tapPage({ url });
 
 export const tapPageLink = (page) => tapPage({ page });
 
-export async function rotatePhone() {
+export async function resizeView(size) {
   await pdfLoaded();
-  const size = { width: 844, height: 390 };
-  fire('layout', { layout: { x: 0, y: 0, ...size } });
+  fire('layout', { layout: { x: 0, y: 0, ...size } }, 'page-trim');
   await act(async () => pdfDevice.view.resize(size));
 }
+
+export const rotatePhone = () => resizeView({ width: 844, height: 390 });
 
 export async function returnFromAnotherScreen() {
   await pdfLoaded();

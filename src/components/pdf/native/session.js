@@ -83,13 +83,10 @@ export function createNativeSession({ localPath, initialPage, initialZoom, mode,
     },
   };
 
-  const frameProps = {
-    onLayout({ nativeEvent }) {
-      frame = nativeEvent.layout;
-      pages.resized();
-    },
-    onTouchStart: pages.touched,
-  };
+  function onResize({ nativeEvent }) {
+    frame = nativeEvent.layout;
+    pages.resized();
+  }
 
-  return { pdfProps, frameProps, goToPage: pages.goTo };
+  return { pdfProps, onResize, onTouch: pages.touched, goToPage: pages.goTo };
 }

@@ -3,13 +3,16 @@ import { useT } from '../../../i18n';
 import {
   choosePaper,
   chooseView,
+  MAX_TRIM,
   MIN_BRIGHTNESS,
   MODES,
   setBrightness,
   setMode,
+  setTrim,
   useMode,
   usePaper,
   useReaderLook,
+  useTrim,
 } from '../../../store/reader/preferences';
 import { mayHaveLabels, openOverlay } from '../../../store/reader/session';
 import { radius, space, ThemeContext, TOUCH_TARGET, useColors } from '../../../theme';
@@ -66,7 +69,7 @@ function BrightnessSlider() {
   const t = useT();
   const brightness = useReaderLook((look) => look.brightness);
   return (
-    <View style={styles.brightness}>
+    <View style={styles.sliderRow}>
       <Icon name="sunny-outline" size={16} tone="muted" />
       <Slider
         testID="brightness"
@@ -80,6 +83,32 @@ function BrightnessSlider() {
         style={styles.slider}
       />
       <Icon name="sunny-outline" size={24} tone="muted" />
+    </View>
+  );
+}
+
+function TrimSlider({ bookId }) {
+  const t = useT();
+  const trim = useTrim(bookId);
+  const valueText = trim > 0 ? `${trim}%` : t('reader.trim.off');
+  return (
+    <View style={styles.sliderRow}>
+      <AppText variant="detail" style={styles.trimName}>
+        {t('reader.trim')}
+      </AppText>
+      <Slider
+        testID="trim"
+        label={t('reader.trim')}
+        valueText={valueText}
+        value={trim}
+        min={0}
+        max={MAX_TRIM}
+        onChange={(chosen) => setTrim(bookId, chosen)}
+        style={styles.slider}
+      />
+      <AppText variant="detail" tone="muted" align="end" style={styles.trimValue}>
+        {valueText}
+      </AppText>
     </View>
   );
 }
@@ -102,6 +131,7 @@ export default function DisplayPanel() {
         {showsText ? <TextControls /> : null}
         <PaperSwatches />
         <BrightnessSlider />
+        {showsText ? null : <TrimSlider bookId={bookId} />}
         {showsText ? null : (
           <ChipGroup
             label={t('reader.mode')}
@@ -148,8 +178,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  brightness: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  sliderRow: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   slider: { flex: 1 },
+  trimName: { maxWidth: '35%' },
+  trimValue: { minWidth: 30 },
   content: { padding: space.lg, gap: space.sm },
   modes: { justifyContent: 'center' },
   link: { paddingHorizontal: 0, marginBottom: -space.sm },

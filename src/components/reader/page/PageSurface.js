@@ -2,8 +2,15 @@ import { memo, useCallback, useEffect, useState } from 'react';
 import { Animated, Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../../i18n';
-import { noteLinkJump } from '../../../store/reader/jumps';
-import { layoutOf, setZoom, useMode, usePaper } from '../../../store/reader/preferences';
+import { noteLinkJump, turnPage } from '../../../store/reader/jumps';
+import {
+  layoutOf,
+  setZoom,
+  useIsZoomed,
+  useMode,
+  usePaper,
+  useTrim,
+} from '../../../store/reader/preferences';
 import {
   askAboutLink,
   attachView,
@@ -20,10 +27,12 @@ import { PAPERS } from '../../../theme/papers';
 import { clearanceOf } from '../../../utils/reader/clearance';
 import { readsRightToLeft } from '../../../utils/reader/direction';
 import PageRibbon from '../../bookmarks/PageRibbon';
+import { keptWidth } from '../../pdf/limits';
 import PdfView from '../../pdf/PdfView';
 import { HEAD_HEIGHT } from '../look';
 import { useReader, useSession, useShownView } from '../session';
 import TextView from '../text/TextView';
+import PageEdges, { edgeAt } from './PageEdges';
 
 const SLIDE = { duration: 180, useNativeDriver: Platform.OS !== 'web' };
 
@@ -41,25 +50,45 @@ function useViewProps() {
 }
 
 /** Joins the `PdfView` to the session. It selects no page, so a page turn never renders it. */
-function Pages({ mode }) {
+function Pages({ frame, mode }) {
   const session = useSession();
   const { book, localPath } = useReader((state) => state.stored);
   const [start] = useState(() => ({ page: session.getState().page, zoom: layoutOf(book.id).zoom }));
+  const viewProps = useViewProps();
+  const trim = useTrim(book.id) / 100;
+  const isZoomed = useIsZoomed(book.id);
+  const rtl = readsRightToLeft(book);
+  const turn = (side) => turnPage(session, rtl ? -side : side);
+
+  function tap(side) {
+    const isCovered = session.getState().overlay || Keyboard.isVisible();
+    if (side && mode === 'paged' && !isCovered) turn(side);
+    else viewProps.onTap();
+  }
+
   return (
-    <PdfView
-      {...useViewProps()}
-      localPath={localPath}
-      initialPage={start.page}
-      initialZoom={start.zoom}
-      mode={mode}
-      rtl={readsRightToLeft(book)}
-      onLoad={(document) => setDocument(session, document)}
-      onPageChange={(page) => followView(session, page)}
-      onZoomChange={(zoom) => setZoom(book.id, zoom)}
-      onWebLink={(webLink) => askAboutLink(session, webLink)}
-      onLinkJump={(fromPage) => noteLinkJump(session, fromPage)}
-      onError={(failure) => failOpening(session, failure)}
-    />
+    <>
+      <ClearOfBars frame={{ ...frame, width: frame.width / keptWidth(trim) }} mode={mode}>
+        <PdfView
+          {...viewProps}
+          localPath={localPath}
+          initialPage={start.page}
+          initialZoom={start.zoom}
+          mode={mode}
+          rtl={rtl}
+          trim={trim}
+          onTap={({ x }) => tap(edgeAt(x))}
+          onLoad={(document) => setDocument(session, document)}
+          onPageChange={(page) => followView(session, page)}
+          onZoomChange={(zoom) => setZoom(book.id, zoom)}
+          onWebLink={(webLink) => askAboutLink(session, webLink)}
+          onLinkJump={(fromPage) => noteLinkJump(session, fromPage)}
+          onError={(failure) => failOpening(session, failure)}
+        />
+      </ClearOfBars>
+      {/* A zoomed page is dragged from anywhere, so there the view reports the edges' taps. */}
+      {mode === 'paged' && !isZoomed ? <PageEdges onTap={tap} onSwipe={turn} /> : null}
+    </>
   );
 }
 
@@ -148,11 +177,7 @@ function PageSurface() {
   return (
     <View style={[styles.surface, { top: top + HEAD_HEIGHT, bottom, left, right }]}>
       {view === 'text' ? <ReflowedText frame={frame} /> : null}
-      {view === 'pdf' ? (
-        <ClearOfBars frame={frame} mode={mode}>
-          <Pages key={mode} mode={mode} />
-        </ClearOfBars>
-      ) : null}
+      {view === 'pdf' ? <Pages key={mode} frame={frame} mode={mode} /> : null}
       <CurrentRibbon />
     </View>
   );

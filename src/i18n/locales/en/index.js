@@ -9,6 +9,7 @@ import prayer from './prayer.js';
 import qibla from './qibla.js';
 import quran from './quran.js';
 import reader from './reader.js';
+import scans from './scans.js';
 import search from './search.js';
 import settings from './settings.js';
 import tasbih from './tasbih.js';
@@ -25,6 +26,7 @@ export default {
   ...qibla,
   ...quran,
   ...reader,
+  ...scans,
   ...search,
   ...settings,
   ...tasbih,

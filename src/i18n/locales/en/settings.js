@@ -10,7 +10,7 @@ export default {
   'settings.clear': 'Clear data',
   'settings.clearFailed': 'Some data could not be removed. Try again.',
   'settings.clearMessage':
-    'This removes your downloaded books, bookmarks and notes, reading positions, favorites, tasbih counters, location, settings and pending alerts. It cannot be undone.',
+    'This removes your downloaded books, the PDFs that you added (which cannot be downloaded again), bookmarks and notes, reading positions, favorites, tasbih counters, location, settings and pending alerts. It cannot be undone.',
   'settings.clearTitle': 'Clear all data?',
   'settings.cleared': 'All data was cleared',
   'settings.data': 'Books and data',
