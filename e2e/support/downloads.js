@@ -14,7 +14,7 @@ export function storedFiles(page) {
   return page.evaluate(async () => {
     const root = await navigator.storage.getDirectory();
     const sizes = {};
-    for (const folder of ['books', 'partial']) {
+    for (const folder of ['books', 'partial', 'adding']) {
       const directory = await root.getDirectoryHandle(folder, { create: true });
       for await (const [name, handle] of directory) {
         // A file can move between the listing and this call.

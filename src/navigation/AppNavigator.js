@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useIsRtl } from '../components/Direction';
+import { AddingPdfs } from '../components/downloads/AddPdf';
 import { useT } from '../i18n';
 import { useColors } from '../theme';
 import { linking, STACK_ROUTES } from './routes';
@@ -45,6 +46,7 @@ export default function AppNavigator() {
           />
         ))}
       </Stack.Navigator>
+      <AddingPdfs />
     </NavigationContainer>
   );
 }

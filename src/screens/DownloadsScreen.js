@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFreshCatalog } from '../components/books/useFreshCatalog';
+import { AddPdfButton } from '../components/downloads/AddPdf';
 import { DownloadBooks, UpdateAll } from '../components/downloads/DownloadBooks';
 import QueueBar from '../components/downloads/QueueBar';
 import StorageCard from '../components/downloads/StorageCard';
@@ -17,13 +18,14 @@ import { useJobs } from '../store/downloads';
 import { useShelf } from '../store/shelf';
 import { column, space } from '../theme';
 import { groupByBook } from '../utils/downloads/groups';
+import { isOwn } from '../utils/library/ownPdfs';
 
 /** A finished book moves down the list, and the view must not go with it. */
 const STAY_PUT = { disabled: true };
 
 const rowsOf = (groups) =>
   groups.flatMap((group) => [
-    { key: `book/${group.book.id}`, group },
+    ...(isOwn(group.book) ? [] : [{ key: `book/${group.book.id}`, group }]),
     ...group.volumes.map((volume) => ({ key: `volume/${volume.id}`, book: group.book, volume })),
   ]);
 
@@ -32,7 +34,7 @@ const keyOf = ({ key }) => key;
 // The key keeps a row's open question or refusal from being recycled into another volume's.
 const renderRow = ({ item: { key, group, book, volume } }) => (
   <View key={key} style={styles.row}>
-    {group ? <StoredBookRow {...group} /> : <VolumeRow book={book} volume={volume} />}
+    {group ? <StoredBookRow {...group} /> : <VolumeRow book={book} volume={volume} isTitled />}
   </View>
 );
 
@@ -41,6 +43,7 @@ function Header() {
     <View style={[styles.group, styles.row]}>
       <StorageCard />
       <UpdateAll />
+      <AddPdfButton testID="add-pdf" />
     </View>
   );
 }
@@ -79,6 +82,7 @@ export default function DownloadsScreen({ navigation }) {
               message={t('download.empty')}
               action={action}
             />
+            <AddPdfButton testID="add-pdf" />
             <WholeLibrary />
           </>
         ) : (

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { useShelf } from '../../store/shelf';
 import { space } from '../../theme';
+import { isOwn } from '../../utils/library/ownPdfs';
 import AppText from '../AppText';
 import VolumeRow from '../downloads/VolumeRow';
 
@@ -19,6 +20,7 @@ export default function VolumeHeading({ book, volume }) {
       </View>
     );
   }
+  if (isOwn(volume)) return null;
   return (
     <AppText role="heading" aria-level={3} variant="label" tone="muted" style={styles.name}>
       {t('book.volume', { number: volume.number })}

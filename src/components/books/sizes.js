@@ -5,6 +5,9 @@ export function formatSize(t, bytes) {
   return t(`size.${unit}`, { value });
 }
 
+export const shortageMessage = (t, { neededBytes, freeBytes }) =>
+  t('download.noSpace', { needed: formatSize(t, neededBytes), free: formatSize(t, freeBytes) });
+
 /** The speed and the time left, or nothing while they are unknown. */
 export function paceFacts(t, bytesLeft, bytesPerSecond) {
   if (!(bytesPerSecond > 0)) return [];

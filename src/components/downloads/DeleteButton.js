@@ -7,7 +7,13 @@ import IconButton from '../IconButton';
 import { formatSize } from '../books/sizes';
 
 /** Deletes volumes after asking. `name` says which, and `bytes` is the space that they take. */
-export default function DeleteButton({ volumeIds, name, bytes, testID }) {
+export default function DeleteButton({
+  volumeIds,
+  name,
+  bytes,
+  messageKey = 'download.deleteMessage',
+  testID,
+}) {
   const t = useT();
   const [asking, setAsking] = useState(false);
   const remove = () =>
@@ -28,7 +34,7 @@ export default function DeleteButton({ volumeIds, name, bytes, testID }) {
         <ConfirmDialog
           danger
           title={t('download.deleteTitle', { name })}
-          message={t('download.deleteMessage', { size: formatSize(t, bytes) })}
+          message={t(messageKey, { size: formatSize(t, bytes) })}
           confirmLabel={t('common.delete')}
           onConfirm={remove}
           onClose={() => setAsking(false)}

@@ -9,11 +9,13 @@ import { space, TOUCH_TARGET } from '../../theme';
 import { useTextWidth } from '../../theme/windowShape';
 import { isInQueue } from '../../utils/downloads/groups';
 import { downloadBytes, holdsPdf } from '../../utils/downloads/records';
+import { isOwn } from '../../utils/library/ownPdfs';
 import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import Card from '../Card';
 import JobControls from './JobControls';
+import OwnPdfRow from './OwnPdfRow';
 import { useDownloadRequest } from './useDownloadRequest';
 import VolumeActions from './VolumeActions';
 import VolumeSeal from './VolumeSeal';
@@ -40,7 +42,7 @@ function offerOf(entry, job, latest) {
  * A volume's state, and whichever of Download, Pause, Cancel, Read and Delete apply to it. One that
  * the catalog has dropped is requested as given, since its file may still be on the server.
  */
-function VolumeRow({ book, volume }) {
+function CatalogVolumeRow({ book, volume }) {
   const t = useT();
   const language = useLanguage();
   const { id, number } = volume;
@@ -102,6 +104,9 @@ function VolumeRow({ book, volume }) {
     </Card>
   );
 }
+
+const VolumeRow = (props) =>
+  isOwn(props.volume) ? <OwnPdfRow {...props} /> : <CatalogVolumeRow {...props} />;
 
 export default memo(VolumeRow);
 

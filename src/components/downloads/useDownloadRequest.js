@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useT } from '../../i18n';
 import { downloadVolumes } from '../../store/downloads';
-import { formatSize } from '../books/sizes';
+import { shortageMessage } from '../books/sizes';
 
 /** Gives `request([{ book, volume }])`, and the `refusal` to show if it was turned down. */
 export function useDownloadRequest() {
@@ -11,13 +11,7 @@ export function useDownloadRequest() {
   async function request(wanted) {
     try {
       const shortage = await downloadVolumes(wanted);
-      setRefusal(
-        shortage &&
-          t('download.noSpace', {
-            needed: formatSize(t, shortage.neededBytes),
-            free: formatSize(t, shortage.freeBytes),
-          }),
-      );
+      setRefusal(shortage && shortageMessage(t, shortage));
     } catch {
       setRefusal(t('download.error.storage'));
     }

@@ -5,6 +5,7 @@ import { useCatalog } from '../../store/catalog';
 import { useShelf } from '../../store/shelf';
 import { radius, space, useColors } from '../../theme';
 import { updateOf } from '../../utils/downloads/records';
+import { isOwn } from '../../utils/library/ownPdfs';
 import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -15,6 +16,7 @@ const STORED = { icon: 'checkmark-circle', tone: 'accent', fill: 'selected' };
 const BADGES = {
   whole: { ...STORED, key: 'download.done' },
   part: { ...STORED, key: 'library.partlyDownloaded' },
+  own: { ...STORED, icon: 'person-circle', key: 'own.yours' },
   update: {
     icon: 'arrow-up-circle',
     tone: 'goldText',
@@ -27,18 +29,22 @@ function BookCard({ book, onOpen }) {
   const t = useT();
   const colors = useColors();
   const author = authorOf(book, useLanguage());
+  const byline = joinFacts([author, book.died && t('book.died', { year: book.died })]);
   const total = book.volumes.length;
   const stored = useShelf((shelf) => book.volumes.filter(({ id }) => shelf[id]).length);
   const listings = useCatalog((catalog) => catalog.listings);
   const hasUpdate = useShelf((shelf) =>
     book.volumes.some(({ id }) => updateOf(shelf[id], listings)),
   );
-  const badge = hasUpdate ? BADGES.update : BADGES[stored === total ? 'whole' : 'part'];
-  const facts = [
-    t(`tradition.${book.tradition}`),
-    t(`book.category.${book.category}`),
-    t('book.volumes', { count: total }),
-  ];
+  const extent = stored === total ? 'whole' : 'part';
+  const badge = BADGES[isOwn(book) ? 'own' : hasUpdate ? 'update' : extent];
+  const facts = isOwn(book)
+    ? [t('book.pages', { count: book.volumes[0].pageCount })]
+    : [
+        t(`tradition.${book.tradition}`),
+        t(`book.category.${book.category}`),
+        t('book.volumes', { count: total }),
+      ];
   return (
     <Card testID={`book-${book.id}`} onPress={() => onOpen(book.id)} style={styles.card}>
       <View style={styles.line}>
@@ -51,9 +57,7 @@ function BookCard({ book, onOpen }) {
           </AppText>
         ) : null}
       </View>
-      <AppText variant="detail">
-        {joinFacts([author, book.died && t('book.died', { year: book.died })])}
-      </AppText>
+      {byline ? <AppText variant="detail">{byline}</AppText> : null}
       <View style={styles.line}>
         <AppText variant="detail" tone="muted" style={styles.shrink}>
           {joinFacts(facts)}

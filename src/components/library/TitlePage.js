@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { radius, space, useColors } from '../../theme';
 import { downloadBytes } from '../../utils/downloads/records';
+import { isOwn } from '../../utils/library/ownPdfs';
 import { sumOf } from '../../utils/numbers';
+import { readsRightToLeft } from '../../utils/reader/direction';
 import { joinFacts } from '../../utils/text/facts';
 import { startsRightToLeft } from '../../utils/text/script';
 import AppText from '../AppText';
@@ -14,10 +16,11 @@ import { formatSize } from '../books/sizes';
 /** A longer title would fill a phone's screen in display type. */
 const DISPLAY_LETTERS = 40;
 
-/** A book's titles and author, framed like the title page of a printed edition. */
-export default function TitlePage({ book }) {
-  const t = useT();
-  const colors = useColors();
+function factsOf(t, book) {
+  if (isOwn(book)) {
+    const direction = readsRightToLeft(book) ? 'rtl' : 'ltr';
+    return { tags: [t('own.yours'), t(`own.direction.${direction}`)], extent: [t('own.private')] };
+  }
   const tags = [
     t(`tradition.${book.tradition}`),
     t(`book.category.${book.category}`),
@@ -27,6 +30,14 @@ export default function TitlePage({ book }) {
     t('book.volumes', { count: book.volumes.length }),
     formatSize(t, sumOf(book.volumes, downloadBytes)),
   ];
+  return { tags, extent };
+}
+
+/** A book's titles and author, framed like the title page of a printed edition. */
+export default function TitlePage({ book }) {
+  const t = useT();
+  const colors = useColors();
+  const { tags, extent } = factsOf(t, book);
   const isSecondTitle = book.titleArabic && !startsRightToLeft(book.title);
   return (
     <Card style={styles.card}>
@@ -55,7 +66,7 @@ export default function TitlePage({ book }) {
             {book.authorArabic}
           </AppText>
         ) : null}
-        <AppText align="center">{book.author}</AppText>
+        {book.author ? <AppText align="center">{book.author}</AppText> : null}
         {book.died ? (
           <AppText variant="detail" tone="muted" align="center">
             {t('book.died', { year: book.died })}

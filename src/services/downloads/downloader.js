@@ -10,6 +10,7 @@ import {
 import { sumOf } from '../../utils/numbers.js';
 import { createHandover } from './handover.js';
 import { createJobRunner } from './job.js';
+import { createOwnPdfs } from './ownPdfs.js';
 import { createSweeper } from './partials.js';
 import { restingProgress } from './progress.js';
 import { createQueue } from './queue.js';
@@ -31,6 +32,11 @@ export function createDownloader(device) {
     run: createJobRunner({ ...device, keeper }),
     sweep: sweeper.sweep,
     handover: device.system && createHandover(device),
+  });
+  const { addOwn, sweepOwnCopies } = createOwnPdfs({
+    files,
+    keeper,
+    shortageFor: (bytes) => shortageOf([], bytes),
   });
   const checks = new Map();
 
@@ -67,16 +73,20 @@ export function createDownloader(device) {
     return SPARE_BYTES + sumOf([...sizes.values()], Number) - sumOf(stored, (size) => size ?? 0);
   }
 
+  async function shortageOf(wanted, otherBytes = 0) {
+    const neededBytes = (await bytesNeeded(wanted)) + otherBytes;
+    const freeBytes = await files.freeBytes();
+    return freeBytes < neededBytes ? { neededBytes, freeBytes } : undefined;
+  }
+
   /**
    * Queues, resumes or retries each `{ book, volume }`. If they do not all fit it queues none, and
    * resolves to `{ neededBytes, freeBytes }`.
    */
   async function download(wanted) {
-    const neededBytes = await bytesNeeded(wanted);
-    const freeBytes = await files.freeBytes();
-    if (freeBytes < neededBytes) return { neededBytes, freeBytes };
-    enqueue(wanted);
-    return undefined;
+    const shortage = await shortageOf(wanted);
+    if (!shortage) enqueue(wanted);
+    return shortage;
   }
 
   function pause(volumeIds) {
@@ -101,6 +111,7 @@ export function createDownloader(device) {
     queue.update();
     await queue.drained();
     await keeper.removeAll();
+    await sweepOwnCopies();
   }
 
   /** Queues each index that the shelf lacks, unless the user has paused it. */
@@ -167,6 +178,10 @@ export function createDownloader(device) {
   function start() {
     const stops = [
       jobs.subscribe(sweeper.onJobsChange),
+      // A tab that does not lead might sweep away a file that the leading one is adding.
+      conditions.subscribe((now, before) => {
+        if (now.leading && !before.leading) sweepOwnCopies().catch(() => {});
+      }),
       ...[jobs, conditions, catalog].map((store) => store.subscribe(queue.update)),
     ];
     return () => stops.forEach((stop) => stop());
@@ -184,6 +199,8 @@ export function createDownloader(device) {
     followCatalog,
     retryPassingFailures,
     reconcile,
+    addOwn,
+    editOwn: keeper.editOwn,
     beforeRelease: keeper.beforeRelease,
     setPageCount: keeper.setPageCount,
   };

@@ -1,6 +1,13 @@
 import * as v from 'valibot';
-import { BOOKS_FOLDER, descriptionPath, indexPath, pdfPath } from '../../utils/downloads/paths.js';
+import {
+  BOOKS_FOLDER,
+  descriptionPath,
+  indexPath,
+  namesIn,
+  pdfPath,
+} from '../../utils/downloads/paths.js';
 import { shelfEntry, shelfEntrySchema, withoutVolumes } from '../../utils/downloads/records.js';
+import { describeOwnPdf, isOwn } from '../../utils/library/ownPdfs.js';
 import { decodeRecord, encodeRecord } from '../../utils/storage/record.js';
 
 /** Beside each PDF lies a copy of the shelf entries that use it, from which they can be rebuilt. */
@@ -22,8 +29,8 @@ async function sizesOfBooks(files) {
 }
 
 async function describedEntries(files, paths) {
-  const checksums = paths.flatMap((path) => /([0-9a-f]{64})\.pdf$/.exec(path)?.[1] ?? []);
-  return (await Promise.all(checksums.map((sha256) => readDescription(files, { sha256 })))).flat();
+  const volumes = paths.flatMap((path) => namesIn(path) ?? []);
+  return (await Promise.all(volumes.map((volume) => readDescription(files, volume)))).flat();
 }
 
 /** Entries for the PDFs that have lost both record and description, but that the catalog knows. */
@@ -39,6 +46,14 @@ const catalogEntries = (books, isUnclaimed) =>
       ),
   );
 
+/** The same for the user's own PDFs, which then lose only their title and direction. */
+const ownEntries = (sizes, isUnclaimed) =>
+  [...sizes]
+    .filter(([path]) => isOwn(namesIn(path)) && isUnclaimed(path))
+    .map(([path, sizeBytes]) =>
+      shelfEntry(describeOwnPdf({ ...namesIn(path), sizeBytes }), { savedAt: 0 }),
+    );
+
 /**
  * Works out the shelf from the files, and changes nothing. `found` maps each volume's id to its
  * entry, `undescribed` lists those without a description, and `replaced` the old entries of updates
@@ -49,9 +64,11 @@ export async function surveyShelf(files, records, catalogBooks) {
   const described = await describedEntries(files, [...sizes.keys()]);
   const known = [...Object.values(records), ...described];
   const claimed = new Set(known.map(({ localPath }) => localPath));
-  const adopted = catalogEntries(catalogBooks, (path) => sizes.has(path) && !claimed.has(path));
-  const intact = [...known, ...adopted].filter(
-    ({ localPath, volume }) => sizes.get(localPath) === volume.sizeBytes,
+  const isUnclaimed = (path) => sizes.has(path) && !claimed.has(path);
+  const adopted = [...catalogEntries(catalogBooks, isUnclaimed), ...ownEntries(sizes, isUnclaimed)];
+  // What is left of the user's own file stays in their sight, since nothing could replace it.
+  const intact = [...known, ...adopted].filter(({ localPath, volume }) =>
+    isOwn(volume) ? sizes.has(localPath) : sizes.get(localPath) === volume.sizeBytes,
   );
 
   const found = new Map();

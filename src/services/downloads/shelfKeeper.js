@@ -7,6 +7,7 @@ import {
 } from '../../utils/downloads/paths.js';
 import { surveyShelf, writeDescription } from './reconcile.js';
 import { holdsPdf, shelfEntry } from '../../utils/downloads/records.js';
+import { isOwn } from '../../utils/library/ownPdfs.js';
 
 /**
  * Changes the `shelf` records and their files together, one change at a time, and in an order that
@@ -89,10 +90,41 @@ export function createShelfKeeper({ files, shelf }) {
   const isDamaged = async (path, { sha256 }) =>
     (await isMissing(path)) || (await files.sha256Of(path)) !== sha256;
 
+  /**
+   * Moves the user's own file into place from `path`, and resolves to whether it is new. One that is
+   * there already keeps its title, and is replaced only if it has been damaged.
+   */
+  async function shelveOwn(listing, path) {
+    const previous = shelf.getState()[listing.volume.id];
+    if (previous && !(await isDamaged(previous.localPath, previous.volume))) return false;
+    const entry = shelfEntry(
+      { ...listing, book: previous?.book ?? listing.book },
+      { savedAt: Date.now() },
+    );
+    try {
+      await describe(entry);
+      await files.move(path, entry.localPath);
+    } catch (error) {
+      if (!previous) await release(entry, []);
+      throw error;
+    }
+    shelf.put(entry.volume.id, entry);
+    return !previous;
+  }
+
+  async function editOwn(volumeId, changes) {
+    const entry = shelf.getState()[volumeId];
+    if (!entry) return;
+    const edited = { ...entry, book: { ...entry.book, ...changes } };
+    await describe(edited);
+    shelf.put(volumeId, edited);
+  }
+
   /** Resolves to `{ part, users }` if the PDF or the index was damaged: it is gone from `users`. */
   async function removeDamaged(volumeId) {
     const entry = shelf.getState()[volumeId];
-    if (!entry) return undefined;
+    // The sound pages of the user's own file are worth more than no file.
+    if (!entry || isOwn(entry.volume)) return undefined;
     if (await isDamaged(entry.localPath, entry.volume)) {
       const users = sharing(entry, entries());
       for (const { volume } of users) await remove(volume.id);
@@ -132,6 +164,8 @@ export function createShelfKeeper({ files, shelf }) {
 
   return {
     shelve: inTurn(shelve),
+    shelveOwn: inTurn(shelveOwn),
+    editOwn: inTurn(editOwn),
     remove: inTurn(remove),
     removeDamaged: inTurn(removeDamaged),
     removeAll: inTurn(removeAll),

@@ -62,7 +62,7 @@ export async function remove(name) {
 export async function move(from, to) {
   const target = withFolder(fileAt(to));
   await fileAt(from).move(target, { overwrite: true });
-  // Books can be downloaded again, so they stay out of iCloud. This call wants the path encoded.
+  // No book goes to iCloud, the user's own included. This call wants the path encoded.
   if (Platform.OS === 'ios') await BlobUtil.ios.excludeFromBackupKey(encodeURI(plainPath(target)));
 }
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { bookSchema, QURAN_ID, volumeSchema } from '../library/catalog.js';
+import { anyListingFields, QURAN_ID, volumeSchema } from '../library/catalog.js';
 import { wholeNumber } from '../wholeNumber.js';
 import { lineSchema, passageSchema, wordingSchema } from './following.js';
 import { MAX_NOTE_LENGTH, noteLength } from './record.js';
@@ -42,9 +42,7 @@ const bookmarksOf = (placeFields) =>
 
 const fileSchema = v.object({
   version: v.literal(VERSION),
-  volumes: v.array(
-    v.object({ book: bookSchema, volume: volumeSchema, bookmarks: bookmarksOf(pageFields) }),
-  ),
+  volumes: v.array(v.object({ ...anyListingFields, bookmarks: bookmarksOf(pageFields) })),
   quran: bookmarksOf(ayahFields),
 });
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { bookSchema, volumeSchema } from '../library/catalog.js';
+import { anyListingFields, bookSchema, volumeSchema } from '../library/catalog.js';
 import { sumOf } from '../numbers.js';
 import { CAUSES } from './errors.js';
 import { filesOf, indexPath, pdfPath } from './paths.js';
@@ -7,8 +7,7 @@ import { filesOf, indexPath, pdfPath } from './paths.js';
 /** A verified volume. `indexPath` is set once its index is stored too. */
 export const shelfEntrySchema = v.pipe(
   v.object({
-    book: bookSchema,
-    volume: volumeSchema,
+    ...anyListingFields,
     localPath: v.string(),
     indexPath: v.optional(v.string()),
     savedAt: v.number(),

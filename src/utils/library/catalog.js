@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { wholeNumber } from '../wholeNumber.js';
+import { isOwn, ownBookSchema, ownVolumeSchema } from './ownPdfs.js';
 
 export const CATEGORIES = ['tafseer', 'hadith', 'history', 'seerah', 'rijal'];
 export const TRADITIONS = ['shia', 'sunni', 'general'];
@@ -27,7 +28,10 @@ const printable = (max) =>
 /** A bad value in an optional field costs that field, not its book. */
 const extra = (schema) => v.optional(v.fallback(v.optional(schema), undefined));
 
-const id = v.union([printable(200), v.pipe(count(0), v.transform(String))]);
+const id = v.pipe(
+  v.union([printable(200), v.pipe(count(0), v.transform(String))]),
+  v.check((value) => !isOwn({ id: value }), 'This id is kept for the PDFs that users add'),
+);
 
 const staysInFolder = (remoteKey) =>
   !remoteKey.includes('\\') && remoteKey.split('/').every((part) => !/^\.{0,2}$/.test(part));
@@ -68,6 +72,12 @@ export const bookSchema = v.object({
   credit: extra(text(2000)),
   licence: extra(text(2000)),
 });
+
+/** The fields of a record that names a volume, whether a catalog's or the user's own. */
+export const anyListingFields = {
+  book: v.lazy((book) => (isOwn(book) ? ownBookSchema : bookSchema)),
+  volume: v.lazy((volume) => (isOwn(volume) ? ownVolumeSchema : volumeSchema)),
+};
 
 export const byNumber = (a, b) => a.number - b.number;
 

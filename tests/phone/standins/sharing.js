@@ -1,3 +1,4 @@
+import { writeFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { File, Paths } from './fileSystem';
 
@@ -8,9 +9,11 @@ export const shareDevice = {
   sharedFiles: [],
   /** The contents of the file that the user picks next, or null if they close the picker. */
   pick: null,
+  /** The same for a choice of several, as `{ name, bytes, size? }`. `size` is what Android is told. */
+  picks: null,
   isSheetOpen: false,
   reset() {
-    Object.assign(this, { sharedFiles: [], pick: null, isSheetOpen: false });
+    Object.assign(this, { sharedFiles: [], pick: null, picks: null, isSheetOpen: false });
   },
 };
 
@@ -31,10 +34,20 @@ export const sharing = {
   },
 };
 
+function assetOf({ name, bytes, size = bytes.length }, at) {
+  const file = new File(Paths.cache, `${android ? 'original' : 'inbox'}-${at}`);
+  writeFileSync(file.path, bytes);
+  return { uri: file.uri, name, size: android ? size : (size ?? bytes.length) };
+}
+
 export const documentPicker = {
   /** Android gives the user's own file, and iOS a temporary copy. Either may be copied again. */
-  async getDocumentAsync({ copyToCacheDirectory = true } = {}) {
+  async getDocumentAsync({ copyToCacheDirectory = true, multiple = false } = {}) {
     await showSheet('ERR_PICKING_IN_PROGRESS');
+    if (multiple && shareDevice.picks) {
+      if (copyToCacheDirectory) throw new Error('The copies would be made on the main thread');
+      return { canceled: false, assets: shareDevice.picks.map(assetOf) };
+    }
     if (shareDevice.pick === null) return { canceled: true, assets: null };
     const names = [android ? 'own.json' : 'inbox.json', copyToCacheDirectory && 'copy.json'];
     const files = names.filter(Boolean).map((name) => new File(Paths.cache, name));

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useT } from '../../../i18n';
 import { checkVolume } from '../../../store/downloads';
 import { retryOpening } from '../../../store/reader/session';
+import { isOwn } from '../../../utils/library/ownPdfs';
 import { useReader, useSession } from '../session';
 import VolumeNotice from '../volumes/VolumeNotice';
 
@@ -29,7 +30,9 @@ export default function ReaderFailure() {
       book={book}
       volume={volume}
       icon={failure === 'password' ? 'lock-closed-outline' : 'alert-circle-outline'}
-      message={t(`reader.failure.${failure}`)}
+      message={t(
+        isOwn(volume) && failure === 'missing' ? 'own.missing' : `reader.failure.${failure}`,
+      )}
       action={{ label: t('common.retry'), onPress: () => retryOpening(session) }}
     />
   );

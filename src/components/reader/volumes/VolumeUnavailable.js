@@ -1,5 +1,6 @@
 import { useT } from '../../../i18n';
 import { useVolume } from '../../../store/books';
+import { isOwn } from '../../../utils/library/ownPdfs';
 import NotInLibrary from '../../library/NotInLibrary';
 import Screen from '../../Screen';
 import VolumeNotice from './VolumeNotice';
@@ -12,7 +13,7 @@ export default function VolumeUnavailable({ volumeId }) {
     <VolumeNotice {...listed} icon="cloud-download-outline" message={t('reader.notDownloaded')} />
   ) : (
     <Screen title={t('reader.title')}>
-      <NotInLibrary message={t('reader.unknownVolume')} />
+      <NotInLibrary message={t(isOwn({ id: volumeId }) ? 'own.missing' : 'reader.unknownVolume')} />
     </Screen>
   );
 }
