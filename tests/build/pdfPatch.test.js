@@ -44,6 +44,7 @@ describe('the patch’s Java classes, against stand-ins', { skip }, () => {
       'open',
       '842, 390, 390, view 2400',
     ],
+    ['a rotation before the first tile is followed too', 'resizeBeforeFirstTile', 'view 2400'],
     [
       'a page is parsed once for all its tiles, and one page is held',
       'draw',
@@ -61,6 +62,7 @@ describe('the patch’s Java classes, against stand-ins', { skip }, () => {
     ],
     ['so does a reload', 'reloadWhileDrawing', 'parse 2, left, draw 2, free 2, close, pages 1'],
     ['a close during a zoom starts no animation, and closes once', 'closeWhileZooming', 'close'],
+    ['a slide that outlives the file does nothing', 'slideAfterClose', 'close'],
     ['a load cancelled before the file opens is closed', 'cancelBeforeOpened', 'close'],
     ['a load cancelled after the file opens is closed', 'cancelOnceOpened', 'close'],
     ['a password is an error in right-to-left mode too', 'password', 'Password required'],

@@ -76,6 +76,12 @@ public class Scenes {
         note("view " + view.pdfFile.viewSize.width());
     }
 
+    void resizeBeforeFirstTile() {
+        load();
+        view.onSizeChanged(2400, 1080, 1080, 2400);
+        note("view " + view.pdfFile.viewSize.width());
+    }
+
     void draw() throws Exception {
         RenderingHandler renderer = load();
         for (int position : new int[] {0, 0, 0, 1, 1}) renderer.addRenderingTask(position);
@@ -108,6 +114,13 @@ public class Scenes {
         view.isZoomAnimating = true;
         close();
         view.recycle();
+    }
+
+    void slideAfterClose() throws Exception {
+        load();
+        close();
+        view.moveTo(0, 0);
+        view.loadPageByOffset();
     }
 
     void cancelBeforeOpened() {
