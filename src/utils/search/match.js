@@ -177,9 +177,6 @@ export function* findNear({ near: [centre, ...others], reach }, source, matches)
   if (!centre) return [];
   const { board } = source;
   let centres = positionsOf((yield* source.load([centre]))[0]);
-  for (const { starts, length } of others.length > 0 ? matches : []) {
-    centres = keep(board.markAround([starts], 0, length - 1), centres, false);
-  }
   for (let from = 0; from < others.length && centres.length > 0; from += TERMS_A_LOAD) {
     const loaded = yield* loadRarestFirst(others.slice(from, from + TERMS_A_LOAD), source);
     for (const { groups, size } of loaded) {
@@ -199,6 +196,10 @@ export function* findNear({ near: [centre, ...others], reach }, source, matches)
             );
       yield;
     }
+  }
+  for (const { starts, length } of others.length > 0 ? matches : []) {
+    if (centres.length > 0)
+      centres = keep(board.markAround([starts], 0, length - 1), centres, false);
   }
   return centres;
 }

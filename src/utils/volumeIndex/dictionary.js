@@ -98,12 +98,15 @@ function readSums(bytes, start, end, sums) {
   let at = start;
   while (at < end && count < most) {
     let byte = bytes[at++];
-    let scale = 1;
-    for (; byte >= 0x80; byte = bytes[at++]) {
-      sum += (byte - 0x80) * scale;
-      scale *= 0x80;
+    if (byte < 0x80) {
+      sum += byte;
+    } else {
+      sum += byte - 0x80;
+      let scale = 0x80;
+      for (; (byte = bytes[at++]) >= 0x80; scale *= 0x80) sum += (byte - 0x80) * scale;
+      sum += byte * scale;
     }
-    sums[count++] = sum += byte * scale;
+    sums[count++] = sum;
   }
   return { count, end: at };
 }
