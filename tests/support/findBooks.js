@@ -68,6 +68,7 @@ export const FIND_BOOKS = [
         numbered('letter', 53),
         numbered('saying', 7, '7a'),
         numbered('saying', 7, '7b'),
+        { ...numbered('saying', 8), to: 9 },
       ]),
     ],
   },

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { paced } from '../../services/pace';
+import { loadSurahList } from '../../services/texts';
 import { useBooks } from '../../store/books';
 import { useCatalog } from '../../store/catalog';
 import { useWindowShape } from '../../theme/windowShape';
@@ -13,6 +14,7 @@ import LibraryBar from '../library/LibraryBar';
 import Shelves from '../library/Shelves';
 import Loading from '../Loading';
 import Screen from '../Screen';
+import useContent from '../useContent';
 import Findings from './Findings';
 
 /** The names are made ready for the first key once the shelves have been drawn. */
@@ -25,6 +27,7 @@ export default function Finder({ title, isTab, firstQuery = '' }) {
   // Until the cached catalog is read, the stored books would pass for the whole library.
   const isReadingCache = useCatalog((state) => state.status === 'loading' && !state.refreshing);
   const hasList = books.length > 0 && !isReadingCache;
+  const { data: surahs } = useContent(loadSurahList);
   const [query, setQuery] = useState(firstQuery);
   const [section, onSection] = useState('all');
   const [tradition, onTradition] = useState(ANY_TRADITION);
@@ -49,7 +52,11 @@ export default function Finder({ title, isTab, firstQuery = '' }) {
             section={section}
             onSection={onSection}
           />
-          {query ? <Findings query={query} {...filters} /> : <Shelves {...filters} />}
+          {query ? (
+            <Findings query={query} surahs={surahs} {...filters} />
+          ) : (
+            <Shelves {...filters} />
+          )}
         </>
       ) : status === 'loading' ? (
         <Loading />

@@ -94,14 +94,14 @@ function useTitleRows({ query, books, shownBooks, hasReference, hasPassages, onS
 }
 
 /** All that `query` finds: what it means as a reference, then titles, then passages by work. */
-function Findings({ books, query, section, tradition, onSection, onTradition }) {
+function Findings({ books, surahs, query, section, tradition, onSection, onTradition }) {
   const t = useT();
   const list = useRef(null);
   const shownBooks = useMemo(
     () => inDeathOrder(booksOfTradition(booksInSection(books, section), tradition)),
     [books, section, tradition],
   );
-  const references = useReferenceRows(query, books, tradition);
+  const references = useReferenceRows(query, { books, surahs, tradition });
   const hasReference = references.length > 0;
   // A reference is seldom the wording of a passage too, so that is searched for only on request.
   const [wordsToSearch, searchWords] = useState(null);

@@ -114,7 +114,7 @@ export default function ReadingCard({ reading, place, opensAtOnce = false }) {
           ) : null}
           <AppText variant="row">{titleOf(book, language)}</AppText>
           {point ? (
-            <AppText variant="label" tone={note ? 'muted' : 'accent'}>
+            <AppText variant="label" tone={nearest ? 'muted' : 'accent'}>
               {point}
             </AppText>
           ) : null}

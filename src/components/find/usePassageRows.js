@@ -101,7 +101,7 @@ const WorkHeading = memo(function WorkHeading({ book, count, near }) {
         </AppText>
         {near > 0 ? (
           <AppText variant="caption" tone="muted" align="center">
-            {t('find.near', { count: near })}
+            {t(near < count ? 'find.near' : 'find.nearOnly', { count: near })}
           </AppText>
         ) : null}
       </View>
@@ -142,7 +142,9 @@ function More({ bookId, left, onMore }) {
 }
 
 function workRows({ book, found, count, near }, { query, shown, onMore }) {
-  const hits = listHits(found, shown[book.id] ?? FIRST_HITS);
+  const limit = shown[book.id] ?? FIRST_HITS;
+  // One last passage takes little more room than a button for it.
+  const hits = listHits(found, count === limit + 1 ? count : limit);
   const left = count - hits.length;
   return [
     { key: `work/${book.id}`, Row: WorkHeading, props: { book, count, near } },

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useLanguage, useT } from '../../i18n';
-import { loadSurahList } from '../../services/texts';
 import { useCatalog } from '../../store/catalog';
 import { inTafsirs, keyOf, readReferences, withLatestNumbers } from '../../utils/find/readings';
 import { booksOfTradition } from '../../utils/library/sections';
@@ -13,7 +12,6 @@ import Hint from '../Hint';
 import ListRow from '../ListRow';
 import Loading from '../Loading';
 import SectionTitle from '../SectionTitle';
-import useContent from '../useContent';
 import ReadingCard from './ReadingCard';
 import usePlaces from './usePlaces';
 
@@ -86,19 +84,17 @@ function ayahRows(ayah, tafsirs) {
 }
 
 /** The rows for `query` as a reference: each reading, and under an ayah the tafsirs of `tradition`. */
-export default function useReferenceRows(query, books, tradition) {
+export default function useReferenceRows(query, { books, surahs, tradition }) {
   const listings = useCatalog((catalog) => catalog.listings);
-  const { data: surahs } = useContent(loadSurahList);
   const { inBooks, ayat } = useMemo(() => {
-    if (!surahs) return { inBooks: [], ayat: [] };
     const latest = books.map((book) => withLatestNumbers(book, listings));
-    const readings = readReferences(query, { books: latest, surahs });
+    const readings = readReferences(query, { books: latest, surahs: surahs ?? [] });
     const tafsirsOf = (ayah) =>
       ayah.problem ? [] : inTafsirs(ayah, booksOfTradition(latest, tradition));
     return {
       inBooks: readings.filter(({ book }) => book),
       ayat: readings
-        .filter(({ book }) => !book)
+        .filter(({ book }) => !book && surahs)
         .map((ayah) => ({ ayah, tafsirs: tafsirsOf(ayah) })),
     };
   }, [query, books, listings, surahs, tradition]);

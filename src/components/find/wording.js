@@ -33,13 +33,18 @@ export function pointOf(t, reading, anchor) {
 const isLater = ([surah, ayah], [otherSurah, otherAyah]) =>
   (surah - otherSurah || ayah - otherAyah) > 0;
 
-/** Why a reading opens nothing, or null. */
+/** Bukhari's 1687 is printed under 1686. */
+const isJoined = ({ reference }, anchor) =>
+  anchor?.label && !anchor.label.match(/\d+/g)?.includes(String(reference.hadith));
+
+/** Why a reading opens nothing, or opens another number. Otherwise null. */
 export function noteOf(t, reading, place) {
   const { book, problem, reference } = reading;
   if (problem) {
     const held = book.volumes.map(({ number }) => number).join(t('search.listSeparator'));
     return t(`find.${problem}`, { number: reading.number, held, count: book.volumes.length });
   }
+  if (isJoined(reading, place?.anchor)) return t('find.joined', { number: reference.hadith });
   if (place?.status === 'failed') return t('search.damaged');
   if (place?.status === 'unpaged') return t('find.unpaged');
   if (place?.status !== 'absent') return null;

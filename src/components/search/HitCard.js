@@ -19,13 +19,13 @@ export default function HitCard({ hit, query, language, onOpen, style, ...cardPr
   const t = useT();
   const nameOf = usePlaceName();
   const passage = usePassage(hit, query);
-  const place = nameOf({ page: hit.page, label: passage?.label });
-  const { volumeNumber } = hit;
   const { series = 'number', label } = passage?.number ?? {};
-  const citation = joinFacts([
-    volumeNumber === undefined ? place : t('search.place', { number: volumeNumber, place }),
-    label && t(`find.point.${series}`, { number: label }),
-  ]);
+  const number = label && t(`find.point.${series}`, { number: label });
+  // A book with no printed pages is cited by its numbers.
+  const page = (passage?.label || !number) && nameOf({ page: hit.page, label: passage?.label });
+  const place = joinFacts([page, number]);
+  const citation =
+    hit.volumeNumber === undefined ? place : t('search.place', { number: hit.volumeNumber, place });
   function open() {
     Keyboard.dismiss();
     onOpen(passage ?? undefined);

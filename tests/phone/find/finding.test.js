@@ -112,6 +112,7 @@ describe('a reference', () => {
     ['الكافي ج٢ ص٨٤', /Printed page 84 · Volume 2/, 86],
     ['Nahj letter 53', /Letter 53/, 3],
     ['Nahj saying 7b', /Saying 7b/, 5],
+    ['Nahj saying 9', /Saying 8.*Number 9 is part of it/, 6],
     ['Wajiz 2:255', /Ayah 2:255/, 3],
   ])('%s says how it was read, and opens in one tap', async (typed, wording, page) => {
     await find(typed);
