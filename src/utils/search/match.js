@@ -16,10 +16,13 @@ const TERMS_A_LOAD = 2;
 /** Scratch space with a cell for each word. It is never cleared: each use has a higher stamp. */
 export function createBoard() {
   let cells = new Int32Array(0);
+  let bits = new Int32Array(0);
   let stamp = 0;
   return {
     fit(wordCount) {
-      if (cells.length < wordCount) cells = new Int32Array(wordCount);
+      if (cells.length >= wordCount) return;
+      cells = new Int32Array(wordCount);
+      bits = new Int32Array((wordCount >> 5) + 1);
     },
     /** Gives the cells of whole words `stamp + 1`, and those of other words `stamp`. */
     mark(groups) {
@@ -34,18 +37,17 @@ export function createBoard() {
       }
       return { cells, stamp };
     },
-    /** Gives `stamp` to the cells from `before` words ahead of each position to `after` past it. */
-    markAround(lists, before, after) {
-      const value = (stamp += 2);
-      const marked = cells;
+    /** Sets a bit for each position in `lists` and no other, so that a stretch is tested at once. */
+    markBits(lists) {
+      const marked = bits.fill(0);
       for (let next = 0; next < lists.length; next++) {
         const positions = lists[next];
         for (let at = positions.length - 1; at >= 0; at--) {
           const position = positions[at];
-          marked.fill(value, position > before ? position - before : 0, position + after + 1);
+          marked[position >> 5] |= 1 << (position & 31);
         }
       }
-      return { cells, stamp };
+      return marked;
     },
   };
 }
@@ -135,24 +137,22 @@ export function* findPhrase({ stretches }, source) {
   return matches;
 }
 
-/** Those of `positions` whose cell is marked, or with `isMarked` false, the others. */
-function keep({ cells, stamp }, positions, isMarked) {
-  const kept = new Int32Array(positions.length);
-  let count = 0;
-  for (let at = 0, { length } = positions; at < length; at++) {
-    if (cells[positions[at]] >= stamp === isMarked) kept[count++] = positions[at];
-  }
-  return kept.subarray(0, count);
-}
-
-function keepInReach({ cells, stamp }, positions, reach) {
+/**
+ * Those of `positions` that have a bit set from `before` words ahead of them to `after` past them,
+ * or with `isMarked` false, the others.
+ */
+function keep(bits, positions, { before, after, isMarked }) {
   const kept = new Int32Array(positions.length);
   let count = 0;
   for (let at = 0, { length } = positions; at < length; at++) {
     const position = positions[at];
-    let near = position - reach;
-    while (near <= position + reach && !(cells[near] >= stamp)) near++;
-    if (near <= position + reach) kept[count++] = position;
+    const from = position > before ? position - before : 0;
+    const to = position + after;
+    let cell = from >> 5;
+    let found = bits[cell] & (-1 << (from & 31));
+    while (found === 0 && cell < to >> 5) found = bits[++cell] | 0;
+    if (cell === to >> 5) found <<= 31 - (to & 31);
+    if ((found !== 0) === isMarked) kept[count++] = position;
   }
   return kept.subarray(0, count);
 }
@@ -179,27 +179,17 @@ export function* findNear({ near: [centre, ...others], reach }, source, matches)
   let centres = positionsOf((yield* source.load([centre]))[0]);
   for (let from = 0; from < others.length && centres.length > 0; from += TERMS_A_LOAD) {
     const loaded = yield* loadRarestFirst(others.slice(from, from + TERMS_A_LOAD), source);
-    for (const { groups, size } of loaded) {
+    for (const { groups } of loaded) {
       if (centres.length === 0) break;
-      // The cheaper of two ways to the same end.
-      centres =
-        centres.length * 3 < size
-          ? keepInReach(board.mark(groups), centres, reach)
-          : keep(
-              board.markAround(
-                groups.map(({ positions }) => positions()),
-                reach,
-                reach,
-              ),
-              centres,
-              true,
-            );
+      const bits = board.markBits(groups.map(({ positions }) => positions()));
+      centres = keep(bits, centres, { before: reach, after: reach, isMarked: true });
       yield;
     }
   }
   for (const { starts, length } of others.length > 0 ? matches : []) {
-    if (centres.length > 0)
-      centres = keep(board.markAround([starts], 0, length - 1), centres, false);
+    if (centres.length === 0) break;
+    const bits = board.markBits([starts]);
+    centres = keep(bits, centres, { before: length - 1, after: 0, isMarked: false });
   }
   return centres;
 }

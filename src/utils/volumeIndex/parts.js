@@ -22,7 +22,14 @@ export const wordsIn = (bytes) => new Int32Array(bytes.buffer, bytes.byteOffset,
 /** Of `words[from]` up to `words[to]`. The `seed` catches a wrong entry in the directory too. */
 function checksum(words, from, to, seed) {
   let sum = seed;
-  for (let at = from; at < to; at++) sum = ((sum << 5) - sum + words[at]) | 0;
+  let at = from;
+  // Four steps are exact in a double, and cutting it to 32 bits is the slow part on Hermes.
+  for (; at + 3 < to; at += 4) {
+    sum =
+      ((((sum * 31 + words[at]) * 31 + words[at + 1]) * 31 + words[at + 2]) * 31 + words[at + 3]) |
+      0;
+  }
+  for (; at < to; at++) sum = (sum * 31 + words[at]) | 0;
   return sum;
 }
 
