@@ -61,6 +61,12 @@ describe('the patch’s Java classes, against stand-ins', { skip }, () => {
       'parse 2, left, draw 2, free 2, close',
     ],
     ['so does a reload', 'reloadWhileDrawing', 'parse 2, left, draw 2, free 2, close, pages 1'],
+    [
+      'a tile that stalls as it is taken is dropped by a close',
+      'closeAsTileIsTaken',
+      'left, close',
+    ],
+    ['a fault in an open book is not hidden', 'faultWhileOpen', 'CRASH IllegalStateException'],
     ['a close during a zoom starts no animation, and closes once', 'closeWhileZooming', 'close'],
     ['a slide that outlives the file does nothing', 'slideAfterClose', 'close'],
     ['a load cancelled before the file opens is closed', 'cancelBeforeOpened', 'close'],
@@ -72,6 +78,7 @@ describe('the patch’s Java classes, against stand-ins', { skip }, () => {
       'brokenPage',
       'links 0, parse 1, draw 1, Loaded page is null',
     ],
+    ['an outline that loops is left out', 'loopingOutline', 'entries 1, entries 0'],
     ['links parse their page once, and free it', 'links', 'parse 2, links 1, free 2, close'],
     ['tiles take no more memory than 120 of 256 px', 'tiles', '384 x 53, 256 x 120'],
   ]) {

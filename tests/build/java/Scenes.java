@@ -7,6 +7,7 @@ import io.legere.pdfiumandroid.util.Size;
 import java.io.IOException;
 import java.util.List;
 import java.util.concurrent.Semaphore;
+import java.util.function.Consumer;
 import java.util.stream.IntStream;
 
 /** Plays one scene, and prints the calls that reached PDFium, then the view's errors. */
@@ -49,15 +50,19 @@ public class Scenes {
         renderer.awaitIdle();
     }
 
-    /** Lets go of the file while a tile is in hand, which ends only after `leave` has returned. */
     void leaveWhileDrawing(Runnable leave) throws Exception {
+        leaveWhileStalled(stall -> document.whileDrawing = stall, leave);
+    }
+
+    /** Lets go of the file while a tile is in hand, which goes on only after `leave` has returned. */
+    void leaveWhileStalled(Consumer<Runnable> placeStall, Runnable leave) throws Exception {
         RenderingHandler renderer = view.renderingHandler;
         Semaphore begun = new Semaphore(0);
         Semaphore mayEnd = new Semaphore(0);
-        document.whileDrawing = () -> {
+        placeStall.accept(() -> {
             begun.release();
             mayEnd.acquireUninterruptibly();
-        };
+        });
         renderer.addRenderingTask(0);
         renderer.addRenderingTask(1);
         begun.acquire();
@@ -92,6 +97,18 @@ public class Scenes {
     void closeWhileDrawing() throws Exception {
         load();
         leaveWhileDrawing(view::recycle);
+    }
+
+    void closeAsTileIsTaken() throws Exception {
+        RenderingHandler renderer = load();
+        leaveWhileStalled(stall -> renderer.onTaken = stall, view::recycle);
+    }
+
+    void faultWhileOpen() throws Exception {
+        RenderingHandler renderer = load();
+        renderer.onTaken = () -> { throw new IllegalStateException(); };
+        renderer.addRenderingTask(0);
+        renderer.awaitIdle();
     }
 
     void closeWhileDrawingUnpatched() throws Exception {
@@ -153,6 +170,13 @@ public class Scenes {
         renderer.addRenderingTask(0);
         renderer.addRenderingTask(1);
         renderer.awaitIdle();
+    }
+
+    void loopingOutline() {
+        load();
+        note("entries " + view.pdfFile.getBookmarks().size());
+        document.outlineLoops = true;
+        note("entries " + view.pdfFile.getBookmarks().size());
     }
 
     void links() throws Exception {
