@@ -131,6 +131,7 @@ test('a browser with no share sheet copies the citation and says so', async ({
   await page.addInitScript(() => delete Navigator.prototype.share);
   await startReading(page, serve, 5);
   await page.getByTestId('share-citation').click();
+  await page.getByTestId('quote-share').click();
   await expect(page.getByTestId('toast')).toHaveText('Citation copied');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     'Author of wells, Title of wells, Second edition, vol. 1, p. 3',

@@ -185,7 +185,7 @@ test('a student finds a phrase, notes it, checks another volume, comes back and 
 
   await tap(page, 'back-to-page');
   await expectPage(page, 200, ' printed 185');
-  await tap(page, 'share-citation');
+  await tap(page, 'share-citation', 'quote-copy');
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toMatch(/Title of set.*Second edition.*1.*185/);

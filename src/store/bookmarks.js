@@ -20,6 +20,8 @@ export const useBookmarks = createPersistedCollection({
 
 const recordOf = (volumeId) => useBookmarks.getState()[volumeId] ?? EMPTY_RECORD;
 
+export const marksIn = (volumeId) => recordOf(volumeId).marks;
+
 /** Saves and removes marks, as `changeRecord` does. `source` replaces other fields of the record. */
 export function changeBookmarks(volumeId, changes, source) {
   const record = { ...recordOf(volumeId), ...source };

@@ -11,7 +11,7 @@ import {
 import { roomIn } from '../utils/bookmarks/record';
 import { updateOf, withoutVolumes } from '../utils/downloads/records';
 import { countedLabels, labelAt } from '../utils/reader/place';
-import { changeBookmarks, useBookmarks } from './bookmarks';
+import { changeBookmarks, marksIn, useBookmarks } from './bookmarks';
 import { findVolume } from './books';
 import { useCatalog } from './catalog';
 import { downloader, useQueueConditions } from './downloads';
@@ -23,7 +23,6 @@ import { openVolumeIndex } from './volumeIndex';
 
 const WORDING_BYTES = 400;
 
-const marksOf = (volumeId) => useBookmarks.getState()[volumeId]?.marks ?? [];
 const positionOf = (volumeId) => usePositions.getState()[volumeId];
 const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
@@ -42,7 +41,7 @@ async function takeWordings(volume, places) {
 /** A volume's newest bookmarks, as many as `room` has wordings for. The rest have printed pages. */
 function marksWithRoom(volumeId, room) {
   const count = Math.max(0, Math.min(room.all, room.each.get(volumeId) ?? 0) / WORDING_BYTES);
-  return [...marksOf(volumeId)].sort((a, b) => b.createdAt - a.createdAt).slice(0, count);
+  return [...marksIn(volumeId)].sort((a, b) => b.createdAt - a.createdAt).slice(0, count);
 }
 
 /** The bookmarks' records, able to find their words on a device that has other files. */
@@ -68,10 +67,10 @@ async function keepWordings({ volume }) {
   let position;
   // The reader may turn a page, or edit a note, while the index is being read.
   do {
-    [marks, position] = [marksOf(id), positionOf(id)];
+    [marks, position] = [marksIn(id), positionOf(id)];
     const kept = marks.length > 0 ? marksWithRoom(id, roomIn(useBookmarks.getState())) : [];
     worded = await takeWordings(volume, position ? [...kept, position] : kept);
-  } while (worded.size > 0 && !(isSame(marks, marksOf(id)) && position === positionOf(id)));
+  } while (worded.size > 0 && !(isSame(marks, marksIn(id)) && position === positionOf(id)));
   if (worded.size === 0) return;
   const saved = marks.flatMap((mark) => worded.get(mark) ?? []);
   if (saved.length > 0) changeBookmarks(id, { saved });
@@ -81,7 +80,7 @@ async function keepWordings({ volume }) {
 
 /** A bookmark leaves its old volume only once the new one has it, so a kill loses none. */
 async function moveMarks(homeId, moves) {
-  const current = new Map(marksOf(homeId).map((mark) => [mark.id, mark]));
+  const current = new Map(marksIn(homeId).map((mark) => [mark.id, mark]));
   for (const volumeId of new Set(moves.map((move) => move.volumeId))) {
     const marks = moves
       .filter((move) => move.volumeId === volumeId && current.has(move.place.id))
@@ -110,7 +109,7 @@ async function followVolume(volumeId) {
   if (!entry) return;
   const { book, volume: home } = entry;
   const position = positionOf(volumeId);
-  const strays = [...marksOf(volumeId), position].filter((at) => at && !isSettledIn(home, at));
+  const strays = [...marksIn(volumeId), position].filter((at) => at && !isSettledIn(home, at));
   if (strays.length === 0) return;
   const { listings } = useCatalog.getState();
   const others = Object.values(useShelf.getState())
@@ -143,14 +142,14 @@ async function relabel({ volume, indexPath }) {
   const numbering = numberingOf(volume);
   const lead = numbering && numbering.page - numbering.printed;
   const labelledBy = { index: indexNameOf(volume), lead };
-  if (marksOf(volume.id).length === 0 || isSame(before, labelledBy)) return;
+  if (marksIn(volume.id).length === 0 || isSame(before, labelledBy)) return;
   const index = indexPath && (await openVolumeIndex(volume.id));
   if (volume.index && !index) return;
   const published = index?.labels.some(Boolean) && index.labels;
   const labels = published || (numbering && countedLabels(numbering, volume.pageCount));
   // With no numbers here, those that came by import stay, unless a numbering has just been removed.
   const isKnown = labels || before?.lead !== undefined;
-  const saved = marksOf(volume.id)
+  const saved = marksIn(volume.id)
     .filter((mark) => isKnown && mark.sha256 === volume.sha256)
     .filter((mark) => mark.label !== labelAt(labels, mark.page))
     .map((mark) => ({ ...mark, label: labelAt(labels, mark.page) }));
@@ -185,7 +184,7 @@ export function startFollowing() {
   async function catchUp() {
     isDue = false;
     for (const volumeId of Object.keys(useShelf.getState())) {
-      if (marksOf(volumeId).length === 0 && !positionOf(volumeId)) continue;
+      if (marksIn(volumeId).length === 0 && !positionOf(volumeId)) continue;
       await inTurn(async () => {
         if (!isLeading()) return;
         await followVolume(volumeId);

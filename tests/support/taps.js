@@ -22,4 +22,5 @@ export const OVERLAYS = [
   ['/bookmarks', /^Edit the note/],
   ['/downloads', /^Delete/],
   ['/read/set-1', /^Contents/],
+  ['/read/set-1', /^Quote or cite/],
 ];

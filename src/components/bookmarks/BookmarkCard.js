@@ -1,19 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { removeBookmarks } from '../../store/bookmarks';
 import { editNote } from '../../store/noteEditor';
-import { space, TOUCH_TARGET } from '../../theme';
+import { space, TOUCH_TARGET, useColors } from '../../theme';
+import { openingOf } from '../../utils/quote/passage';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconButton from '../IconButton';
 import Touchable from '../Touchable';
+import BookWords from '../books/BookWords';
 import usePlaceName from '../books/usePlaceName';
 
 const ACTIONS_WIDTH = 2 * TOUCH_TARGET - space.md;
+/** More than three lines can show. */
+const OPENING_LENGTH = 600;
 
-/** `detail` is the position line, and `children` go above the note. */
-export default function BookmarkCard({ volumeId, mark, detail, onOpen, children }) {
+/** `detail` is the position line, `language` is the book's, and `children` go above the note. */
+export default function BookmarkCard({ volumeId, mark, detail, language, onOpen, children }) {
   const t = useT();
+  const { gold } = useColors();
   const place = usePlaceName()(mark);
   return (
     <Card testID="bookmark" flush style={styles.card}>
@@ -25,6 +30,13 @@ export default function BookmarkCard({ volumeId, mark, detail, onOpen, children 
           <AppText variant="detail" tone="muted" style={styles.detail}>
             {detail}
           </AppText>
+        ) : null}
+        {mark.passage ? (
+          <View style={[styles.passage, { borderColor: gold }]}>
+            <BookWords language={language} numberOfLines={3}>
+              {openingOf(mark.passage.words.replaceAll('\n', ' '), OPENING_LENGTH)}
+            </BookWords>
+          </View>
         ) : null}
         {children}
         {mark.note ? (
@@ -58,6 +70,7 @@ const styles = StyleSheet.create({
   body: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
   besideActions: { paddingEnd: ACTIONS_WIDTH },
   detail: { paddingEnd: ACTIONS_WIDTH, marginTop: -space.xs },
+  passage: { borderTopWidth: StyleSheet.hairlineWidth, marginTop: space.xs, paddingTop: space.xs },
   edit: { position: 'absolute', top: 0, end: TOUCH_TARGET },
   remove: { position: 'absolute', top: 0, end: 0 },
 });

@@ -10,7 +10,7 @@ import useOpenReader from '../books/useOpenReader';
 import BookmarkCard from './BookmarkCard';
 
 /** A bookmark in the list of all books. Its volume may since have been deleted or updated. */
-function ListedBookmark({ volumeId, mark }) {
+function ListedBookmark({ volumeId, book, mark }) {
   const t = useT();
   const navigation = useNavigation();
   const openReader = useOpenReader();
@@ -35,7 +35,15 @@ function ListedBookmark({ volumeId, mark }) {
     return mark.label && t('bookmarks.filePage', { page: mark.page });
   }
 
-  return <BookmarkCard volumeId={volumeId} mark={mark} detail={detail()} onOpen={open} />;
+  return (
+    <BookmarkCard
+      volumeId={volumeId}
+      mark={mark}
+      detail={detail()}
+      language={book?.language}
+      onOpen={open}
+    />
+  );
 }
 
 export default memo(ListedBookmark);

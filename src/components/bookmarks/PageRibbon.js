@@ -2,13 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useT } from '../../i18n';
 import { useColors } from '../../theme';
-import useVolumeMarks from './useVolumeMarks';
+import useVolumeMarks, { useMarkedSpans } from './useVolumeMarks';
 
-/** A ribbon that hangs from the top of its parent while the page is bookmarked. */
+/** A ribbon that hangs from the top of its parent while the page is bookmarked or holds a marked passage. */
 export default function PageRibbon({ volume, page }) {
   const t = useT();
   const colors = useColors();
-  if (!useVolumeMarks(volume).some((placed) => placed.page === page)) return null;
+  const isMarked = useVolumeMarks(volume).some((placed) => placed.page === page);
+  const isCrossed = useMarkedSpans(volume).some(
+    ({ start, end }) => start.page < page && page <= end.page,
+  );
+  if (!isMarked && !isCrossed) return null;
   return (
     <View
       testID="page-ribbon"

@@ -2,7 +2,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
 import { chapterAt } from '../../utils/reader/place';
-import AppText, { scriptOf } from '../AppText';
+import BookWords from '../books/BookWords';
 import EmptyState from '../EmptyState';
 import BookmarkCard from './BookmarkCard';
 import useVolumeMarks from './useVolumeMarks';
@@ -16,24 +16,19 @@ export default function VolumeBookmarks({ book, volume, index, onJump }) {
 
   function renderMark({ item: { mark, page, fromEarlierFile } }) {
     const filePage = mark.label && t('bookmarks.filePage', { page });
-    const chapter = !fromEarlierFile && chapterAt(index.contents, page)?.title;
+    const chapter = !fromEarlierFile && !mark.passage && chapterAt(index.contents, page)?.title;
     return (
       <BookmarkCard
         volumeId={volume.id}
         mark={mark}
         detail={fromEarlierFile ? t('bookmarks.earlierFile') : filePage}
-        onOpen={() => onJump(page)}
+        language={book.language}
+        onOpen={() => onJump({ page, line: fromEarlierFile ? null : mark.line })}
       >
         {chapter ? (
-          <AppText
-            variant="detail"
-            tone="muted"
-            align="natural"
-            script={scriptOf(chapter, book.language)}
-            numberOfLines={1}
-          >
+          <BookWords variant="detail" tone="muted" language={book.language} numberOfLines={1}>
             {chapter}
-          </AppText>
+          </BookWords>
         ) : null}
       </BookmarkCard>
     );

@@ -11,6 +11,7 @@ import AppText from '../AppText';
 import ConfirmDialog from '../ConfirmDialog';
 import PrintedNumberDialog from './bars/PrintedNumberDialog';
 import ReaderDrawer from './drawer/ReaderDrawer';
+import QuoteDialog from './quote/QuoteDialog';
 import { useReader, useSession } from './session';
 import VolumeSwitcher from './volumes/VolumeSwitcher';
 
@@ -53,6 +54,7 @@ export default function ReaderOverlays() {
       {overlay === 'drawer' ? <ReaderDrawer /> : null}
       {overlay === 'volumes' ? <VolumeSwitcher /> : null}
       {overlay === 'numbering' ? <PrintedNumberDialog /> : null}
+      {overlay === 'quote' ? <QuoteDialog /> : null}
       <WebLinkDialog />
     </>
   );

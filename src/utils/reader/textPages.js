@@ -11,16 +11,22 @@ const LEAD_IN_ROWS = 2;
 
 export const rowsOf = (pages) => pages.flatMap(({ rows }) => rows);
 
-/** `ranges`, `{ page, block, from?, to? }` in the text of blocks, as `{ from, to }` in that of a row. */
-function rangesIn(row, ranges) {
-  return row.parts.flatMap(({ page, block, start, length }) =>
-    ranges
-      .filter((range) => range.page === page && range.block === block)
-      // One that reaches the end of a page takes in the space that joins it to the next.
-      .map(({ from = 0, to = length }) => ({
-        from: start + from,
-        to: start + (to < length ? to : length + 1),
-      })),
+const orderOf = (one, other) => one.page - other.page || one.block - other.block;
+
+/** `spans`, each from the place `start` to `end`, as `{ from, to }` in the text of a row. */
+function rangesIn(row, spans) {
+  return row.parts.flatMap((part) =>
+    spans
+      .filter(({ start, end }) => orderOf(start, part) <= 0 && orderOf(end, part) >= 0)
+      .map(({ start, end }) => {
+        const from = orderOf(start, part) < 0 ? 0 : start.offset;
+        const to = orderOf(end, part) > 0 ? part.length : end.offset;
+        // One that reaches the end of a page takes in the space that joins it to the next.
+        return {
+          from: part.start + from,
+          to: part.start + (to < part.length ? to : part.length + 1),
+        };
+      }),
   );
 }
 
@@ -36,7 +42,10 @@ async function hitsOn({ index, query }, page) {
     [page - 1, page, page + 1].map((number) => (number >= 1 ? index.blocksOf(number) : [])),
   );
   const marks = marksIn(blocks, query, { before, after });
-  return marks.map(({ block, start, end }) => ({ page, block, from: start, to: end }));
+  return marks.map(({ block, start, end }) => ({
+    start: { page, block, offset: start },
+    end: { page, block, offset: end },
+  }));
 }
 
 export async function loadPage(source, page) {
@@ -72,7 +81,7 @@ export async function loadLanding(source, { page: asked, line, seeksHit, isHit }
   let next = await firstPageFor(hasLeadIn ? Math.max(1, page - 1) : page, index);
   while (next <= page) pages.push(await loadPage(source, next++));
 
-  const wanted = hit ? { block: hit.block, offset: hit.from } : line;
+  const wanted = hit ? hit.start : line;
   const spot = spotOf(rowsOf(pages), { page, ...wanted });
   while (!rowsToFill(rowsOf(pages), spot, screenful) && next <= index.pageCount) {
     pages.push(await loadPage(source, next++));

@@ -148,6 +148,7 @@ test('the citation gives the title, edition, volume and printed page', async () 
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
   await openReader(5);
   await pressId('share-citation');
+  await pressId('quote-share');
   expect(share).toHaveBeenCalledWith({
     message: 'Author of wells, Title of wells, Second edition, vol. 1, p. 3',
   });

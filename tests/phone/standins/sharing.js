@@ -12,8 +12,9 @@ export const shareDevice = {
   /** The same for a choice of several, as `{ name, bytes, size? }`. `size` is what Android is told. */
   picks: null,
   isSheetOpen: false,
+  clipboard: '',
   reset() {
-    Object.assign(this, { sharedFiles: [], pick: null, picks: null, isSheetOpen: false });
+    Object.assign(this, { sharedFiles: [], pick: null, picks: null, isSheetOpen: false, clipboard: '' });
   },
 };
 
@@ -39,6 +40,15 @@ function assetOf({ name, bytes, size = bytes.length }, at) {
   writeFileSync(file.path, bytes);
   return { uri: file.uri, name, size: android ? size : (size ?? bytes.length) };
 }
+
+export const clipboard = {
+  /** Android hands the text to another process, in a buffer of 1 MB. */
+  async setStringAsync(text) {
+    if (android && text.length * 2 > 1e6) throw new Error('TransactionTooLargeException');
+    shareDevice.clipboard = text;
+    return true;
+  },
+};
 
 export const documentPicker = {
   /** Android gives the user's own file, and iOS a temporary copy. Either may be copied again. */

@@ -17,13 +17,21 @@ function importInto(records, text) {
 
 const marksOf = (records) => records['book-1']?.marks ?? [];
 const SAMPLE = writeBookmarksFile({
-  ...recordsOf([{ page: 64, label: '49', note: 'باب "المياه"\n\ufffd 😀' }]),
+  ...recordsOf([
+    { page: 64, label: '49', note: 'باب "المياه"\n\ufffd 😀' },
+    {
+      page: 64,
+      line: { block: 2, offset: 7 },
+      passage: { end: { page: 65, block: 0, offset: 9 }, words: 'ماء البئر', index: 'abc' },
+      wording: ['0a1b|2c3d', '|4e'],
+    },
+  ]),
   quran: ayahsRecord([{ surah: 2, ayah: 255, surahName: 'Al-Baqarah', note: 'To learn' }]),
 });
 
 test('an export comes back whole on another device', () => {
   const { records, count } = importInto({}, SAMPLE);
-  assert.equal(count, 2);
+  assert.equal(count, 3);
   assert.deepEqual(JSON.parse(writeBookmarksFile(records)), JSON.parse(SAMPLE));
 });
 
@@ -66,6 +74,31 @@ for (const [kind, text, reason, where] of [
   ['surah 115', sampleWith('"surah": 2', '"surah": 115'), 'damaged', 'quran.0.surah'],
   ['a long note', sampleWith('To learn', 'x'.repeat(201)), 'damaged', 'quran.0.note'],
   ['no date', sampleWith('2027-01-01T', 'soon'), 'damaged', 'volumes.0.bookmarks.0.createdAt'],
+  [
+    'a long passage',
+    sampleWith('ماء البئر', 'ن'.repeat(2001)),
+    'damaged',
+    'volumes.0.bookmarks.1.passage.words',
+  ],
+  [
+    'a line before the page',
+    sampleWith('"block": 2', '"block": -2'),
+    'damaged',
+    'volumes.0.bookmarks.1.line.block',
+  ],
+  [
+    'a passage with no end',
+    sampleWith('"end"', '"stop"'),
+    'damaged',
+    'volumes.0.bookmarks.1.passage.end',
+  ],
+  ['half a wording', sampleWith('|4e', '|4'), 'damaged', 'volumes.0.bookmarks.1.wording.1'],
+  [
+    'a long wording',
+    sampleWith('|4e', '|' + '4e'.repeat(201)),
+    'damaged',
+    'volumes.0.bookmarks.1.wording.1',
+  ],
   ['a path', sampleWith('book-1.pdf', '../x.pdf'), 'damaged', 'volumes.0.volume.remoteKey'],
 ]) {
   test(`${kind} is refused with its reason`, () => {

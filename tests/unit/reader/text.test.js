@@ -89,7 +89,8 @@ test('a landing finds any place, and puts a line that the page lacks at its top'
 test('hiding vowels and marking ranges change no letter, and the Quran keeps its marks', () =>
   check(runs, fc.nat(40), fc.nat(40), async (blockRuns, from, length) => {
     const [row] = await allRows(indexOf([{ blocks: [blockRuns], label: null }]));
-    const marks = marksOf(row, [{ page: 1, block: 0, from, to: from + length }]);
+    const [start, end] = [from, from + length].map((offset) => ({ page: 1, block: 0, offset }));
+    const marks = marksOf(row, [{ start, end }]);
     const pieces = piecesOf(row, { showsVowels: true, marks });
     assert.equal(blockText({ runs: pieces }), row.text);
     assert.equal(

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage, useT } from '../../../i18n';
+import { quotePage } from '../../../store/reader/quote';
 import { openOverlay } from '../../../store/reader/session';
 import { space, TOUCH_TARGET, useColors } from '../../../theme';
 import AppText from '../../AppText';
 import BackButton from '../../BackButton';
 import BookmarkToggle from '../../bookmarks/BookmarkToggle';
-import useShareCitation from '../../bookmarks/useShareCitation';
 import { titleOf } from '../../books/naming';
 import Icon from '../../Icon';
 import IconButton from '../../IconButton';
@@ -69,26 +69,16 @@ function ReaderTitle() {
   );
 }
 
-function CitationButton() {
+function QuoteButton() {
   const t = useT();
   const session = useSession();
-  const { share, dialog } = useShareCitation();
-
-  function sharePage() {
-    const { stored, page, label } = session.getState();
-    share({ book: stored.book, volume: stored.volume, page, label });
-  }
-
   return (
-    <>
-      <IconButton
-        testID="share-citation"
-        icon="share-outline"
-        label={t('bookmarks.citation.share')}
-        onPress={sharePage}
-      />
-      {dialog}
-    </>
+    <IconButton
+      testID="share-citation"
+      icon="share-outline"
+      label={t('quote.open')}
+      onPress={() => quotePage(session)}
+    />
   );
 }
 
@@ -113,7 +103,7 @@ export default function TopBar() {
     <View testID="top-bar" style={[styles.bar, look]} onLayout={useCoverLayout('topBar')}>
       <BackButton />
       <ReaderTitle />
-      <CitationButton />
+      <QuoteButton />
       <CurrentBookmark />
     </View>
   );

@@ -60,7 +60,7 @@ function DrawerPanel() {
       book={book}
       volume={volume}
       index={index}
-      onJump={(page) => jumpTo(session, { page, isVisit: true })}
+      onJump={(place) => jumpTo(session, { ...place, isVisit: true })}
     />
   );
 }

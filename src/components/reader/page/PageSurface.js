@@ -11,6 +11,7 @@ import {
   usePaper,
   useTrim,
 } from '../../../store/reader/preferences';
+import { quoteBlock } from '../../../store/reader/quote';
 import {
   askAboutLink,
   attachView,
@@ -28,6 +29,7 @@ import { clearanceOf } from '../../../utils/reader/clearance';
 import { readsRightToLeft } from '../../../utils/reader/direction';
 import PageRibbon from '../../bookmarks/PageRibbon';
 import { keptWidth } from '../../pdf/limits';
+import { useMarkedSpans } from '../../bookmarks/useVolumeMarks';
 import PdfView from '../../pdf/PdfView';
 import { HEAD_HEIGHT } from '../look';
 import { useReader, useSession, useShownView } from '../session';
@@ -99,6 +101,7 @@ function ReflowedText({ frame }) {
   const book = useReader((state) => state.stored.book);
   const index = useReader((state) => state.index);
   const query = useReader((state) => state.query);
+  const highlights = useMarkedSpans(useReader((state) => state.stored.volume));
   const [start] = useState(() => {
     const { page, line, visit } = session.getState();
     return { page, line, seeksHit: Boolean(visit?.isHit) };
@@ -119,6 +122,8 @@ function ReflowedText({ frame }) {
       start={start}
       query={query}
       onPlace={(place) => followText(session, place)}
+      highlights={highlights}
+      onHold={({ parts: [{ page, block }] }) => quoteBlock(session, { page, block })}
       onError={fail}
     />
   );

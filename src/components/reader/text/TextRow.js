@@ -72,6 +72,8 @@ function TextRow({ row, marks, look, paper, hasBold, ruler, emit }) {
       style={[styles.row, { paddingTop: above, paddingHorizontal: marginOf(look) }]}
       onPress={() => emit('onTap', row)}
       onLongPress={() => emit('onHold', row)}
+      accessibilityActions={[{ name: 'longpress', label: t('quote.passage') }]}
+      onAccessibilityAction={() => emit('onHold', row)}
     >
       {row.label ? <PageMark label={row.label} color={paper.ochre} /> : null}
       {row.kind === 'blank' ? (

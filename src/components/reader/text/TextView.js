@@ -33,7 +33,7 @@ function useBoldFace(isWanted) {
  * Reflows the pages of an open `index` in a frame of `width` by `height`, from `start`:
  * `{ page, line?, seeksHit? }`. Its ref has `goToPage(page, { line?, query? })`, where a query with no
  * line goes to the first hit. The words of `query` are marked, and so are the `highlights`,
- * `{ page, block, from?, to? }`. It calls `onPlace({ page, block, offset })` with the line being
+ * `{ start, end }` places. It calls `onPlace({ page, block, offset })` with the line being
  * read, `onTap(row)`, `onHold(row)` (see utils/reader/textRows.js) and `onError()`.
  */
 export default function TextView({

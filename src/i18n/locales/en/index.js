@@ -7,6 +7,7 @@ import find from './find.js';
 import library from './library.js';
 import prayer from './prayer.js';
 import qibla from './qibla.js';
+import quote from './quote.js';
 import quran from './quran.js';
 import reader from './reader.js';
 import scans from './scans.js';
@@ -24,6 +25,7 @@ export default {
   ...library,
   ...prayer,
   ...qibla,
+  ...quote,
   ...quran,
   ...reader,
   ...scans,
