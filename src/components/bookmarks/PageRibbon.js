@@ -21,8 +21,9 @@ export default function PageRibbon({ volume, page }) {
       aria-label={t('bookmarks.marked')}
       style={styles.ribbon}
     >
-      <Svg width={14} height={36} viewBox="0 0 14 36">
-        <Path d="M0 0h14v36l-7-7-7 7z" fill={colors.gold} />
+      {/* It is long enough to show below the top bar. */}
+      <Svg width={14} height={60} viewBox="0 0 14 60">
+        <Path d="M0 0h14v60l-7-7-7 7z" fill={colors.gold} />
       </Svg>
     </View>
   );

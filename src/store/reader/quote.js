@@ -3,7 +3,7 @@
 import { paced } from '../../services/pace';
 import { indexNameOf, MAX_PASSAGE_LENGTH, withWording } from '../../utils/bookmarks/following';
 import { spansOf } from '../../utils/bookmarks/listing';
-import { locatorOf } from '../../utils/quote/citation';
+import { locatorOf, locatorOfPage } from '../../utils/quote/citation';
 import { endsOf, openingOf, passageAt, passagesOn, rangeOf } from '../../utils/quote/passage';
 import { labelAt } from '../../utils/reader/place';
 import { addBookmark, marksIn, removeBookmarks } from '../bookmarks';
@@ -24,14 +24,12 @@ async function show(session, read) {
   }
 }
 
-/** Offers the passages of the page being read. With no printed number, it is cited by the first. */
+/** Offers the passages of the page being read, and its own citation. */
 export const quotePage = (session) =>
   show(session, async (source) => {
-    const { index, hasText, page, label } = source;
+    const { index, hasText, page } = source;
     const passages = hasText ? passagesOn(await index.blocksOf(page)) : [];
-    const start = { page, block: passages[0]?.block ?? 0 };
-    const first = passages.length > 0 && !label && (await passageAt(index, start));
-    return { page, passages, locator: await locatorOf(source, { start, number: first?.number }) };
+    return { page, passages, locator: await locatorOfPage(source, page, passages) };
   });
 
 async function quoteOf(source, passage, range) {

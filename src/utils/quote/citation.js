@@ -2,7 +2,7 @@ import { ancestorsOf, blockOfTitle } from '../reader/contentsTree.js';
 import { chapterAt, labelAt } from '../reader/place.js';
 import { wordsOf } from '../text/normalize.js';
 import { blockText } from '../volumeIndex/blocks.js';
-import { isTitle } from './passage.js';
+import { isTitle, passageAt } from './passage.js';
 
 /** Maps the entries of the contents that begin on `page` to their blocks, which are in their order. */
 async function headingsOn({ index, contents }, page) {
@@ -57,6 +57,29 @@ export async function locatorOf(source, { start, end = start, number }) {
   const isNamed = source.index?.hasText && (number || source.contents.length > 0);
   if (!isNamed) return { filePages: ends(Number) };
   return { number, chapters: number?.series ? [] : await chaptersAt(source, start) };
+}
+
+/** Cites a page that has these `passages`. With no printed number, that is by all that it holds. */
+export async function locatorOfPage(source, page, passages) {
+  if (passages.length === 0 || labelAt(source.labels, page)) {
+    return locatorOf(source, { start: { page, block: 0 } });
+  }
+  const locators = [];
+  for (const { block } of passages) {
+    const { number } = await passageAt(source.index, { page, block });
+    locators.push(await locatorOf(source, { start: { page, block }, number }));
+  }
+  const [first] = locators;
+  const isShared = (title, depth) => locators.every(({ chapters }) => chapters?.[depth] === title);
+  const numbers = locators.flatMap(({ number }) => number ?? []);
+  const labels = numbers
+    .filter(({ series }) => series === numbers[0].series)
+    .map(({ label }) => label);
+  const label = [...new Set([labels[0], labels.at(-1)])].join('–');
+  const shared = first.chapters?.filter(isShared);
+  // A page on which one kitab ends and another begins, with no number, is cited by the first.
+  const chapters = shared?.length > 0 || numbers[0] ? shared : first.chapters;
+  return { ...first, chapters, number: numbers[0] && { ...numbers[0], label } };
 }
 
 /** `names` are the book's `{ author, title }` as they are to be shown, and `t` looks up a string. */

@@ -3,11 +3,12 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { openIndexBytes } from '../../../publisher/readIndex.js';
 import { translate } from '../../../src/i18n/translate.js';
-import { citationOf, locatorOf } from '../../../src/utils/quote/citation.js';
+import { citationOf, locatorOf, locatorOfPage } from '../../../src/utils/quote/citation.js';
 import {
   endsOf,
   openingOf,
   passageAt,
+  passagesOn,
   pickWord,
   rangeOf,
   wordRanges,
@@ -73,6 +74,21 @@ test('with no printed pages, each entry is cited by the chapter that it is under
     LAST_ENTRY,
     'Author, Title, كتاب الأسواق, ٣ - باب, no. 13',
   ]);
+});
+
+test('a page with no printed number is cited by all its numbers, and the chapters that they share', async () => {
+  const source = await sourceOf(NUMBERED_BOOK.volumes[0].index);
+  async function cited(page) {
+    const { chapters, number, filePages } = await locatorOfPage(
+      source,
+      page,
+      passagesOn(await source.index.blocksOf(page)),
+    );
+    return [...chapters, number?.label, filePages].filter(Boolean);
+  }
+  assert.deepEqual(await cited(1), []);
+  assert.deepEqual(await cited(2), ['كتاب الأسواق', '11–12']);
+  assert.deepEqual(await cited(3), ['كتاب الأسواق', '٢ - باب الجيران', '12']);
 });
 
 test('what follows a heading has no number, and a verse has both its halves', async () => {
