@@ -1,4 +1,3 @@
-import { rm } from 'node:fs/promises';
 import { MIXED_BOOKS } from '../tests/support/shelfBooks.js';
 import { downloadVolumes } from './support/downloads.js';
 import { expect, test } from './support/test.js';
@@ -39,8 +38,8 @@ test('a card counts the volumes that are downloaded', async ({ page, serve }) =>
 });
 
 test('a first run with no catalog says that it needs a connection', async ({ page, serve }) => {
-  const { url, dir } = await serve(MIXED_BOOKS);
-  await rm(`${dir}/catalog.json`);
+  const { url } = await serve(MIXED_BOOKS);
+  await page.route('**/catalog.json', (route) => route.abort('internetdisconnected'));
   await page.goto(`${url}/library`);
   await expect(page.getByText('Library catalog needs a connection once')).toBeVisible();
 });
