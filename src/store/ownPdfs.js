@@ -2,7 +2,6 @@ import { create } from 'zustand';
 import { pickPdfs } from '../services/filePicker';
 import { useBookmarks } from './bookmarks';
 import { downloader } from './downloads';
-import { useShelf } from './shelf';
 
 /**
  * While files are being added, `progress` is `{ name, number, count, stop }`, and `trial` is the copy
@@ -21,12 +20,7 @@ const tryOpening = (path, signal) =>
   }).finally(() => useAdding.setState({ trial: null }));
 
 /** A file that comes back takes the title and direction that its bookmarks remember. */
-async function addOne(file, options) {
-  const outcome = await downloader.addOwn(file, options);
-  const book = outcome.isNew && useBookmarks.getState()[outcome.volumeId]?.book;
-  if (book) await downloader.editOwn(outcome.volumeId, book).catch(() => {});
-  return outcome;
-}
+const recallBook = (volumeId) => useBookmarks.getState()[volumeId]?.book;
 
 async function addEach(picked) {
   const adding = new AbortController();
@@ -42,7 +36,7 @@ async function addEach(picked) {
     if (signal.aborted) break;
     const { name } = file;
     useAdding.setState({ progress: { name, number: at + 1, count: picked.length, stop } });
-    outcomes.push({ name, ...(await addOne(file, { inspect, signal })) });
+    outcomes.push({ name, ...(await downloader.addOwn(file, { inspect, recallBook, signal })) });
   }
   useAdding.setState({ progress: null, refusals: outcomes.filter(({ cause }) => cause) });
   return signal.aborted ? null : outcomes.find(({ volumeId }) => volumeId);
@@ -52,10 +46,5 @@ async function addEach(picked) {
 export const addOwnPdfs = () =>
   pickPdfs(addEach).catch(() => useAdding.setState({ refusals: [{ cause: 'unreadable' }] }));
 
-/** `changes` holds a `title` and a `language`. Rejects if they cannot be saved. */
-export async function editOwnPdf(volumeId, changes) {
-  await downloader.editOwn(volumeId, changes);
-  const entry = useShelf.getState()[volumeId];
-  const record = useBookmarks.getState()[volumeId];
-  if (entry && record) useBookmarks.put(volumeId, { ...record, book: entry.book });
-}
+/** `(volumeId, { title, language })`: rejects if the change cannot be saved. */
+export const editOwnPdf = downloader.editOwn;

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { space } from '../../theme';
+import { OWN } from '../../utils/library/ownPdfs';
 import { ANY_TRADITION } from '../../utils/library/sections';
 import ChipGroup from '../ChipGroup';
 import { DownloadBooks } from '../downloads/DownloadBooks';
@@ -9,7 +10,9 @@ import CatalogNotice from './CatalogNotice';
 /** What heads a list of the library: any notice, then `children`, then the choice of tradition. */
 export function Filters({ books, tradition, onTradition, children }) {
   const t = useT();
-  const traditions = [...new Set(books.map((book) => book.tradition))].sort();
+  // The user's own PDFs are filed as if they were a tradition, after the real ones.
+  const held = new Set(books.map((book) => book.tradition));
+  const traditions = [...held].sort((a, b) => (a === OWN) - (b === OWN) || a.localeCompare(b));
   return (
     <View style={styles.filters}>
       <CatalogNotice />

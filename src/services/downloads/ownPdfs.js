@@ -6,7 +6,7 @@ import { describeOwnPdf, MAX_OWN_BYTES } from '../../utils/library/ownPdfs.js';
 export function createOwnPdfs({ files, keeper, shortageFor }) {
   let copyInHand;
 
-  async function admit(file, path, { inspect, signal }) {
+  async function admit(file, path, { inspect, recallBook, signal }) {
     if (file.size > MAX_OWN_BYTES) return { cause: 'tooLarge' };
     const shortage = file.bytesToCopy > 0 && (await shortageFor(file.bytesToCopy));
     if (shortage) return { cause: 'noSpace', ...shortage };
@@ -26,8 +26,9 @@ export function createOwnPdfs({ files, keeper, shortageFor }) {
     const { pageCount, failure } = await inspect(path);
     if (signal.aborted) return {};
     if (failure) return { cause: failure === 'missing' ? 'storage' : failure };
-    const listing = describeOwnPdf({ name: file.name, sha256, sizeBytes, pageCount });
-    return { volumeId: listing.volume.id, isNew: await keeper.shelveOwn(listing, path) };
+    const { book, volume } = describeOwnPdf({ name: file.name, sha256, sizeBytes, pageCount });
+    const isNew = await keeper.shelveOwn({ book: recallBook(volume.id) ?? book, volume }, path);
+    return { volumeId: volume.id, isNew };
   }
 
   return {

@@ -9,7 +9,8 @@ export const MAX_TITLE_LENGTH = 200;
 /** The Reader takes a book's direction from its language. */
 export const DIRECTION_LANGUAGES = { rtl: 'ar', ltr: 'en' };
 
-const OWN = 'own';
+/** Its tradition and its category. */
+export const OWN = 'own';
 const OWN_ID = /^own-[0-9a-f]{64}$/;
 
 /** Whether a book or a volume is the user's own. */

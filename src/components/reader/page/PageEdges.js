@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Direction from '../../Direction';
 import { isSecondTap } from '../../taps/guard';
 
@@ -12,6 +12,12 @@ const SWIPE_DISTANCE = 40;
 /** The side of a tap at `x`, a fraction of the width: -1 for the left edge, 1 for the right, or 0. */
 export const edgeAt = (x) => Number(x > 1 - EDGE) - Number(x < EDGE);
 
+/** Otherwise Chromium starts a fling of its own, unseen, and spends the next tap on stopping it. */
+const claimDrags = Platform.select({
+  web: (edge) =>
+    edge?.addEventListener('touchmove', (event) => event.preventDefault(), { passive: false }),
+});
+
 function Edge({ side, onTap, onSwipe }) {
   const start = useRef(null);
 
@@ -23,6 +29,7 @@ function Edge({ side, onTap, onSwipe }) {
 
   return (
     <View
+      ref={claimDrags}
       testID={side < 0 ? 'edge-left' : 'edge-right'}
       style={styles.edge}
       onStartShouldSetResponder={() => true}
