@@ -53,6 +53,8 @@ function quotationsIn(blocks, match) {
 const LONGEST_LEAD = 50;
 /** A formula may hold a chain of narrators. */
 const LONGEST_FORMULA = 250;
+/** What stands before such a formula belongs to the ayah before. */
+const OWN_SENTENCE = /(?<=[.؟!)\]] )قوله (?:تعالى|عز وجل):? $/;
 const MOST_PLACES = 40;
 /** A long quotation from elsewhere must not outweigh the short ones that it would displace. */
 const HEAVIEST = 30;
@@ -115,7 +117,11 @@ function announcedAnchor(quotation, place) {
   const anchor = anchorOf(place);
   const isGlancing = place.end > place.last.start && place.end - place.last.start < LEAST_EVIDENCE;
   if (anchor.to > anchor.from && isGlancing) anchor.to--;
-  return { at: breakBefore(quotation, LONGEST_FORMULA), anchor };
+  const ownSentence = OWN_SENTENCE.exec(quotation.lead)?.[0];
+  const at = ownSentence
+    ? quotation.at - ownSentence.length
+    : breakBefore(quotation, LONGEST_FORMULA);
+  return { at, anchor };
 }
 
 /** A tafsir of chosen ayat announces each with a formula, and goes through them in order. */
@@ -228,6 +234,21 @@ function placeAnchors(volumes, found) {
   });
 }
 
+/** A surah's title heads its pages if all the ayat up to the next title are of one surah. */
+function withSureSurahs(volumes) {
+  const surahsUnder = new Map();
+  let surahs = new Set();
+  for (const { listings = [], anchors = [] } of blocksOf(volumes)) {
+    for (const row of listings) surahsUnder.set(row, (surahs = new Set()));
+    for (const { surah } of anchors) surahs.add(surah);
+  }
+  const assured = (row) =>
+    /^(?:تفسير )?سورة /.test(row.title) && surahsUnder.get(row).size === 1
+      ? { ...row, mayOverrun: false }
+      : row;
+  return mapBlocks(volumes, (block) => ({ ...block, listings: block.listings?.map(assured) }));
+}
+
 /** Adds to a tafsir an `ayah` anchor wherever it begins to treat one. See `markup.ayat`. */
 export function withAyahAnchors(
   volumes,
@@ -248,5 +269,6 @@ export function withAyahAnchors(
   }
     [ayat]()
     .sort((a, b) => a.at - b.at);
-  return placeAnchors(volumes, found);
+  const anchored = placeAnchors(volumes, found);
+  return ayat === 'running' ? withSureSurahs(anchored) : anchored;
 }

@@ -3,6 +3,8 @@ import { AYAH_TITLE, bareTitle, CHAPTER_TITLE, looksLikeTitle, PART_TITLE } from
 import { markedVerse, runInVerse, unmarkedVerse } from './verse.js';
 
 const LONGEST_HEADING = 400;
+/** Fewer characters may be the title's own last words. */
+const SHORTEST_RUN_ON = 30;
 
 const PREFIX = /^(?:#+ ?(?:#+ )?(?:\|PARATEXT\||(?<bars>\|+)|(?<entry>\$+))?)?/;
 const STRAY_MARKUP = /@Q[BE]@|[#$%&<=>@\\^_{|}~¬¶﴿﴾]/g;
@@ -11,7 +13,8 @@ const ENTRY_NUMBER = /^(?:\[[٠-٩]+\] ?)?[٠-٩]+(?: ?\/ ?[٠-٩]+)?(?: ?-|(?= 
 
 const clean = (text) => tidy(text.replace(STRAY_MARKUP, ' ').replaceAll('*', ` ${STAR} `));
 
-function entry(text, isMarked) {
+function entry(written, isMarked) {
+  const text = written.replace(/^[-\] ]+(?=[٠-٩])/, '');
   const number = ENTRY_NUMBER.exec(text)?.[0] ?? '';
   return {
     kind: 'entry',
@@ -36,26 +39,37 @@ function heading(text, depth) {
   return { kind: 'heading', text: bareTitle(text), depth };
 }
 
+/** A heading, and apart from it any text that the transcriber ran on after it. */
+function headingAndText(text, depth, textOpensWith) {
+  const opening = `(?<=\\p{L}.*) (?=.{${SHORTEST_RUN_ON}})(?=${textOpensWith})`;
+  const end = textOpensWith ? text.search(new RegExp(opening, 'u')) : -1;
+  if (end < 0 || end > LONGEST_HEADING) return [heading(text, depth)];
+  return [heading(text.slice(0, end), depth), prose(text.slice(end + 1))];
+}
+
 /** `# |` opens a title in some works, and any paragraph in others. */
-function barredTitle(raw) {
+function barredTitle(raw, textOpensWith) {
   const numbered = NUMBERED_TITLE.exec(raw);
   const text = clean(numbered?.[1] ?? raw);
-  if (PART_TITLE.test(text)) return heading(text, 1);
+  if (PART_TITLE.test(text)) return headingAndText(text, 1, textOpensWith);
   const isTitle = numbered || CHAPTER_TITLE.test(text) || AYAH_TITLE.test(text);
-  return isTitle ? heading(text, 2) : null;
+  return isTitle ? headingAndText(text, 2, textOpensWith) : null;
 }
 
 /** Reads one paragraph of mARkdown as a list of `{ kind, text, ... }`. */
-export function readLine(line, { entryDepth = Infinity, runInPoems }) {
+export function readLine(line, markup) {
+  const { entryDepth = Infinity, proseDepth = Infinity, runInPoems, textOpensWith } = markup;
   const { 0: prefix, groups } = PREFIX.exec(line);
   // `78 < <` announces the title of ayah 78, which has the number again.
   const raw = line.slice(prefix.length).replace(/(?:\b\d{1,3} (?:- )?)?< < *$/, '');
   const text = clean(raw);
 
   if (groups.entry || groups.bars?.length >= entryDepth) return [entry(text, true)];
-  if (groups.bars && prefix.startsWith('##')) return [heading(text, groups.bars.length)];
-  const title = groups.bars && barredTitle(raw);
-  if (title) return [title];
+  if (groups.bars?.length >= proseDepth) return [prose(text)];
+  if (groups.bars && prefix.startsWith('##'))
+    return headingAndText(text, groups.bars.length, textOpensWith);
+  const titled = groups.bars && barredTitle(raw, textOpensWith);
+  if (titled) return titled;
   if (raw.includes('%')) return markedVerse(raw.split(/%~%|%/).map(clean).join('%'), prose);
   if (/^[٭ ]+$/.test(text)) return [{ kind: 'divider', text: `${STAR} ${STAR} ${STAR}` }];
   if (prefix && looksLikeTitle(text)) return [heading(text)];

@@ -11,6 +11,8 @@ const STYLES = [
   `\\( ${NUMBER} \\)(?<!\\n#+ \\|[^\\n]{0,200})`,
   `\\[${NUMBER}\\]`,
   `«${NUMBER}»`,
+  // A parenthesis that nothing closes.
+  `\\(${NUMBER}(?=[ .،:\\n])(?![^(\\n]*\\))`,
 ].map(call);
 /** Calls can be this far apart, because the transcribers missed some. */
 const LARGEST_STEP = 4;

@@ -13,6 +13,22 @@ import { markTitles } from './unmarkedTitles.js';
 const SUBSTANCE = /[\p{L}\p{N}\ue000\ue001]/u;
 const LONGEST_NAME = 60;
 
+/** `47 - 2` or `(884) 1 -` is a hadith's number in the work, then in its chapter. */
+const NUMBER_PAIR = /(?:(\d+) - (\d+)(?: -)?|\((\d{2,})\) (\d+) -) /g;
+const RUN_IN_ENTRY = /(?<=\p{L}[^\p{L}\d\n]{0,6}(?:\(\d\)\.?)?) (?=\d+(?: \/ \d+)? -(?! ?باب))/gu;
+const CHAPTER_AS_ENTRY = /\n### \$ - (?=باب )/g;
+const BARE_CITATION = /\b\d{1,3}: \d{1,3}(?: - \d{1,3})?\b/g;
+
+/** Sets apart the numbers that a transcription leaves among its words. */
+function markNumbers(body, { runInEntries, bareCitations }) {
+  const cited = bareCitations ? body.replace(BARE_CITATION, '[$&]') : body;
+  if (!runInEntries) return cited;
+  return cited
+    .replace(CHAPTER_AS_ENTRY, '\n### || ')
+    .replace(NUMBER_PAIR, '$1$3 / $2$4 - ')
+    .replace(RUN_IN_ENTRY, '\n# ');
+}
+
 /** Joins to its paragraph a number or name that stands alone, and punctuation cut off from it. */
 function joinFragments(lines) {
   const joined = [];
@@ -54,7 +70,7 @@ function continuations(pages, lines) {
  */
 export function readOpeniti(source, { category, markup = {} }) {
   const body = markTitles(withoutIntrusions(bodyOf(source, markup), markup), markup);
-  const pages = printedPages(markQuotations(body, markup));
+  const pages = printedPages(markQuotations(markNumbers(body, markup), markup));
   const lines = withoutNoteCalls(pages.map((page) => page.text)).map((text) =>
     joinFragments(
       text

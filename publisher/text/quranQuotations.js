@@ -1,3 +1,4 @@
+import { toLatinDigits } from '../../src/utils/text/digits.js';
 import { blocksOf, joinedText, mapBlocks, mapSheets, sliceRuns } from './passages.js';
 import { lettersOf } from './quranMatcher.js';
 import { STAR, textOf } from './runs.js';
@@ -8,6 +9,7 @@ const ENCLOSED = String.raw`\([^()﴿﴾]{1,2500}\)|«[^«»﴿﴾]{1,2500}»|"[
 /** Words of the author, or an ellipsis, that stand for a part left out. */
 const ELISION =
   /…|(?<!\p{L})(?:إلى قوله(?: تعالى)?|(?:إلى آخر )?(?:الآي(?:ة|ات)|السورة))(?!\p{L})/gu;
+const NUMBERED_AYAH = /(?<=[()])([^()﴿﴾«»"]{8,})\(([٠-٩]+)(?=\))/g;
 const BASMALA = /^\s*بسم الله الرحمن الرحيم/;
 
 /** A shorter phrase could be anyone's, unless it carries on from a quotation just before it. */
@@ -27,6 +29,16 @@ export function placesOfQuotation(text, match) {
   return parts[0].map((place) => {
     const { last } = parts.at(-1).find(({ start }) => start >= place.end) ?? place;
     return last.index - place.last.index <= MOST_AYAT_ELIDED ? { ...place, last } : place;
+  });
+}
+
+/** A tafsir may give a run of ayat in no quotation marks, each followed by its number. */
+function numberedAyat(text, match, changes) {
+  return [...text.matchAll(NUMBERED_AYAH)].flatMap(({ 1: words, 2: number, index: start }) => {
+    const end = start + words.length;
+    const isAyah = match(words).some(({ last }) => last.ayah === Number(toLatinDigits(number)));
+    const isFree = isAyah && !changes.some((other) => other.start < end && other.end > start);
+    return isFree ? { start, end, style: 'quran' } : [];
   });
 }
 
@@ -69,6 +81,7 @@ function changesIn(text, match, isTafsir) {
     } else if (isMarked) reset(index, index + quoted.length, 'plain', '«»');
     else quotation.lastIndex = index + 1;
   }
+  if (isTafsir) changes.push(...numberedAyat(text, match, changes));
   return changes.sort((a, b) => a.start - b.start);
 }
 

@@ -5,6 +5,8 @@ export const STAR = '٭';
 
 const BEFORE_CLOSING = new RegExp(` (?=[،؛:.؟!)\\]»}${QUOTE_END}])`, 'g');
 const AFTER_OPENING = new RegExp(`(?<=[(\\[«{${QUOTE_START}]) `, 'g');
+/** Between a word and a blessing such as (ص), and between a colon and what it quotes. */
+const UNSPACED = /(?<=\p{L})(?=\([صع]\))|(?<=\([صع]\))(?=\p{L})|(?<=\p{L}:)(?="\p{L})/gu;
 const STYLE_CHANGE = new RegExp(`([${QUOTE_START}${QUOTE_END}${STAR}])`);
 
 /** Sets spaces, punctuation and digits as Arabic print does. It changes no letter. */
@@ -17,6 +19,7 @@ export function tidy(text) {
     .replace(BEFORE_CLOSING, '')
     .replace(AFTER_OPENING, '')
     .replace(/\.{3,}/g, '…')
+    .replace(UNSPACED, ' ')
     .trim();
   return ['"', "'"].reduce(closeUpQuotes, spaced);
 }
@@ -24,8 +27,16 @@ export function tidy(text) {
 /** Only where straight quotation marks pair up is it known which way each one faces. */
 function closeUpQuotes(text, mark) {
   const parts = text.split(mark);
-  if (parts.length % 2 === 0) return text;
-  return parts.map((part, at) => (at % 2 ? part.trim() : part)).join(mark);
+  // A mark between a colon and a word opens, so the one before it closed an earlier quotation.
+  const isOutOfStep = parts.some(
+    (part, at) => at % 2 && part.endsWith(': ') && /^\p{L}/u.test(parts[at + 1] ?? ''),
+  );
+  if (parts.length % 2 === 0 || isOutOfStep) return text;
+  const spaced = (part, at) => {
+    const after = at > 0 ? part.replace(/^(?=\p{L}{2})/u, ' ') : part;
+    return at < parts.length - 1 ? after.replace(/(?<=\p{L}{3})$/u, ' ') : after;
+  };
+  return parts.map((part, at) => (at % 2 ? part.trim() : spaced(part, at))).join(mark);
 }
 
 /**

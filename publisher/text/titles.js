@@ -11,17 +11,29 @@ const RUN_IN_TITLE = new RegExp(
   'u',
 );
 
+/** Some editions put each printed line of a title in parentheses of its own. */
+const PRINTED_LINE = String.raw`\((?=\P{L}{0,6}\p{L})((?:[^()]|\([^()]*\))+)\)`;
+const IN_PRINTED_LINES = new RegExp(`^(?:[٠-٩]+[ .-]*)?(?:باب )?(?:${PRINTED_LINE} ?)+\\.?$`, 'u');
+
 /** Takes off the stars, brackets and colon that editions put around a title. */
 export function bareTitle(text) {
   const title = tidy(text.replaceAll(STAR, ' ')).replace(/^[-:. ]+|[: ]$/g, '');
+  if (IN_PRINTED_LINES.test(title)) {
+    return title
+      .replace(/\.$/, '')
+      .replace(new RegExp(PRINTED_LINE, 'gu'), ' $1 ')
+      .replace(/ +/g, ' ')
+      .trim();
+  }
   return title.replace(/^\(([^()]*)\)\.?$|^\[([^[\]]*)\]\.?$/, '$1$2');
 }
 
 const LONGEST_UNMARKED_TITLE = 120;
+const ENCLOSED_CHAPTER = /^\(باب (?:[^()]|\([صع]\)){1,250}\)$/;
 
 /** Many works leave their chapter titles unmarked, as short paragraphs. */
 export const looksLikeTitle = (text) =>
-  text.length <= LONGEST_UNMARKED_TITLE &&
+  (text.length <= LONGEST_UNMARKED_TITLE || ENCLOSED_CHAPTER.test(text)) &&
   CHAPTER_TITLE.test(text) &&
   !/[،.؟]$|قال|\ue001/.test(text);
 

@@ -32,11 +32,17 @@ const PART = pattern(
   String.raw`[\]).]? ?(?=\n|\[?\d+ - باب)`,
 );
 
+const FALSE_HEADING = /\n### \|+ (?!\[)/g;
+const BRACKETED_LINE = /\n# \[([^[\]\n]{4,140})\] ?(?=\n|PageV)/g;
+
 const heading = (depth, title) => `\n### ${'|'.repeat(depth)} ${title}\n# `;
 
 const HABITS = {
   /** `[title:]`, or `[title]` before the number of a hadith. */
   bracketed: (body) => body.replace(BRACKETED, heading(2, '$1$2')),
+  /** `[title]` as a line of its own. Any other heading is a line that a program took for one. */
+  bracketedLines: (body) =>
+    body.replace(FALSE_HEADING, '\n# ').replace(BRACKETED_LINE, heading(2, '$1')),
   /** `* (title) *`, once for each printed line. Other works quote the Quran in this way. */
   starred: (body) =>
     body.replace(STARRED, (_, lines, call) => heading(2, lines.replace(STARRED_ENDS, ' ') + call)),

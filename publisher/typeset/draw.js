@@ -1,5 +1,6 @@
 import { PDFName } from '@cantoo/pdf-lib';
 import { plainBlock } from '../text/runs.js';
+import { EM } from './fonts.js';
 import { linesOf } from './lines.js';
 import { LINE_END } from './shape.js';
 import { HEAD, INKS, ORNAMENT_HEIGHT, PAGE } from './styles.js';
@@ -38,7 +39,14 @@ function headLines({ title, note, number }) {
     ...line,
     left: PAGE.side + numbered[0].width + HEAD.gap,
   }));
-  return [...lineOf(title, HEAD.text), ...noted, ...numbered];
+  // PDFium takes a page of short lines for vertical writing, and copies them out of order. So the
+  // title's line begins at the far margin, with a `blank` of this many font units.
+  const titled = lineOf(title, HEAD.text).map((line) => ({
+    ...line,
+    left: PAGE.side,
+    blank: ((line.left - PAGE.side) / line.size) * EM,
+  }));
+  return [...titled, ...noted, ...numbered];
 }
 
 /** A page's lines, each with its baseline `y`, and the operators that draw its rules. */
@@ -76,7 +84,7 @@ function contentOf({ placed, rules }, strings) {
       const changesInk = ink !== current.ink;
       if (changesInk) content += `${at > 0 ? ')]TJ' : ''} ${FILLS[(current.ink = ink)]}`;
       if (changesInk || at === 0) content += '[(';
-      if (at === 0) content += end;
+      if (at === 0) content += line.blank ? `${end})${-widened(line.blank)}(` : end;
       content += strings.get(shaped) + (isSpace ? afterSpace : '');
     }
     content += `${end})]TJ`;

@@ -6,8 +6,8 @@ import { ORNAMENT_HEIGHT, PAGE, RUN_INKS, STYLES, VOWELLED } from './styles.js';
 
 const bidi = createBidi();
 
-/** A Quranic pause or prostration sign stays with the word before it. */
-const WORD = /[^ ]+(?: [\u06d6-\u06dc\u06e9][^ ]*)*/g;
+/** A Quranic pause or prostration sign stays with the word before it, and a lone "and" with the next. */
+const WORD = /(?:و\u064e? )?[^ ]+(?: [\u06d6-\u06dc\u06e9][^ ]*)*/g;
 const VOWEL_MARKS = /[\u064b-\u0652]/g;
 /** How far the spaces of a justified line may close up and open out, as shares of their width. */
 const SPACE_LIMITS = { least: 0.8, most: 3.2 };

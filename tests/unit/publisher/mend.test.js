@@ -254,3 +254,81 @@ test('an announced ayah is anchored if it is in order, or the work goes by subje
   assert.deepEqual(await ayatAs('announced'), ['2:183-183', '2:185-185', '2:187-187']);
   assert.equal((await ayatAs('topical'))[1], '24:35-35');
 });
+
+const kindsOf = async (...input) =>
+  (await read(...input)).map((block) => [block.kind, textOf(block)]);
+
+test('a heading ends where the text that was run on after it opens', async () => {
+  const markup = { textOpensWith: 'أخبرني' };
+  assert.deepEqual(await kindsOf(`### || باب السوق أخبرني ${prose(200)}`, markup), [
+    ['heading', 'باب السوق'],
+    ['paragraph', `أخبرني ${prose(200)}`],
+  ]);
+  assert.deepEqual(await rowsOf('### || باب من قال أخبرني أبي', markup), ['باب من قال أخبرني أبي']);
+});
+
+test('a pair of numbers opens an entry, in a heading or in a paragraph', async () => {
+  const body = '### || 29 - باب السوق 139 - 1 ذهب الولد. 140 - 2 - رجع أخوه\n### $ - 3 اشترى خبزا';
+  assert.deepEqual(await kindsOf(body, { runInEntries: true }), [
+    ['heading', '٢٩ - باب السوق'],
+    ['entry', '١٣٩ / ١ ذهب الولد.'],
+    ['entry', '١٤٠ / ٢ رجع أخوه'],
+    ['entry', '٣ اشترى خبزا'],
+  ]);
+});
+
+test('a chapter that is marked as an entry, or only enclosed, is listed', async () => {
+  const body = '### $ - باب السوق 1 - ذهب الولد';
+  assert.deepEqual(await rowsOf(body, { runInEntries: true }), ['باب السوق']);
+  assert.deepEqual(await rowsOf(`# (باب ${prose(30)})`), [`باب ${prose(30)}`]);
+});
+
+test('a line that a program took for a heading is text', async () => {
+  const body = '### || AUTO ثم رجع مع أخيه\n# [حديث السوق]\n# ذهب الولد';
+  assert.deepEqual(await rowsOf(body, { titles: 'bracketedLines' }), ['حديث السوق']);
+  assert.deepEqual(await rowsOf('### || السوق\n### ||| ثم رجع', { proseDepth: 3 }), ['السوق']);
+});
+
+test("a title loses the parentheses round its printed lines, and keeps the author's", async () => {
+  const body = '### | (باب) * (ذكر الولد (ع) في) * * (السوق) *\n# ذهب\n### | باب الولد (ع)\n# رجع';
+  assert.deepEqual(await rowsOf(body), ['باب ذكر الولد (ع) في السوق', 'باب الولد (ع)']);
+});
+
+test('quotations, blessings and citations stand apart from the words beside them', async () => {
+  assert.deepEqual(await textsOf('# قال:"نعم"متفق عليه و"السوق" للولد(ع)هنا'), [
+    'قال: "نعم" متفق عليه و"السوق" للولد (ع) هنا',
+  ]);
+  assert.deepEqual(await textsOf('# إلى السوق" ثم قال: "نعم'), ['إلى السوق" ثم قال: "نعم']);
+  assert.deepEqual(await textsOf('# ذهب 9: 48 ثم رجع', { bareCitations: true }), [
+    'ذهب [٩: ٤٨] ثم رجع',
+  ]);
+});
+
+test('a call to a footnote goes although nothing closes it', async () => {
+  const pages = [1, 2, 3, 4, 5].map((page) => `# ذهب (1 ثم رجع (2 رطل). PageV01P00${page}`);
+  assert.deepEqual(await textsOf(pages.join('\n')), Array(5).fill('ذهب ثم رجع (٢ رطل).'));
+});
+
+test('an ayah in no quotation marks is Quran if its own number follows it', async () => {
+  const body = `# (${ayah(2, 153)} (153) ${ayah(2, 154)} (155) ${prose(9)} (156)`;
+  assert.equal((await quranIn(body, {}, 'tafseer')).trim(), ayah(2, 153));
+});
+
+test("an announced ayah opens its paragraph, without the last one's closing words", async () => {
+  const announced = `قوله تعالى: ﴿${ayah(2, 153)}﴾`;
+  const markup = { ayat: 'announced', announcedBy: 'قوله تعالى' };
+  assert.deepEqual(await anchorsOf(`# ${prose(12)}. ${announced}`, markup), [
+    ['2:153-153', announced],
+  ]);
+});
+
+test("a surah's unmarked title heads its pages only if no other surah follows under it", async () => {
+  const treated = (surah) => [2, 3, 4].map((number) => `# ﴿${ayah(surah, number)}﴾ ${prose(5)}`);
+  const body = ['# سورة يوسف', ...treated(12), '# سورة الرعد', ...treated(13), ...treated(14)];
+  const blocks = await read(body.join('\n'), { ayat: 'running' }, 'tafseer');
+  const rows = blocks.flatMap((block) => block.listings);
+  assert.deepEqual(
+    rows.map((row) => row.mayOverrun),
+    [false, true],
+  );
+});

@@ -303,3 +303,19 @@ test(
     }
   },
 );
+
+test('PDFium keeps the order of a page that has one short line in several inks', async () => {
+  const { pdf, content } = await typeset('# ذهب الولد * ( * الطريق * ) * PageV01P001');
+  const { pages } = readPdf(Buffer.from(pdf), { topMargin: PAGE.top });
+  assert.deepEqual(wordsIn(pages[2]), wordsIn(textsOf(content)[2]));
+});
+
+test('a line never ends in a lone "and"', () => {
+  const block = plainBlock('paragraph', prose(120).replaceAll(' ', ' وَ '));
+  const lines = linesOf(block).map(({ start, end }) => blockText(block).slice(start, end));
+  assert.deepEqual(
+    lines.filter((line) => line.endsWith(' وَ')),
+    [],
+  );
+  assert.equal(lines.join(' '), blockText(block));
+});
