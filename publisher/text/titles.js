@@ -15,9 +15,13 @@ const RUN_IN_TITLE = new RegExp(
 const PRINTED_LINE = String.raw`\((?=\P{L}{0,6}\p{L})((?:[^()]|\([^()]*\))+)\)`;
 const IN_PRINTED_LINES = new RegExp(`^(?:[٠-٩]+[ .-]*)?(?:باب )?(?:${PRINTED_LINE} ?)+\\.?$`, 'u');
 
+const LONE_BRACKET = /^\[(?!.*\])|(?<!\[.*)\]$/;
+
 /** Takes off the stars, brackets and colon that editions put around a title. */
 export function bareTitle(text) {
-  const title = tidy(text.replaceAll(STAR, ' ')).replace(/^[-:. ]+|[: ]$/g, '');
+  const title = tidy(text.replaceAll(STAR, ' '))
+    .replace(/^[-:. ]+|[: ،]$/g, '')
+    .replace(LONE_BRACKET, '');
   if (IN_PRINTED_LINES.test(title)) {
     return title
       .replace(/\.$/, '')

@@ -294,6 +294,11 @@ test("a title loses the parentheses round its printed lines, and keeps the autho
   assert.deepEqual(await rowsOf(body), ['باب ذكر الولد (ع) في السوق', 'باب الولد (ع)']);
 });
 
+test('a title loses a last comma, and a bracket that has no partner', async () => {
+  const body = '### | [السوق\n### | الطريق]\n### | المساء،\n### | ذكر [الولد]\n# ذهب';
+  assert.deepEqual(await rowsOf(body), ['السوق', 'الطريق', 'المساء', 'ذكر [الولد]']);
+});
+
 test('quotations, blessings and citations stand apart from the words beside them', async () => {
   assert.deepEqual(await textsOf('# قال:"نعم"متفق عليه و"السوق" للولد(ع)هنا'), [
     'قال: "نعم" متفق عليه و"السوق" للولد (ع) هنا',
