@@ -7,6 +7,7 @@ import { useCatalog } from '../../store/catalog';
 import { useWindowShape } from '../../theme/windowShape';
 import { keysOf } from '../../utils/library/search';
 import { ANY_TRADITION } from '../../utils/library/sections';
+import { surahKeysOf } from '../../utils/quran/names';
 import { useFreshCatalog } from '../books/useFreshCatalog';
 import QueueBar from '../downloads/QueueBar';
 import CatalogUnavailable from '../library/CatalogUnavailable';
@@ -37,9 +38,12 @@ export default function Finder({ title, isTab, firstQuery = '' }) {
   const filters = { books, section, tradition, onSection, onTradition };
   useFreshCatalog();
   useEffect(() => {
-    const timer = setTimeout(() => books.forEach((book) => paced(() => keysOf(book))), SETTLE_MS);
+    const timer = setTimeout(() => {
+      books.forEach((book) => paced(() => keysOf(book)));
+      surahs?.forEach((surah) => paced(() => surahKeysOf(surah)));
+    }, SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [books]);
+  }, [books, surahs]);
 
   return (
     <Screen title={barHasTitle ? null : title} scroll={false} footer={footer}>

@@ -37,7 +37,7 @@ const joined = (words) => words.join('').replace(/([a-z])\1/g, '$1');
 
 const keysBySurah = new WeakMap();
 
-function keysOf(surah) {
+export function surahKeysOf(surah) {
   if (!keysBySurah.has(surah)) {
     const names = [surah.name, surah.nameArabic, ...(OTHER_NAMES[surah.number] ?? [])];
     keysBySurah.set(surah, {
@@ -51,10 +51,12 @@ function keysOf(surah) {
 function surahsNamed(surahs, words) {
   const readings = readingsOf(joined(words));
   const consonants = consonantsOf(readings[0]);
-  const named = (matches) => surahs.filter((surah) => keysOf(surah).names.some(matches));
+  const named = (matches) => surahs.filter((surah) => surahKeysOf(surah).names.some(matches));
   const spelt = named((name) => readings.includes(name));
   const begun = named((name) => name.startsWith(readings[0]));
-  const meant = surahs.filter((surah) => keysOf(surah).meaning.includes(` ${words.join(' ')}`));
+  const meant = surahs.filter((surah) =>
+    surahKeysOf(surah).meaning.includes(` ${words.join(' ')}`),
+  );
   const canGuess = spelt.length === 0 && consonants.length >= MIN_CONSONANTS;
   const whole = canGuess ? named((name) => consonantsOf(name) === consonants) : spelt;
   const found = new Set([...spelt, ...begun, ...whole, ...meant]);
