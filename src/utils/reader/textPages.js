@@ -8,6 +8,8 @@ import { firstPageFor, placeOf, rowsBeginningOn, spotOf, withoutVowels } from '.
 const SPARE = { least: 2, most: 5 };
 
 const LEAD_IN_ROWS = 2;
+/** The space above a paragraph, in lines. */
+const GAP = 0.2;
 
 export const rowsOf = (pages) => pages.flatMap(({ rows }) => rows);
 
@@ -61,7 +63,7 @@ function rowsToFill(rows, spot, { lines, letters }) {
   let filled = 0;
   for (let at = first; at < rows.length; at++) {
     const text = rows[at].text.slice(at === first ? spot.at : 0);
-    filled += Math.ceil(withoutVowels(text).length / letters);
+    filled += Math.ceil(withoutVowels(text).length / letters) + (rows[at].continues ? 0 : GAP);
     if (filled >= lines) return rows.slice(first, at + 1);
   }
   return null;

@@ -1,10 +1,13 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { Amiri_700Bold } from '@expo-google-fonts/amiri/700Bold';
+import { isLoaded, loadAsync } from 'expo-font';
+import { startTransition, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useT } from '../../../i18n';
 import { changeOfPages, loadPage, marksOf, rowsOf } from '../../../utils/reader/textPages';
 import { placeOf } from '../../../utils/reader/textRows';
 import { useEmitter } from './useEmitter';
 import { createRuler } from './ruler';
 import Scroller from './Scroller';
+import { BOLD_FAMILY, kindOf } from './setting';
 import TextRow from './TextRow';
 
 /** The line at this depth, just clear of the top bar, is the one being read. */
@@ -16,12 +19,26 @@ const NUDGE = 12;
 /** A hit is shown this share of the view further down, after the words that lead to it. */
 const LEAD_IN = 0.15;
 
+/** Only headings need the bold face, so it loads once there is text to read. They can do without it. */
+function useBoldFace() {
+  const [hasBold, setHasBold] = useState(() => isLoaded(BOLD_FAMILY));
+  useEffect(() => {
+    if (hasBold) return;
+    loadAsync(BOLD_FAMILY, Amiri_700Bold).then(
+      () => setHasBold(true),
+      () => {},
+    );
+  }, [hasBold]);
+  return hasBold;
+}
+
 /**
  * The scrolling text round one `landing`, which is what `loadLanding` gives with its `source` and
  * its `look`. It adds and drops pages as the reader moves.
  */
-export default function TextColumn({ landing, height, paper, hasBold, highlights, emit }) {
+export default function TextColumn({ landing, height, paper, highlights, emit }) {
   const t = useT();
+  const hasBold = useBoldFace();
   const { source, look, spot } = landing;
   /** Null while only the landing's first rows are drawn. */
   const [pages, setPages] = useState(null);
@@ -54,7 +71,7 @@ export default function TextColumn({ landing, height, paper, hasBold, highlights
     let isCurrent = true;
     // One page a frame, so that neither the first screen nor a scroll waits for spare ones.
     const frame = requestAnimationFrame(async () => {
-      if (!pages) setPages(landing.pages);
+      if (!pages) startTransition(() => setPages(landing.pages));
       if (!pages || !ruler.isLaidOut(rows.at(-1))) return;
       const top = ruler.topOf(view.current.row) + view.current.depth;
       const { pageCount } = source.index;
@@ -105,7 +122,7 @@ export default function TextColumn({ landing, height, paper, hasBold, highlights
           marks={marksOf(row, highlights)}
           look={look}
           paper={paper}
-          hasBold={hasBold}
+          hasBold={hasBold && kindOf(row).isHeading}
           ruler={ruler}
           emit={emit}
         />

@@ -1,6 +1,4 @@
-import { Amiri_700Bold } from '@expo-google-fonts/amiri/700Bold';
-import { isLoaded, loadAsync } from 'expo-font';
-import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTextLook } from '../../../store/reader/preferences';
 import { ThemeContext } from '../../../theme';
@@ -11,23 +9,25 @@ import { parseQuery } from '../../../utils/search/query';
 import Direction from '../../Direction';
 import { useEmitter } from './useEmitter';
 import { paletteOn } from '../look';
-import { BOLD_FAMILY, screenfulOf } from './setting';
+import { screenfulOf } from './setting';
 import TextColumn from './TextColumn';
 
 const NO_HIGHLIGHTS = [];
 
-/** Only headings need the bold face, so it loads once there is text to read. They can do without it. */
-function useBoldFace(isWanted) {
-  const [hasBold, setHasBold] = useState(() => isLoaded(BOLD_FAMILY));
-  useEffect(() => {
-    if (!isWanted || hasBold) return;
-    loadAsync(BOLD_FAMILY, Amiri_700Bold).then(
-      () => setHasBold(true),
-      () => {},
-    );
-  }, [isWanted, hasBold]);
-  return hasBold;
-}
+/** Memoised, so that a column is not drawn again just before a jump or a new look replaces it. */
+const Sheet = memo(function Sheet({ landing, paper, ...columnProps }) {
+  const colors = paletteOn(paper);
+  return (
+    <ThemeContext value={colors}>
+      <Direction
+        rtl={readsRightToLeft(landing.look.book)}
+        style={[styles.frame, { borderColor: colors.border }]}
+      >
+        <TextColumn key={landing.key} landing={landing} paper={PAPERS[paper]} {...columnProps} />
+      </Direction>
+    </ThemeContext>
+  );
+});
 
 /**
  * Reflows the pages of an open `index` in a frame of `width` by `height`, from `start`:
@@ -50,7 +50,6 @@ export default function TextView({
 }) {
   const { size, spacing, showsVowels } = useTextLook();
   const [landing, setLanding] = useState(null);
-  const hasBold = useBoldFace(landing !== null);
   const look = useMemo(
     () => ({ book, width, size, spacing, showsVowels }),
     [book, width, size, spacing, showsVowels],
@@ -103,24 +102,8 @@ export default function TextView({
   }, [index, query, look, jumps, emit]);
 
   if (!landing) return null;
-  const colors = paletteOn(paper);
   return (
-    <ThemeContext value={colors}>
-      <Direction
-        rtl={readsRightToLeft(book)}
-        style={[styles.frame, { borderColor: colors.border }]}
-      >
-        <TextColumn
-          key={landing.key}
-          landing={landing}
-          height={height}
-          hasBold={hasBold}
-          paper={PAPERS[paper]}
-          highlights={highlights}
-          emit={emit}
-        />
-      </Direction>
-    </ThemeContext>
+    <Sheet landing={landing} height={height} paper={paper} highlights={highlights} emit={emit} />
   );
 }
 

@@ -48,6 +48,8 @@ const SPACINGS = { close: 0.87, normal: 1, wide: 1.2 };
 
 /** In ems: the longest line, and the shortest that can be justified without wide gaps. */
 const MEASURE = { longest: 28, justified: 15 };
+/** Less than a letter takes on average, in any of the fonts. */
+const LETTER_EMS = 0.36;
 const MARGIN = space.lg + space.xs;
 /** Android's justification is made for left-to-right lines. */
 const CAN_JUSTIFY = Platform.OS !== 'android';
@@ -58,25 +60,36 @@ export const BOLD_FAMILY = 'AmiriBold';
 export const marginOf = ({ width, size }) =>
   Math.max(MARGIN, Math.round((width - clamp(size * MEASURE.longest, 480, 900)) / 2));
 
-/** Generously, how many `lines` of how many `letters` fill a view of `height`. */
-export const screenfulOf = (look, height) => ({
-  lines: height / (look.size * 1.6 * SPACINGS[look.spacing]),
-  letters: (look.width - 2 * marginOf(look)) / (look.size * 0.36),
-});
+const rtlScriptOf = (book) => (/^ur/i.test(book.language) ? 'urdu' : 'arabic');
 
 function scriptIn(text, book) {
   const isRtlBook = readsRightToLeft(book);
   const isRtl = isRtlBook ? hasArabicScript(text) || !/[a-z]/i.test(text) : startsRightToLeft(text);
   if (!isRtl) return 'latin';
-  return /^ur/i.test(book.language) ? 'urdu' : 'arabic';
+  return rtlScriptOf(book);
 }
+
+const lineHeightOf = (script, size, { spacing }) =>
+  Math.round(
+    typeStyle('body', script, size).lineHeight * (SCRIPTS[script].leading * SPACINGS[spacing]),
+  );
+
+/** How many `lines` of the book's body fill a view of `height`, and generously their `letters`. */
+export function screenfulOf(look, height) {
+  const script = readsRightToLeft(look.book) ? rtlScriptOf(look.book) : 'latin';
+  return {
+    lines: height / lineHeightOf(script, Math.round(look.size * SCRIPTS[script].size), look),
+    letters: (look.width - 2 * marginOf(look)) / (look.size * LETTER_EMS),
+  };
+}
+
+export const kindOf = (row) => (Object.hasOwn(KINDS, row.kind) ? KINDS[row.kind] : BODY);
 
 /** How a row is set. `look` is `{ book, width, size, spacing, hasBold }`. */
 export function settingOf(row, look) {
-  const kind = Object.hasOwn(KINDS, row.kind) ? KINDS[row.kind] : BODY;
+  const kind = kindOf(row);
   const script = kind.script ?? scriptIn(row.text, look.book);
   const size = Math.round(look.size * kind.size * SCRIPTS[script].size);
-  const leading = SCRIPTS[script].leading * SPACINGS[look.spacing];
   const isJustified =
     CAN_JUSTIFY &&
     kind.align === 'justify' &&
@@ -93,7 +106,7 @@ export function settingOf(row, look) {
     align: kind.align === 'justify' ? 'natural' : kind.align,
     above: row.continues ? 0 : Math.round(kind.above * look.size),
     style: {
-      lineHeight: Math.round(typeStyle('body', script, size).lineHeight * leading),
+      lineHeight: lineHeightOf(script, size, look),
       marginHorizontal: kind.inset * look.size,
       ...(isJustified && { textAlign: 'justify' }),
       ...(kind.isHeading && bold[script]),
