@@ -7,6 +7,8 @@ import { blockText } from '../volumeIndex/blocks.js';
 
 /** A word that a title and a block both begin with counts for this many that they merely share. */
 const LEADING_WEIGHT = 3;
+/** The longest contents take a phone two frames to filter. */
+const TITLES_A_STEP = 250;
 
 export const hasChildren = (contents, at) => contents[at + 1]?.level > contents[at].level;
 
@@ -35,15 +37,16 @@ export function visibleEntries(contents, expanded) {
   return visible;
 }
 
-/** The entries, at any depth, whose title has every word of `query`. */
-export function matchingEntries(contents, query) {
+/** A generator that gives the entries, at any depth, whose title has every word of `query`. */
+export function* matchingEntries(contents, query) {
   const patterns = wordsOf(query).map(compileQuery);
   const matching = [];
-  contents.forEach(({ title }, at) => {
+  for (let at = 0; at < contents.length; at++) {
     // Outlines may hold letters in their joined display forms.
-    const letters = spellOut(title);
+    const letters = spellOut(contents[at].title);
     if (patterns.every((pattern) => letters.search(pattern) >= 0)) matching.push(at);
-  });
+    if (at % TITLES_A_STEP === TITLES_A_STEP - 1) yield;
+  }
   return matching;
 }
 

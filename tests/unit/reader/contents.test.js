@@ -8,8 +8,10 @@ import {
   matchingEntries,
   visibleEntries,
 } from '../../../src/utils/reader/contentsTree.js';
+import { finish } from '../../../src/utils/search/match.js';
 import { plainBlocks } from '../../../src/utils/volumeIndex/blocks.js';
 
+const matching = (contents, query) => finish(matchingEntries(contents, query));
 const ofLevels = (levels) => levels.map((level) => ({ level }));
 
 test('a closed entry hides all that is under it', () => {
@@ -38,10 +40,10 @@ test('an entry shows exactly when all its ancestors are open, however the levels
 
 test('the filter ignores vowel marks, letter forms, case and word order', () => {
   const contents = ['كِتَابُ المَدْرَسَةِ', 'باب البيت', 'Notes (a)'].map((title) => ({ title }));
-  assert.deepEqual(matchingEntries(contents, 'المدرسہ کتاب'), [0]);
-  assert.deepEqual(matchingEntries(contents, 'NOTES ('), [2]);
-  assert.deepEqual(matchingEntries(contents, 'n.*s x'), []);
-  assert.deepEqual(matchingEntries([{ title: 'ﺍﻟﺒﻴﺖ' }], 'البيت'), [0]);
+  assert.deepEqual(matching(contents, 'المدرسہ کتاب'), [0]);
+  assert.deepEqual(matching(contents, 'NOTES ('), [2]);
+  assert.deepEqual(matching(contents, 'n.*s x'), []);
+  assert.deepEqual(matching([{ title: 'ﺍﻟﺒﻴﺖ' }], 'البيت'), [0]);
 });
 
 test('a title finds its block when it is cut short, unnumbered or given later words', () => {

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useT } from '../../../i18n';
+import { pacedSteps } from '../../../services/pace';
 import {
   ancestorsOf,
   hasChildren,
@@ -18,9 +19,28 @@ import { useReader } from '../session';
 /** Rows shown above the current chapter when the list opens. */
 const LEAD_IN = 2;
 
+const UNFILTERED = { query: '', matches: null };
+
+/** The `query` that was last filtered by, with its `matches`. They stay until those of `typed` are known. */
+function useFilter(contents, typed) {
+  const [filter, setFilter] = useState(UNFILTERED);
+  if (!typed && filter !== UNFILTERED) setFilter(UNFILTERED);
+  useEffect(() => {
+    if (!typed) return undefined;
+    const stop = new AbortController();
+    pacedSteps(matchingEntries(contents, typed), stop.signal).then(
+      (matches) => stop.signal.aborted || setFilter({ contents, query: typed, matches }),
+      () => {},
+    );
+    return () => stop.abort();
+  }, [contents, typed]);
+  return filter.contents === contents ? filter : UNFILTERED;
+}
+
 /** The tree, opened at the current chapter, or with a `query` the entries that match it. */
-function ContentsList({ contents, query }) {
+function ContentsList({ contents, query: typed }) {
   const t = useT();
+  const { query, matches } = useFilter(contents, typed);
   const { fontScale } = useWindowDimensions();
   const language = useReader((state) => state.stored.book.language);
   const current = contents.indexOf(useReader((state) => state.chapter));
@@ -28,8 +48,8 @@ function ContentsList({ contents, query }) {
     () => new Set([current, ...ancestorsOf(contents, current)]),
   );
   const entries = useMemo(
-    () => (query ? matchingEntries(contents, query) : visibleEntries(contents, expanded)),
-    [contents, query, expanded],
+    () => matches ?? visibleEntries(contents, expanded),
+    [contents, matches, expanded],
   );
   const [firstRow] = useState(() => Math.max(0, entries.indexOf(current) - LEAD_IN));
   const tallestScript = useMemo(
