@@ -5,6 +5,8 @@ import { findBookmark } from '../../store/bookmarks';
 import { settlePlaces } from '../../store/following';
 import { useShelf } from '../../store/shelf';
 import { showToast } from '../../store/toast';
+import { isToSeekIn } from '../../utils/bookmarks/following';
+import { isOwn } from '../../utils/library/ownPdfs';
 import { followPlace } from '../../utils/reader/place';
 import useOpenReader from '../books/useOpenReader';
 import BookmarkCard from './BookmarkCard';
@@ -16,11 +18,13 @@ function ListedBookmark({ volumeId, book, mark }) {
   const openReader = useOpenReader();
   const volume = useShelf((shelf) => shelf[volumeId]?.volume);
   const sha256 = volume?.sha256;
+  const isOwnPdf = isOwn({ id: volumeId });
 
   async function open() {
     if (mark.surah) return navigation.navigate('Surah', { surah: mark.surah, ayah: mark.ayah });
-    if (!sha256) return showToast(t('bookmarks.downloadFirst'));
+    if (!sha256) return showToast(t(isOwnPdf ? 'own.addFirst' : 'bookmarks.downloadFirst'));
     if (mark.sha256 !== sha256) await settlePlaces(volumeId);
+    if (!navigation.isFocused()) return undefined;
     const found = findBookmark(mark.id) ?? { volumeId, mark };
     const file = useShelf.getState()[found.volumeId]?.volume ?? volume;
     const { page, fromEarlierFile } = followPlace(found.mark, file);
@@ -30,8 +34,10 @@ function ListedBookmark({ volumeId, book, mark }) {
 
   function detail() {
     if (mark.surah) return mark.surahName;
-    if (!sha256) return t('download.notDownloaded');
-    if (mark.sha256 !== sha256) return t('bookmarks.earlierFile');
+    if (!sha256) return !isOwnPdf && t('download.notDownloaded');
+    if (mark.sha256 !== sha256) {
+      return t(isToSeekIn(volume, mark, volume) ? 'bookmarks.seeking' : 'bookmarks.earlierFile');
+    }
     return mark.label && t('bookmarks.filePage', { page: mark.page });
   }
 

@@ -14,6 +14,7 @@ import { showToast } from '../../store/toast';
 import { useColors } from '../../theme';
 import { PAPERS } from '../../theme/papers';
 import { NO_LINK, targetOfLink } from '../../utils/reader/target';
+import Loading from '../Loading';
 import ReaderBars from './bars/ReaderBars';
 import PageSurface from './page/PageSurface';
 import ReaderFailure from './page/ReaderFailure';
@@ -89,7 +90,7 @@ function VolumeReader({ stored, link, sitting }) {
         <ReaderFailure />
       ) : (
         <View role="main" style={[styles.reader, { backgroundColor }]}>
-          {isPlaceKnown ? <PageSurface /> : null}
+          {isPlaceKnown ? <PageSurface /> : <Loading />}
           <ReaderBars />
           <ReaderOverlays />
           <Dimmer />

@@ -167,5 +167,5 @@ test('a marked passage is exported, imported, and followed through an update', a
   await restartApp('/bookmarks');
   await press(await screen.findByText(words));
   await waitFor(() => expect(highlighted()).toBe(words.replaceAll('ب', 'بَ')));
-  expect(byId('page-indicator')).toHaveTextContent(/^9 \//);
+  expect(await screen.findByTestId('page-indicator')).toHaveTextContent(/^9 \//);
 });

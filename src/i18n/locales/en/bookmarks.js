@@ -43,6 +43,7 @@ export default {
   'bookmarks.removed.one': 'Bookmark removed',
   'bookmarks.restored': 'Bookmark restored',
   'bookmarks.search': 'Search passages, notes and titles',
+  'bookmarks.seeking': 'Finding its words in the new file…',
   'bookmarks.transfer': 'Export or import bookmarks',
   'bookmarks.transferAbout':
     'Keep a copy of your bookmarks and notes, or move them to another device. Importing adds to what is here and removes nothing.',

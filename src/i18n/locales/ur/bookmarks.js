@@ -43,6 +43,7 @@ export default {
   'bookmarks.removed.one': 'بک مارک ہٹا دیا گیا',
   'bookmarks.restored': 'بک مارک بحال ہو گیا',
   'bookmarks.search': 'عبارت، نوٹ اور عنوان تلاش کریں',
+  'bookmarks.seeking': 'نئی فائل میں اس کے الفاظ تلاش ہو رہے ہیں…',
   'bookmarks.transfer': 'بک مارکس کی برآمد یا درآمد',
   'bookmarks.transferAbout':
     'اپنے بک مارکس اور نوٹس کی نقل رکھیں، یا انہیں دوسرے آلے پر لے جائیں۔ درآمد سے صرف اضافہ ہوتا ہے، کچھ مٹتا نہیں۔',
