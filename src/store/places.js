@@ -1,5 +1,3 @@
-import { isNumbered } from '../utils/find/readings';
-import { nearestVolumes } from '../utils/reader/anchors';
 import { findPrintedPages, nearestLabel } from '../utils/reader/place';
 import { locate } from './references';
 import { useShelf } from './shelf';
@@ -19,11 +17,6 @@ async function letteredAnchor(volume, { hadith, letter }) {
 
 async function placeOfReference(reading) {
   const { book, reference } = reading;
-  const nearest = nearestVolumes(book, reference);
-  const outdated = nearest.find(({ item }) => entryOf(item) && !isNumbered(entryOf(item).volume));
-  if (outdated && outdated.distance > 0) return absent(reading, { reference: outdated.reference });
-  if (outdated) return { status: 'missing', volume: outdated.item };
-
   const { letter, ...plain } = reference;
   const { volume, isExact, ...found } = await locate(book, plain);
   if (!isExact) return absent(reading, { reference: found.reference });

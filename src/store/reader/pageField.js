@@ -2,6 +2,7 @@ import { seriesOf } from '../../utils/reader/anchors';
 import { nearestLabel } from '../../utils/reader/place';
 import { findTypedPrintedPages, parseLabel } from '../../utils/reader/typedPage';
 import { parseWholeNumber } from '../../utils/text/digits';
+import { numberedBook } from '../references';
 import { jumpTo, jumpToPage, jumpToReference, refuse } from './jumps';
 import { loadIndex, mayHaveLabels, wholeBookOf } from './session';
 
@@ -16,7 +17,7 @@ export const seriesCounted = (counting) =>
 export const countingsOf = (book, hasLabels) => [
   'page',
   ...(hasLabels ? ['printed'] : []),
-  ...seriesOf(book).map((series) => NUMBER + series),
+  ...seriesOf(numberedBook(book)).map((series) => NUMBER + series),
 ];
 
 /** The reader's choice lapses in a volume that cannot be counted so. */

@@ -10,7 +10,7 @@ import { network } from '../standins/netInfo';
 import { launchApp, restartApp, seedRecords } from '../support/app';
 import { scrollToPage } from '../support/pdf';
 import { byId, expectPage, openPdf, press, typePage } from '../support/reader';
-import { shelveLibrary } from '../support/shelf';
+import { serveLibrary, shelveLibrary } from '../support/shelf';
 
 const button = (name) => screen.findByRole('button', { name });
 const savedPages = () =>
@@ -165,6 +165,18 @@ describe('hadith numbers', () => {
     await typePage('140');
     expect(await screen.findByTestId('page-error')).toHaveTextContent(/140 is in volume 2/);
     await press('download-prose-2', 'open-prose-2');
+    await expectPage(20, ' printed 10');
+  });
+
+  test('a volume too old to have numbers is updated, and then opens at the number', async () => {
+    const [first] = TEXT_BOOK.volumes;
+    await shelveLibrary([{ ...TEXT_BOOK, volumes: [first, { pageCount: 12 }] }]);
+    await serveLibrary([TEXT_BOOK]);
+    await launchApp('/read/prose-1?page=55');
+    await countHadith();
+    await typePage('140');
+    expect(await screen.findByTestId('page-error')).toHaveTextContent(/140 is in volume 2/);
+    await press(await button(/^Update/), 'open-prose-2');
     await expectPage(20, ' printed 10');
   });
 

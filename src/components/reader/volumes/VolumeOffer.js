@@ -1,5 +1,6 @@
 import { useT } from '../../../i18n';
 import { jumpTo } from '../../../store/reader/jumps';
+import { holdsNumbers } from '../../../store/references';
 import { useShelf } from '../../../store/shelf';
 import Button from '../../Button';
 import VolumeRow from '../../downloads/VolumeRow';
@@ -9,8 +10,9 @@ import { useSession } from '../session';
 export default function VolumeOffer({ book, volume, target }) {
   const t = useT();
   const session = useSession();
-  const isStored = useShelf((shelf) => Boolean(shelf[volume.id]));
-  return isStored ? (
+  const entry = useShelf((shelf) => shelf[volume.id]);
+  const isReady = target?.reference ? holdsNumbers(entry) : Boolean(entry);
+  return isReady ? (
     <Button
       testID={`open-${volume.id}`}
       icon="book-outline"
