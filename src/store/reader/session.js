@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { chapterOfBlock } from '../../utils/quote/citation';
 import {
   chapterAt,
   countedLabels,
@@ -112,6 +113,19 @@ export function savePlace(session) {
   savePosition(stored.volume, { page, line, label, updatedAt: visit ? 0 : Date.now() });
 }
 
+/** Names the chapter of the line, which may lie above a heading on its page. */
+async function followChapter(session) {
+  const { index, contents, hasText, page, line } = session.getState();
+  if (!hasText) return;
+  const place = { page, block: line?.block ?? 0 };
+  const chapter = await chapterOfBlock({ index, contents }, place).catch(() =>
+    chapterAt(contents, page),
+  );
+  const now = session.getState();
+  if (now.page !== page || now.line !== line || now.contents !== contents) return;
+  if (chapter !== now.chapter) session.setState({ chapter });
+}
+
 /** Notes and saves a place. `chapter` tells apart the entries of the contents that begin on one page. */
 export function setPlace(session, { page, line = null, chapter }, visit) {
   const state = session.getState();
@@ -125,6 +139,7 @@ export function setPlace(session, { page, line = null, chapter }, visit) {
     chapter: chapter ?? chapterAt(state.contents, page),
     hasShownPage: true,
   });
+  if (line && !chapter) followChapter(session);
   savePlace(session);
 }
 
@@ -134,7 +149,8 @@ export function followView(session, page, line) {
   const isSamePage = page === state.page;
   const shownLine = line ?? (isSamePage ? state.line : null);
   if (state.hasShownPage && isSamePage && isSameLine(shownLine, state.line)) return;
-  const chapter = isSamePage ? state.chapter : null;
+  // A line's chapter is looked up afterwards, and the old one shows until then.
+  const chapter = isSamePage || line ? state.chapter : null;
   setPlace(session, { page, line: shownLine, chapter }, visitAfterTurn(state.visit, page));
 }
 
@@ -154,6 +170,7 @@ function chooseGuides(session) {
     label: labelAt(labels, page),
     chapter: chapterAt(contents, page),
   });
+  if (session.getState().line) followChapter(session);
   if (labelAt(labels, page) !== label) savePlace(session);
 }
 
@@ -168,6 +185,7 @@ export function setDocument(session, { pageCount, outline }) {
 export function followText(session, { page, block, offset }) {
   if (!session.getState().isLoaded) session.setState({ isLoaded: true });
   followView(session, page, { block, offset });
+  followChapter(session);
 }
 
 export const attachView = (session, view) => session.setState({ view });

@@ -34,11 +34,18 @@ async function titleOf(source, entry) {
   return own && wordsOf(own).length < wordsOf(entry.title).length ? own : entry.title;
 }
 
-/** The titles that a block falls under, outermost first. */
-async function chaptersAt(source, { page, block }) {
-  const { contents } = source;
+/** The entry of the contents that a block falls under, or null. */
+export async function chapterOfBlock(source, { page, block }) {
+  const last = chapterAt(source.contents, page);
+  if (last?.page !== page) return last;
   const begun = [...(await headingsOn(source, page))].filter(([, at]) => at.block <= block);
-  const at = contents.indexOf(begun.at(-1)?.[0] ?? chapterAt(contents, page - 1));
+  return begun.at(-1)?.[0] ?? chapterAt(source.contents, page - 1);
+}
+
+/** The titles that a block falls under, outermost first. */
+async function chaptersAt(source, place) {
+  const { contents } = source;
+  const at = contents.indexOf(await chapterOfBlock(source, place));
   const entries = at < 0 ? [] : [...ancestorsOf(contents, at).reverse(), at];
   const titles = await Promise.all(entries.map((each) => titleOf(source, contents[each])));
   return titles.filter(Boolean);
