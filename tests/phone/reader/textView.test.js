@@ -71,6 +71,25 @@ test('a book opens as its PDF, is one tap from its text, and remembers the choic
   expect(screen.queryByTestId('text-toggle')).toBeNull();
 });
 
+test('the header names the chapter of the line, not one that begins further down its page', async () => {
+  await readText('/read/prose-1?page=20');
+  await waitFor(() => expect(byId('chapter')).toHaveTextContent('باب 10'));
+  await scrollBy(600);
+  expectIndicator(20);
+  expect(byId('chapter')).toHaveTextContent('باب 20');
+  await typePage('40');
+  await settle();
+  expect(byId('chapter')).toHaveTextContent('باب 30');
+});
+
+test('a hit on the PDF is one tap from its marked words', async () => {
+  await openPdf(encodeURI('/read/prose-1?page=20&q=البئر'), [TEXT_BOOK]);
+  await press('show-hit');
+  await settle();
+  expect(readLines()).toContain('البِئْرِ');
+  expect(screen.queryByTestId('show-hit')).toBeNull();
+});
+
 test('the text is laid out once, though the contents and printed numbers load after it', async () => {
   const mount = jest.spyOn(ScrollView.prototype, 'componentDidMount');
   await readText('/read/prose-1?page=50');

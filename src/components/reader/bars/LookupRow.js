@@ -1,7 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
 import { findVolume } from '../../../store/books';
 import { jumpBack, jumpToHit, stayHere } from '../../../store/reader/jumps';
+import { chooseView } from '../../../store/reader/preferences';
 import { clearQuery } from '../../../store/reader/session';
 import { closeResult, openResult, useSearch } from '../../../store/search';
 import { space, TOUCH_TARGET } from '../../../theme';
@@ -13,7 +14,7 @@ import IconButton from '../../IconButton';
 import Touchable from '../../Touchable';
 import Floating from '../Floating';
 import { BAR_TEXT } from '../look';
-import { useReader, useSession, useSitting } from '../session';
+import { useReader, useSession, useShownView, useSitting } from '../session';
 
 function BackButton({ place, isShort }) {
   const t = useT();
@@ -42,17 +43,38 @@ function BackButton({ place, isShort }) {
   );
 }
 
-function Stepper({ current }) {
+/** A PDF cannot mark a hit, so this leads to the text, which does. It shares the room of `children`. */
+function ShowInText({ children }) {
+  const t = useT();
+  const bookId = useReader((state) => state.stored.book.id);
+  return (
+    <Touchable testID="show-hit" style={styles.offer} onPress={() => chooseView(bookId, 'text')}>
+      {children}
+      <AppText variant={children ? 'caption' : 'label'} tone="accent" {...BAR_TEXT}>
+        {t(children ? 'search.showHit.short' : 'search.showHit')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function Stepper({ current, offersText }) {
   const t = useT();
   const session = useSession();
   const count = useSearch((state) => state.results.length);
   const query = useSearch((state) => state.query);
   const step = (by) => jumpToHit(session, openResult(current + by), query);
+  const position = (
+    <AppText role="status" variant="detail" style={styles.figures} {...BAR_TEXT}>
+      {t('search.position', { number: current + 1, count })}
+    </AppText>
+  );
   return (
     <>
-      <AppText role="status" variant="detail" style={styles.position} {...BAR_TEXT}>
-        {t('search.position', { number: current + 1, count })}
-      </AppText>
+      {offersText ? (
+        <ShowInText>{position}</ShowInText>
+      ) : (
+        <View style={styles.offer}>{position}</View>
+      )}
       <IconButton
         repeats
         icon="chevron-up"
@@ -71,7 +93,7 @@ function Stepper({ current }) {
   );
 }
 
-/** One slim row: the way back from a jump, and the steps through a search's results. */
+/** One slim row: the way back from a jump, the way to a hit's words, and the steps through the results. */
 export default function LookupRow() {
   const t = useT();
   const session = useSession();
@@ -79,7 +101,10 @@ export default function LookupRow() {
   const isMarking = useReader((state) => state.query !== null);
   const current = useSearch((state) => (isMarking ? state.current : null));
   const isStepping = current !== null;
-  if (!place && !isStepping) return null;
+  const isAtHit = useReader((state) => isMarking && state.hasText && state.visit?.isHit);
+  const offersText = useShownView() === 'pdf' && Boolean(isAtHit);
+  if (!place && !isStepping && !offersText) return null;
+  const closesSearch = isStepping || !place;
 
   function hideResults() {
     closeResult();
@@ -88,14 +113,15 @@ export default function LookupRow() {
 
   return (
     <Floating pill testID={isStepping ? 'search-stepper' : undefined}>
-      {place ? <BackButton place={place} isShort={isStepping} /> : null}
-      {isStepping ? <Stepper current={current} /> : null}
+      {place ? <BackButton place={place} isShort={isStepping || offersText} /> : null}
+      {isStepping ? <Stepper current={current} offersText={offersText} /> : null}
+      {offersText && !isStepping ? <ShowInText /> : null}
       <IconButton
         icon="close"
         size={18}
         tone="muted"
-        label={t(isStepping ? 'search.close' : 'reader.stayHere')}
-        onPress={isStepping ? hideResults : () => stayHere(session)}
+        label={t(closesSearch ? 'search.close' : 'reader.stayHere')}
+        onPress={closesSearch ? hideResults : () => stayHere(session)}
       />
     </Floating>
   );
@@ -112,5 +138,11 @@ const styles = StyleSheet.create({
     paddingStart: space.md,
   },
   shrinks: { flexShrink: 1 },
-  position: { flexShrink: 0, paddingStart: space.md, fontVariant: ['tabular-nums'] },
+  offer: {
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingStart: space.md,
+  },
+  figures: { fontVariant: ['tabular-nums'] },
 });

@@ -24,6 +24,8 @@ export default {
   'search.restart': 'Search again',
   'search.scope': 'Where to search',
   'search.searching': 'Searching',
+  'search.showHit': 'Show the match in the text',
+  'search.showHit.short': 'Show in text',
   'search.skipped.damaged':
     'The text of volumes {numbers} could not be read. If it is damaged, it is downloaded again.',
   'search.skipped.damaged.one':

@@ -22,6 +22,8 @@ export default {
   'search.restart': 'دوبارہ تلاش کریں',
   'search.scope': 'کہاں تلاش کریں',
   'search.searching': 'تلاش جاری ہے',
+  'search.showHit': 'الفاظ متن میں دکھائیں',
+  'search.showHit.short': 'متن میں دیکھیں',
   'search.skipped.damaged':
     'جلد {numbers} کا متن پڑھا نہیں جا سکا۔ خراب ہوا تو دوبارہ ڈاؤن لوڈ ہو جائے گا۔',
   'search.skipped.damaged.one':
