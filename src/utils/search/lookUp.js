@@ -95,18 +95,9 @@ function createSource({ sections, readParts }, planOf, board) {
 }
 
 /** Gives `kind` to the page of each of `positions`, unless it has a better one. */
-function notePages(kinds, pageStarts, positions, kind) {
-  let page = -1;
-  let start = 0;
-  let end = 0;
-  for (let at = 0, { length } = positions; at < length; at++) {
-    const position = positions[at];
-    if (position < end && position >= start) continue;
-    // A common word is next found on the next page.
-    const isOnNext = position >= end && position < pageStarts[page + 2];
-    page = isOnNext ? page + 1 : lastUpTo(pageStarts, position);
-    start = pageStarts[page];
-    end = pageStarts[page + 1];
+function notePages(kinds, pageOf, positions, kind) {
+  for (let at = positions.length - 1; at >= 0; at--) {
+    const page = pageOf[positions[at]];
     const noted = kinds[page];
     if (noted === 0 || noted > kind) kinds[page] = kind;
   }
@@ -119,6 +110,7 @@ function notePages(kinds, pageStarts, positions, kind) {
 export function createLookUp(query, { inBook }) {
   const plans = new Map();
   const board = createBoard();
+  let pageOf = new Int32Array(0);
   function planOf(term) {
     if (!plans.has(term)) plans.set(term, planFor(term, inBook));
     return plans.get(term);
@@ -141,15 +133,19 @@ export function createLookUp(query, { inBook }) {
     const [pageStarts, nameStarts] = parts.map(wordsIn);
     const opensName = (start) => nameStarts[lastUpTo(nameStarts, start)] === start;
     const kinds = new Uint8Array(index.pageCount);
+    if (pageOf.length < index.wordCount) pageOf = new Int32Array(index.wordCount);
+    for (let page = 0, { pageCount } = index; page < pageCount; page++) {
+      pageOf.fill(page, pageStarts[page], pageStarts[page + 1]);
+    }
     for (let at = 0; at < matches.length; at++) {
       const { starts, kind } = matches[at];
-      notePages(kinds, pageStarts, starts, kind);
+      notePages(kinds, pageOf, starts, kind);
       if (kind === EXACT && nameStarts.length > 0) {
-        notePages(kinds, pageStarts, starts.filter(opensName), ENTRY);
+        notePages(kinds, pageOf, starts.filter(opensName), ENTRY);
       }
       if (at % 64 === 63 || starts.length > 1000) yield;
     }
-    notePages(kinds, pageStarts, centres, NEAR);
+    notePages(kinds, pageOf, centres, NEAR);
     return kinds;
   };
 }

@@ -157,8 +157,9 @@ function keep(bits, positions, { before, after, isMarked }) {
   return kept.subarray(0, count);
 }
 
-function positionsOf(groups) {
-  const lists = groups.map(({ positions }) => positions());
+const listsOf = (groups) => groups.map(({ positions }) => positions());
+
+function concatenated(lists) {
   if (lists.length === 1) return lists[0];
   const all = new Int32Array(lengthOf(lists));
   let offset = 0;
@@ -176,12 +177,15 @@ function positionsOf(groups) {
 export function* findNear({ near: [centre, ...others], reach }, source, matches) {
   if (!centre) return [];
   const { board } = source;
-  let centres = positionsOf((yield* source.load([centre]))[0]);
+  const [forms] = yield* source.load([centre]);
+  // A phrase of one word has taken that word's whole list.
+  const taken = new Set(matches.map(({ starts }) => starts));
+  let centres = concatenated(listsOf(forms).filter((list) => !taken.has(list)));
   for (let from = 0; from < others.length && centres.length > 0; from += TERMS_A_LOAD) {
     const loaded = yield* loadRarestFirst(others.slice(from, from + TERMS_A_LOAD), source);
     for (const { groups } of loaded) {
       if (centres.length === 0) break;
-      const bits = board.markBits(groups.map(({ positions }) => positions()));
+      const bits = board.markBits(listsOf(groups));
       centres = keep(bits, centres, { before: reach, after: reach, isMarked: true });
       yield;
     }
