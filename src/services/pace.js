@@ -1,27 +1,32 @@
-/** On a phone a timer waits for the next frame, so a slice takes most of one. */
-const SLICE_MS = 11;
+import { unstable_LowPriority as LOW, unstable_scheduleCallback as schedule } from 'scheduler';
 
-/** When the slice of this turn of the event loop is spent, or null before its first work. */
+/** Half a frame, which leaves the other half for the step that crosses its end. */
+const SLICE_MS = 8;
+
+/** This turn's slice, or null before its first work: when it is spent, and the `nextTurn`. */
 let slice = null;
 
 const isSpent = () => slice !== null && Date.now() >= slice.end;
 
-function endTurn(ended) {
-  return new Promise((resolve) => {
-    setTimeout(() => {
-      if (slice === ended) slice = null;
-      resolve();
-    }, 0);
-  });
-}
-
+/**
+ * The next turn comes once waiting touches, timers and renders have had theirs. React's scheduler
+ * is the event loop of a phone, and goes on at once where a timer would wait for the next frame.
+ */
 function beginSlice() {
-  if (!slice) endTurn((slice = { end: Date.now() + SLICE_MS }));
+  slice ??= {
+    end: Date.now() + SLICE_MS,
+    nextTurn: new Promise((resolve) => {
+      schedule(LOW, () => {
+        slice = null;
+        resolve();
+      });
+    }),
+  };
 }
 
-/** Does a short piece of `work` now, or in a later frame if all paced work has had its share. */
+/** Does a short piece of `work` now, or in a later turn if all paced work has had its share. */
 export async function paced(work) {
-  while (isSpent()) await endTurn(slice);
+  while (isSpent()) await slice.nextTurn;
   beginSlice();
   return work();
 }
@@ -33,7 +38,8 @@ export async function paced(work) {
 export async function pacedSteps(steps, signal) {
   let result;
   for (;;) {
-    while (isSpent()) await endTurn(slice);
+    // One promise later than `paced`, so that short pieces go first and are never starved.
+    while (isSpent()) await slice.nextTurn.then();
     if (signal?.aborted) throw new Error('Stopped');
     beginSlice();
     const { done, value } = steps.next(result);

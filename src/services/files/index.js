@@ -25,9 +25,9 @@ function stopReading() {
 /** The bytes of each `{ start, end }`, or as many of them as the file has. */
 export async function readRanges(name, ranges) {
   if (reading?.name !== name) {
+    if (!reading) setTimeout(stopReading, 0);
     stopReading();
     reading = { name, handle: fileAt(name).open(FileMode.ReadOnly) };
-    setTimeout(stopReading, 0);
   }
   const { handle } = reading;
   return ranges.map(({ start, end }) => {
