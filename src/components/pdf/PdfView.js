@@ -19,7 +19,7 @@ export default function PdfView({ ref, paper, ...props }) {
   useImperativeHandle(ref, () => ({ goToPage }), [goToPage]);
   return (
     <Paper paper={paper} opening={isOpening} onTouchStart={onTouch}>
-      <Trim trim={props.trim} slides={props.mode !== 'paged'} onLayout={onResize}>
+      <Trim {...props} onLayout={onResize}>
         <Pdf {...pdfProps} style={styles.pdf} />
       </Trim>
     </Paper>

@@ -20,7 +20,7 @@ export default function PdfView({ ref, paper, ...props }) {
 
   return (
     <Paper paper={paper} opening={isOpening}>
-      <Trim trim={props.trim} slides={props.mode !== 'paged'}>
+      <Trim {...props}>
         <View ref={surface} style={styles.surface} />
       </Trim>
     </Paper>

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { clamp } from '../../utils/numbers';
 import { keptWidth } from './limits';
@@ -8,37 +8,51 @@ const SLOP = 12;
 
 /**
  * Hides `trim` of the pages' width at each side, by making their view wider than its frame. To the
- * view that is a resize, so it draws sharp and loads nothing again. A scan's text seldom lies alike
- * on every page, so while it `slides`, a sideways drag brings either margin back.
+ * view that is a resize, so it draws sharp and loads nothing again. A scan's text is seldom centred,
+ * so the view lies `slide` of that width to the right, and a sideways drag proposes another to `onSlide`.
  */
-export default function Trim({ trim = 0, slides, onLayout, children }) {
+export default function Trim({ trim = 0, slide = 0, onSlide, onLayout, children }) {
   const [translateX] = useState(() => new Animated.Value(0));
-  const slide = useRef({ width: 0, offset: 0, drag: null });
+  const [width, setWidth] = useState(0);
+  const drag = useRef(null);
+
+  useEffect(() => translateX.setValue(slide * width), [translateX, slide, width]);
 
   function measure(event) {
-    Object.assign(slide.current, { width: event.nativeEvent.layout.width, offset: 0 });
-    translateX.setValue(0);
+    setWidth(event.nativeEvent.layout.width);
     onLayout?.(event);
   }
 
   function touch({ nativeEvent: { touches } }) {
     const [{ pageX, pageY }] = touches;
-    slide.current.drag = touches.length === 1 ? { pageX, pageY, from: slide.current.offset } : null;
+    release();
+    if (touches.length === 1) drag.current = { pageX, pageY };
   }
 
   function follow({ nativeEvent: { touches } }) {
-    const { drag, width } = slide.current;
-    if (!drag) return;
-    const [dx, dy] = [touches[0].pageX - drag.pageX, touches[0].pageY - drag.pageY];
-    if (!drag.isSideways && Math.abs(dy) > SLOP) slide.current.drag = null;
-    else drag.isSideways ||= Math.abs(dx) > SLOP;
-    if (!drag.isSideways) return;
-    slide.current.offset = clamp(drag.from + dx, -trim * width, trim * width);
-    translateX.setValue(slide.current.offset);
+    const from = drag.current;
+    if (!from) return;
+    const [dx, dy] = [touches[0].pageX - from.pageX, touches[0].pageY - from.pageY];
+    if (from.slide === undefined && Math.abs(dy) > SLOP) drag.current = null;
+    else if (from.slide !== undefined || Math.abs(dx) > SLOP) {
+      from.slide = clamp(slide + dx / width, -trim, trim);
+      translateX.setValue(from.slide * width);
+    }
+  }
+
+  function release() {
+    if (drag.current?.slide !== undefined) onSlide(drag.current.slide);
+    drag.current = null;
   }
 
   // It only listens: a view that took the touch would stop scrolling and zooming on Android.
-  const listeners = slides && trim > 0 && { onTouchStart: touch, onTouchMove: follow };
+  const listeners = onSlide &&
+    trim > 0 && {
+      onTouchStart: touch,
+      onTouchMove: follow,
+      onTouchEnd: release,
+      onTouchCancel: release,
+    };
   const marginHorizontal = `${(-100 * trim) / keptWidth(trim)}%`;
   return (
     <Animated.View

@@ -7,8 +7,8 @@ function createEmitter(onOpened) {
 
   /** An engine counts across its own view, which a trim has made wider than what is seen. */
   function tap({ x, y }) {
-    const { trim = 0, onTap } = callbacks;
-    if (!isSecondTap()) onTap?.({ x: (x - trim) / keptWidth(trim), y });
+    const { trim = 0, slide = 0, onTap } = callbacks;
+    if (!isSecondTap()) onTap?.({ x: (x + slide - trim) / keptWidth(trim), y });
   }
 
   return {

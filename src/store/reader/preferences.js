@@ -51,7 +51,7 @@ export const setShowsVowels = (showsVowels) => useTextLook.setState({ showsVowel
 /** In percent of a page's width, at each side. */
 export const MAX_TRIM = 20;
 
-const DEFAULT_LAYOUT = { view: 'pdf', mode: 'scroll', zoom: 1, trim: 0 };
+const DEFAULT_LAYOUT = { view: 'pdf', mode: 'scroll', zoom: 1, trim: 0, slides: {} };
 
 const useLayouts = createPersistedCollection({
   name: 'bookLayout',
@@ -60,8 +60,9 @@ const useLayouts = createPersistedCollection({
     mode: v.picklist(MODES),
     zoom: v.pipe(v.number(), v.gtValue(0)),
     trim: wholeNumber(0, MAX_TRIM),
+    slides: v.object({ odd: v.optional(v.number()), even: v.optional(v.number()) }),
   }),
-  defaults: { view: 'pdf', trim: 0 },
+  defaults: { view: 'pdf', trim: 0, slides: {} },
 });
 
 export const layoutOf = (bookId) => useLayouts.getState()[bookId] ?? DEFAULT_LAYOUT;
@@ -74,6 +75,22 @@ export const useChosenView = (bookId) =>
 
 export const useTrim = (bookId) =>
   useLayouts((layouts) => (layouts[bookId] ?? DEFAULT_LAYOUT).trim);
+
+/**
+ * How far the trimmed pages of a `side`, 'odd' or 'even', were dragged, as a share of their width.
+ * Facing pages mirror each other until both have been dragged.
+ */
+export const useSlide = (bookId, side) =>
+  useLayouts((layouts) => {
+    const { trim, slides } = layouts[bookId] ?? DEFAULT_LAYOUT;
+    const facing = slides[side === 'odd' ? 'even' : 'odd'];
+    return clamp(slides[side] ?? -(facing ?? 0), -trim / 100, trim / 100) || 0;
+  });
+
+export function setSlide(bookId, side, slide) {
+  const layout = layoutOf(bookId);
+  useLayouts.put(bookId, { ...layout, slides: { ...layout.slides, [side]: slide } });
+}
 
 /** A pinch back out seldom ends on exactly 1. */
 export const useIsZoomed = (bookId) => useLayouts((layouts) => layouts[bookId]?.zoom > 1.02);

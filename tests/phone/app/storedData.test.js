@@ -21,7 +21,9 @@ jest.mock('../../../src/store/persistence/stores', () => {
   };
 });
 
-for (const name of readdirSync('src/store', { recursive: true }).filter((file) => file.endsWith('.js'))) {
+for (const name of readdirSync('src/store', { recursive: true }).filter((file) =>
+  file.endsWith('.js'),
+)) {
   require(`../../../src/store/${name}`);
 }
 

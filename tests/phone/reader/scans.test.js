@@ -89,15 +89,25 @@ test('a trim keeps the page, loads nothing, and is remembered for that book alon
       const at = (pageX, pageY) => ({ nativeEvent: { touches: [{ pageX, pageY }] } });
       fireEvent(trimFrame(), 'touchStart', at(200, 400));
       fireEvent(trimFrame(), 'touchMove', at(200 + dx, 400 + dy));
+      fireEvent(trimFrame(), 'touchEnd');
     });
   await drag(30, -200);
   expect(trimStyle().transform).toEqual([{ translateX: 0 }]);
   await drag(150, 4);
   expect(trimStyle().transform).toEqual([{ translateX: 50 }]);
+  await scrollToPage(6);
+  expect(trimStyle().transform).toEqual([{ translateX: -50 }]);
+  await drag(25, 0);
+  await scrollToPage(5);
+  expect(trimStyle().transform).toEqual([{ translateX: 50 }]);
+  expect(pdfDevice.loads).toBe(1);
 
   await restartApp('/read/scan-1');
   await pdfLoaded();
   expect(trimStyle().marginHorizontal).toBe('-12.5%');
+  await resizeView({ width: 500, height: 800 });
+  await scrollToPage(6);
+  expect(trimStyle().transform).toEqual([{ translateX: -25 }]);
   await restartApp('/read/other-1');
   await pdfLoaded();
   expect(trimStyle().marginHorizontal).toBe('0%');

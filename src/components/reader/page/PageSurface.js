@@ -5,10 +5,12 @@ import { useT } from '../../../i18n';
 import { noteLinkJump, turnPage } from '../../../store/reader/jumps';
 import {
   layoutOf,
+  setSlide,
   setZoom,
   useIsZoomed,
   useMode,
   usePaper,
+  useSlide,
   useTrim,
 } from '../../../store/reader/preferences';
 import { quoteBlock } from '../../../store/reader/quote';
@@ -51,14 +53,18 @@ function useViewProps() {
   };
 }
 
-/** Joins the `PdfView` to the session. It selects no page, so a page turn never renders it. */
+/** Joins the `PdfView` to the session. Unless it is trimmed, a page turn never renders it. */
 function Pages({ frame, mode }) {
   const session = useSession();
   const { book, localPath } = useReader((state) => state.stored);
   const [start] = useState(() => ({ page: session.getState().page, zoom: layoutOf(book.id).zoom }));
   const viewProps = useViewProps();
   const trim = useTrim(book.id) / 100;
+  const facing = useReader((state) => (trim > 0 && state.page % 2 === 1 ? 'odd' : 'even'));
+  const slide = useSlide(book.id, facing);
   const isZoomed = useIsZoomed(book.id);
+  // Otherwise a sideways drag turns or pans the page.
+  const canSlide = mode === 'scroll' && !isZoomed;
   const rtl = readsRightToLeft(book);
   const turn = (side) => turnPage(session, rtl ? -side : side);
 
@@ -79,6 +85,8 @@ function Pages({ frame, mode }) {
           mode={mode}
           rtl={rtl}
           trim={trim}
+          slide={slide}
+          onSlide={canSlide ? (dragged) => setSlide(book.id, facing, dragged) : undefined}
           onTap={({ x }) => tap(edgeAt(x))}
           onLoad={(document) => setDocument(session, document)}
           onPageChange={(page) => followView(session, page)}
