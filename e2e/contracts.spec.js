@@ -70,9 +70,9 @@ async function openTwins(page, url) {
     page.context().route(url + path, (route) => route.fulfill({ contentType, body }));
   await serveAs('/', 'text/html', '<meta charset="utf-8">');
   await serveAs(
-    '/files.worker',
+    '/web/files.worker',
     'text/javascript',
-    await bundle('src/services/files/files.worker.js'),
+    await bundle('src/services/files/web/files.worker.js'),
   );
   await page.clock.install();
   await page.goto(url);

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { fileHandle } from './files/handles';
+import { fileHandle } from './files/web/handles';
 
 async function pick(options, read) {
   const { assets } = await getDocumentAsync({ ...options, base64: false });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { deviceZone } from '../services/clock';
-import { cityNameAt, zoneMap } from '../services/places';
+import { cityNameAt, zoneMap } from '../services/cities';
 import { readPosition } from '../services/position';
 import { placeSchema } from '../utils/location/place';
 import { hasMoved } from '../utils/prayer/qibla';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
-import { searchCities } from '../../services/places';
+import { searchCities } from '../../services/cities';
 import { useSettings } from '../../store/settings';
 import { space } from '../../theme';
 import { useTextWidth } from '../../theme/windowShape';

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { deviceZone } from '../../services/clock';
-import { zoneMap } from '../../services/places';
+import { zoneMap } from '../../services/cities';
 import { space } from '../../theme';
 import { useTextWidth } from '../../theme/windowShape';
 import { AXES } from '../../utils/location/coordinates';

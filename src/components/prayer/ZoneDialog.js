@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
-import { zoneNames } from '../../services/places';
+import { zoneNames } from '../../services/cities';
 import { createZoneSearch } from '../../utils/location/zoneSearch';
 import { joinFacts } from '../../utils/text/facts';
 import { formatZoneOffset } from '../../utils/time/format';

@@ -1,8 +1,8 @@
 import { transfer } from 'comlink';
 import { DownloadError } from '../../utils/downloads/errors';
-import { connectWorker } from '../worker';
-import { fileHandle, locate, openFile } from './handles';
-import { afterReaders } from './sharedReading';
+import { connectWorker } from '../web/worker';
+import { fileHandle, locate, openFile } from './web/handles';
+import { afterReaders } from './web/sharedReading';
 
 /** Buffers go to the worker and come back to be used again: it would be slow to collect them. */
 const spareBuffers = [];
@@ -12,7 +12,7 @@ let worker;
 function askWorker(...request) {
   // The worker's script comes over the network too. After a failure, it is fetched again.
   if (!worker || worker.isStopped()) {
-    const thread = new Worker(new URL('./files.worker', window.location.href));
+    const thread = new Worker(new URL('./web/files.worker', window.location.href));
     worker = connectWorker(thread, () => new DownloadError('network'));
   }
   return worker.call(...request);

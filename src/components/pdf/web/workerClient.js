@@ -1,7 +1,7 @@
 import wasmAsset from '@embedpdf/pdfium/pdfium.wasm';
 import { transfer } from 'comlink';
 import { Asset } from 'expo-asset';
-import { connectWorker } from '../../../services/worker';
+import { connectWorker } from '../../../services/web/worker';
 
 let lastDocumentId = 0;
 

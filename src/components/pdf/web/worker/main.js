@@ -1,6 +1,6 @@
 import './importMeta.js';
 import { expose, transfer } from 'comlink';
-import { watchFileWanted } from '../../../../services/files/sharedReading.js';
+import { watchFileWanted } from '../../../../services/files/web/sharedReading.js';
 import { dropSpares, recycle } from './buffers.js';
 import { loadDocument } from '../../../../services/pdfium/document.js';
 import { drawTile } from './draw.js';

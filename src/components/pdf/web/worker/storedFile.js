@@ -1,4 +1,4 @@
-import { fileHandle } from '../../../../services/files/handles.js';
+import { fileHandle } from '../../../../services/files/web/handles.js';
 
 /** PDFium parses in reads of 512 bytes, thousands for a long book, and each is a system call. */
 const BLOCK_BYTES = 32 * 1024;
