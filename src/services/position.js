@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { fixOf } from '../utils/location/coordinates';
+import { awaitAtMost } from './waiting';
 
 /** Without a network, the satellites are slow to give a first fix. */
 const TIMEOUT_MS = 30_000;
@@ -26,7 +27,6 @@ async function measure(sparesBattery) {
  * a prompt.
  */
 export async function readPosition({ mayAsk, sparesBattery }) {
-  let timer;
   try {
     const { granted } = await (mayAsk
       ? Location.requestForegroundPermissionsAsync()
@@ -34,13 +34,8 @@ export async function readPosition({ mayAsk, sparesBattery }) {
     if (!granted) return { failure: 'denied' };
     // Android's offer to turn location on is not timed, and if it is declined the GPS may still do.
     if (mayAsk) await Location.enableNetworkProviderAsync().catch(() => {});
-    const timeout = new Promise((_, reject) => {
-      timer = setTimeout(reject, TIMEOUT_MS);
-    });
-    return await Promise.race([measure(sparesBattery), timeout]);
+    return (await awaitAtMost(measure(sparesBattery), TIMEOUT_MS)) ?? { failure: 'unavailable' };
   } catch {
     return { failure: 'unavailable' };
-  } finally {
-    clearTimeout(timer);
   }
 }

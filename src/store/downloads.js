@@ -6,6 +6,7 @@ import * as files from '../services/files';
 import { openChannel } from '../services/tabs';
 import { createDownloader } from '../services/downloads/downloader';
 import { system } from '../services/downloads/system';
+import { awaitAtMost } from '../services/waiting';
 import { jobSchema, updateOf } from '../utils/downloads/records';
 import { remotePath } from '../utils/library/catalog';
 import { refreshCatalog, useCatalog } from './catalog';
@@ -34,6 +35,8 @@ export const useQueueConditions = create(() => ({
   wifiOnly: false,
   suspended: false,
 }));
+
+export const isLeading = () => useQueueConditions.getState().leading;
 
 function showProgress([volumeId, progress]) {
   if (!useJobs.getState()[volumeId]) return;
@@ -69,17 +72,9 @@ export const downloader = createDownloader({
   conditions: useQueueConditions,
   report(volumeId, progress) {
     showProgress([volumeId, progress]);
-    if (useQueueConditions.getState().leading) otherTabs?.tell([volumeId, progress]);
+    if (isLeading()) otherTabs?.tell([volumeId, progress]);
   },
 });
-
-const awaitFreshCatalog = () =>
-  new Promise((resolve) => {
-    const timer = setTimeout(resolve, CATALOG_PATIENCE_MS);
-    refreshCatalog()
-      .then(() => clearTimeout(timer))
-      .then(resolve);
-  });
 
 /**
  * Downloads, updates, resumes or retries each `{ book, volume }`: as the catalog lists it now, or
@@ -87,7 +82,7 @@ const awaitFreshCatalog = () =>
  */
 export async function downloadVolumes(wanted) {
   const isRetry = wanted.some(({ volume }) => useJobs.getState()[volume.id]?.state === 'failed');
-  if (isRetry) await awaitFreshCatalog();
+  if (isRetry) await awaitAtMost(refreshCatalog(), CATALOG_PATIENCE_MS);
   const { listings } = useCatalog.getState();
   return downloader.download(wanted.map((given) => listings.get(given.volume.id) ?? given));
 }

@@ -1,6 +1,7 @@
 // Keeps bookmarks and reading positions true to the shelf: in the right place after an update, and
 // under the right title and printed number.
 import { paced } from '../services/pace';
+import { createTurns } from '../services/waiting';
 import {
   followPlaces,
   indexNameOf,
@@ -14,7 +15,7 @@ import { countedLabels, labelAt } from '../utils/reader/place';
 import { changeBookmarks, marksIn, useBookmarks } from './bookmarks';
 import { findVolume } from './books';
 import { useCatalog } from './catalog';
-import { downloader, useQueueConditions } from './downloads';
+import { downloader, isLeading, useQueueConditions } from './downloads';
 import { numberingOf, useNumbering } from './numbering';
 import { flushRecords } from './persistence/records';
 import { usePositions } from './positions';
@@ -61,7 +62,7 @@ export async function bookmarksWithWordings() {
 /** Saves the wording of every place in a file that is about to go. */
 async function keepWordings({ volume }) {
   const { id } = volume;
-  await inTurn(() => followVolume(id));
+  await settlePlaces(id);
   let worded;
   let marks;
   let position;
@@ -166,30 +167,27 @@ function retitle() {
   }
 }
 
-let latest = Promise.resolve();
-function inTurn(work) {
-  const result = latest.then(work);
-  latest = result.catch(() => {});
-  return result;
-}
+const inTurn = createTurns();
+const afterOthers = inTurn(() => {});
 
 /** Resolves once the places of a volume have been followed as far as the shelf allows. */
-export const settlePlaces = (volumeId) => inTurn(() => followVolume(volumeId));
+export const settlePlaces = inTurn(followVolume);
+
+const bringUpToDate = inTurn(async (volumeId) => {
+  if (!isLeading()) return;
+  await followVolume(volumeId);
+  if (useShelf.getState()[volumeId]) await relabel(useShelf.getState()[volumeId]);
+});
 
 /** Starts to keep the places true, in the leading tab. Returns a function that stops it. */
 export function startFollowing() {
   let isDue = false;
-  const isLeading = () => useQueueConditions.getState().leading;
 
   async function catchUp() {
     isDue = false;
     for (const volumeId of Object.keys(useShelf.getState())) {
       if (marksIn(volumeId).length === 0 && !positionOf(volumeId)) continue;
-      await inTurn(async () => {
-        if (!isLeading()) return;
-        await followVolume(volumeId);
-        if (useShelf.getState()[volumeId]) await relabel(useShelf.getState()[volumeId]);
-      });
+      await bringUpToDate(volumeId);
     }
     if (isLeading()) retitle();
   }
@@ -197,7 +195,7 @@ export function startFollowing() {
   function ask() {
     if (isDue || !isLeading()) return;
     isDue = true;
-    latest.then(catchUp);
+    afterOthers().then(catchUp);
   }
 
   const stops = [

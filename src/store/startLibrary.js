@@ -7,6 +7,7 @@ import { useShelfChecked } from './books';
 import { closeCatalog, openCatalog, refreshCatalog, useCatalog } from './catalog';
 import {
   downloader,
+  isLeading,
   shareProgress,
   useDownloadSettings,
   useJobs,
@@ -14,8 +15,6 @@ import {
 } from './downloads';
 import { startFollowing } from './following';
 import { useNetwork } from './network';
-
-const isLeading = () => useQueueConditions.getState().leading;
 
 function applyNetworkRule() {
   const { online, metered } = useNetwork.getState();

@@ -5,6 +5,7 @@ import {
   partialPath,
   pdfPath,
 } from '../../utils/downloads/paths.js';
+import { createTurns } from '../waiting.js';
 import { surveyShelf, writeDescription } from './reconcile.js';
 import { holdsPdf, shelfEntry } from '../../utils/downloads/records.js';
 import { isOwn } from '../../utils/library/ownPdfs.js';
@@ -15,14 +16,7 @@ import { isOwn } from '../../utils/library/ownPdfs.js';
  */
 export function createShelfKeeper({ files, shelf }) {
   const releaseHooks = new Set();
-  let latest = Promise.resolve();
-  const inTurn =
-    (change) =>
-    (...values) => {
-      const result = latest.then(() => change(...values));
-      latest = result.catch(() => {});
-      return result;
-    };
+  const inTurn = createTurns();
 
   const entries = () => Object.values(shelf.getState());
   const othersThan = ({ volume }) => entries().filter((other) => other.volume.id !== volume.id);

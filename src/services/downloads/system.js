@@ -3,6 +3,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { awaitAtMost } from '../waiting';
 
 /** A task that is cancelled before its native half has started never says so. */
 const CANCEL_PATIENCE_MS = 3000;
@@ -30,12 +31,7 @@ const urlSession = {
   stop() {
     const stopping = tasks.splice(0);
     for (const { task } of stopping) task.cancel();
-    return new Promise((resolve) => {
-      const timer = setTimeout(resolve, CANCEL_PATIENCE_MS);
-      Promise.all(stopping.map(({ ended }) => ended))
-        .then(() => clearTimeout(timer))
-        .then(resolve);
-    });
+    return awaitAtMost(Promise.all(stopping.map(({ ended }) => ended)), CANCEL_PATIENCE_MS);
   },
 
   /** Puts a copy of the file `head` in front of the file `tail`. */

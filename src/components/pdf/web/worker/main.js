@@ -1,6 +1,7 @@
 import './importMeta.js';
 import { expose, transfer } from 'comlink';
 import { watchFileWanted } from '../../../../services/files/web/sharedReading.js';
+import { createTurns } from '../../../../services/waiting.js';
 import { dropSpares, recycle } from './buffers.js';
 import { loadDocument } from '../../../../services/pdfium/document.js';
 import { drawTile } from './draw.js';
@@ -9,19 +10,13 @@ import { loadPdfium } from '../../../../services/pdfium/pdfium.js';
 import { openStoredFile } from './storedFile.js';
 
 const books = new Map();
-let queue = Promise.resolve();
+const queued = createTurns();
 
 /** Calls run one at a time, in order, so a caller need not wait for one before making the next. */
-const inTurn =
-  (job) =>
-  (...args) => {
-    const result = queue.then(() => job(...args)).catch(explain);
-    queue = result.then(
-      () => {},
-      () => {},
-    );
-    return result;
-  };
+function inTurn(job) {
+  const run = queued(job);
+  return (...args) => run(...args).catch(explain);
+}
 
 function explain(error) {
   throw error.name === 'NotFoundError' ? new Error('missing') : error;
