@@ -1,15 +1,57 @@
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
 import { useT } from '../../i18n';
-import { space } from '../../theme';
+import { readPassage } from '../../store/volumeIndex';
+import { palettes, space, useColors } from '../../theme';
+import { NAMED_SERIES } from '../../utils/reader/anchors';
 import { joinFacts } from '../../utils/text/facts';
-import AppText from '../AppText';
+import AppText, { scriptOf } from '../AppText';
 import usePlaceName from '../books/usePlaceName';
 import Card from '../Card';
-import Snippet from './Snippet';
-import usePassage from './usePassage';
 
 /** About as tall as a snippet, so that the list holds still while they are read. */
 const SNIPPET_ROOM = 72;
+
+/**
+ * Reads a hit's `{ label, block, offset, parts }` once its row is drawn. Gives undefined until
+ * then, and null if the text cannot be read. `query` is from `parseQuery`.
+ */
+function usePassage({ volumeId, page, kind }, query) {
+  const key = `${volumeId}/${page}/${kind}/${query.text}`;
+  const [read, setRead] = useState(null);
+
+  useEffect(() => {
+    let isWanted = true;
+    readPassage({ volumeId, page, kind }, query).then(
+      (passage) => isWanted && setRead({ key, passage }),
+    );
+    return () => {
+      isWanted = false;
+    };
+  }, [volumeId, page, kind, query, key]);
+
+  return read?.key === key ? read.passage : undefined;
+}
+
+/** A passage's wording with the matching `parts` marked. `language` is the book's. */
+function Snippet({ parts = [], language, ...textProps }) {
+  const colors = useColors();
+  const marked = { color: palettes.light.text, backgroundColor: colors.gold };
+  const script = scriptOf(parts.map(({ text }) => text).join(''), language);
+  return (
+    <AppText script={script} align="natural" {...textProps}>
+      {parts.map(({ text, isMatch }, at) =>
+        isMatch ? (
+          <Text key={at} testID="search-match" style={marked}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </AppText>
+  );
+}
 
 /**
  * A page that a search found, with its wording. `hit` is `{ volumeId, volumeNumber?, page, kind }`,
@@ -19,8 +61,9 @@ export default function HitCard({ hit, query, language, onOpen, style, ...cardPr
   const t = useT();
   const nameOf = usePlaceName();
   const passage = usePassage(hit, query);
-  const { series = 'number', label } = passage?.number ?? {};
-  const number = label && t(`find.point.${series}`, { number: label });
+  const { series, label } = passage?.number ?? {};
+  const counted = NAMED_SERIES.includes(series) ? series : 'number';
+  const number = label && t(`find.point.${counted}`, { number: label });
   // A book with no printed pages is cited by its numbers.
   const page = (passage?.label || !number) && nameOf({ page: hit.page, label: passage?.label });
   const place = joinFacts([page, number]);

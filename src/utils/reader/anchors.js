@@ -3,6 +3,12 @@
 
 const SURAH = 1000;
 
+/** The series that the interface has a name for. An index may bring others. */
+export const NAMED_SERIES = ['sermon', 'letter', 'saying', 'introduction'];
+
+/** The anchor of the hadith or entry that a block opens, if it does. */
+export const numberAnchorOf = (block) => block?.anchors?.find(({ type }) => type === 'number');
+
 const ayahNumber = ([surah, ayah]) => surah * SURAH + ayah;
 
 const isOfSeries = (numbered, { series }) => (numbered.series ?? '') === (series ?? '');

@@ -42,6 +42,18 @@ test('in a book the phrase comes first, and a near match is labelled', async () 
   await waitFor(() => expect(disk.openHandles).toBe(0));
 });
 
+test('a result in a series that the interface has no name for is cited by its number', async () => {
+  const anchors = [{ type: 'number', series: 'appendix', from: 4, to: 4, label: '4' }];
+  const entry = { kind: 'entry', runs: [{ style: 'plain', text: 'ماء البئر' }], anchors };
+  await shelveLibrary([{ ...BOOK, volumes: [volumeOf([[entry]])] }]);
+  await launchApp('/read/wells-1');
+  await pdfLoaded();
+  fireEvent.press(await screen.findByTestId('open-search'));
+  fireEvent.changeText(await screen.findByTestId('book-search'), 'ماء البئر');
+  await screen.findAllByTestId('search-match');
+  expect(screen.getByTestId('search-result')).toHaveTextContent(/Printed page 7 · No\. 4/);
+});
+
 test('a damaged index is named and fetched again, and the other volumes are searched', async () => {
   await shelveLibrary([{ ...BOOK, volumes: [volumeOf(['ماء البئر هنا']), BOOK.volumes[1]] }]);
   await launchApp('/library');
