@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { readRanges, readText } from '../services/files';
 import { paced } from '../services/pace';
 import { searchVolumes } from '../services/search/searchVolumes';
+import { numberAnchorOf } from '../utils/reader/anchors';
 import { labelAt } from '../utils/reader/place';
 import { passageOf } from '../utils/search/marks';
 import { openIndex, remembering } from '../utils/volumeIndex/open';
@@ -82,7 +83,7 @@ export const searchShelf = (options) =>
 async function numberOfBlock(index, page, at) {
   const block = (await index.blocksOf(page)).at(at);
   if (block?.continues && page > 1) return numberOfBlock(index, page - 1, -1);
-  return block?.anchors?.find(({ type }) => type === 'number');
+  return numberAnchorOf(block);
 }
 
 /** Resolves to a hit's `{ label, number, block, offset, parts }`, or to null if it cannot be read. */

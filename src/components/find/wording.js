@@ -1,7 +1,6 @@
+import { NAMED_SERIES } from '../../utils/reader/anchors';
 import { joinFacts } from '../../utils/text/facts';
 import { authorOf } from '../books/naming';
-
-const SERIES = ['sermon', 'letter', 'saying', 'introduction'];
 
 export const aboutWork = (t, book, language) =>
   joinFacts([
@@ -18,7 +17,7 @@ export const numberOf = ({ reference, printed, page }) =>
 function countedAs({ book, reference, printed }) {
   if (!reference) return printed === undefined ? 'page' : 'printed';
   if (reference.ayah) return 'ayah';
-  if (SERIES.includes(reference.series)) return reference.series;
+  if (NAMED_SERIES.includes(reference.series)) return reference.series;
   return { hadith: 'hadith', rijal: 'entry' }[book.category] ?? 'number';
 }
 

@@ -1,11 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
+import { refreshCatalog, useCatalog } from '../../store/catalog';
 import { space } from '../../theme';
 import { OWN } from '../../utils/library/ownPdfs';
 import { ANY_TRADITION } from '../../utils/library/sections';
+import Banner from '../Banner';
 import ChipGroup from '../ChipGroup';
 import { DownloadBooks } from '../downloads/DownloadBooks';
-import CatalogNotice from './CatalogNotice';
+
+/** Other failures pass, and the cached catalog serves meanwhile. */
+const LASTING = ['tooLarge', 'unreadable'];
+
+/** Says why the list holds only downloaded books, or why it can no longer be brought up to date. */
+function CatalogNotice() {
+  const t = useT();
+  const unavailable = useCatalog((state) => state.status === 'unavailable');
+  const failure = useCatalog((state) => state.failure);
+  if (!unavailable && !LASTING.includes(failure)) return null;
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      message={t(
+        failure === 'connection' ? 'library.onlyDownloaded' : `catalog.failure.${failure}`,
+      )}
+      action={{ label: t('common.retry'), onPress: refreshCatalog }}
+    />
+  );
+}
 
 /** What heads a list of the library: any notice, then `children`, then the choice of tradition. */
 export function Filters({ books, tradition, onTradition, children }) {

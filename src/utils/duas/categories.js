@@ -1,10 +1,9 @@
-import { consonantsOf, foldedWordsOf, readingsOf } from '../text/spelling.js';
+import { consonantsOf, foldedWordsOf, MIN_CONSONANTS, readingsOf } from '../text/spelling.js';
 
 export const CATEGORIES = ['daily', 'weekday', 'occasion', 'ziyarat', 'munajat'];
 export const FAVORITES = 'favorites';
 
 const WEEK = 7;
-const MIN_CONSONANTS = 3;
 /** People add these to any title. */
 const LABELS = new Set(foldedWordsOf('dua duas of for the دعا دعائے دعاء کی کے'));
 

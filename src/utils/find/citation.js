@@ -1,3 +1,4 @@
+import { NAMED_SERIES } from '../reader/anchors.js';
 import { normalize } from '../text/normalize.js';
 
 const withoutArticle = (word) => word.replace(/^ال(?=..)/, '');
@@ -22,7 +23,6 @@ const MARKERS = tableOf({
   // A letter in Nahj al-Balagha, and a chapter anywhere else.
   kitab: 'كتاب',
 });
-const SERIES = ['sermon', 'letter', 'saying', 'introduction'];
 const NUMBER_WORDS = new Set(wordsIn('# no nr num number رقم برقم نمبر شمارہ'));
 const ASIDES = new Set(wordsIn('see cf in from من انظر ينظر راجع رواه أخرجه دیکھیے'));
 const ORDINALS = tableOf({
@@ -70,7 +70,7 @@ function tokensOf(text) {
       const marker = markerAtEnd();
       if (marker) sinceNumber.pop();
       // Muslim, introduction, hadith 8
-      const series = marker === 'hadith' && SERIES.includes(markerAtEnd()) && markerAtEnd();
+      const series = marker === 'hadith' && NAMED_SERIES.includes(markerAtEnd()) && markerAtEnd();
       if (series) sinceNumber.pop();
       keepWords();
       const counts = series || marker || (isNumbered ? 'hadith' : undefined);
@@ -84,7 +84,7 @@ function tokensOf(text) {
 }
 
 function markedFields({ value, counts }) {
-  if (SERIES.includes(counts)) return { hadith: value, series: counts };
+  if (NAMED_SERIES.includes(counts)) return { hadith: value, series: counts };
   if (counts === 'kitab') return { hadith: value, series: 'letter', chapter: value };
   return { [counts]: value };
 }

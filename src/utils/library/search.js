@@ -1,4 +1,5 @@
-import { consonantsOf, foldedWordsOf, readingsOf } from '../text/spelling.js';
+import { sumOf } from '../numbers.js';
+import { consonantsOf, foldedWordsOf, MIN_CONSONANTS, readingsOf } from '../text/spelling.js';
 
 const TRADITION_WORDS = {
   shia: "shia shi'i shiite shias شيعة شيعي",
@@ -19,7 +20,6 @@ const COURTESIES = new Set(
       'امام شيخ علامة حافظ سيد حضرت شريف كتاب',
   ),
 );
-const MIN_CONSONANTS = 3;
 /** A last word that may be an article, half typed. */
 const ARTICLE_BEGUN = /\s[aا]$/i;
 
@@ -96,8 +96,6 @@ function fitOf(terms, words) {
   return typed ** 2 / (Math.max(1, words.length) * Math.max(typed, terms.length));
 }
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
-
 function keepBest(rows, scoreOf) {
   const best = rows.reduce((most, row) => Math.max(most, scoreOf(row)), 0);
   return rows.filter((row) => scoreOf(row) === best);
@@ -121,8 +119,12 @@ export function matchBooks(books, query) {
   }));
   const holders = needed.map((_, at) => rows.filter(({ matches }) => matches[at]).length);
   const countOf = ({ matches }) => matches.filter(Boolean).length;
-  const rarityOf = ({ matches }) => sum(matches.map((match, at) => match && 1 / holders[at]));
-  const spellingOf = ({ matches }) => sum(matches);
+  const rarityOf = ({ matches }) =>
+    sumOf(
+      matches.map((match, at) => match && 1 / holders[at]),
+      Number,
+    );
+  const spellingOf = ({ matches }) => sumOf(matches, Number);
   const enough = rows.filter((row) => countOf(row) * 2 >= needed.length);
 
   const bestFit = (names) =>

@@ -3,6 +3,7 @@
 // which block gave a stretch of `text`. `number` is its anchor, if it has one. The rest are ranges,
 // `{ from, to }`: all its words, those of the paragraph asked for, and the one to offer first.
 // Here a block carries its `page` and its position, `block`.
+import { numberAnchorOf } from '../reader/anchors.js';
 import { placeOf } from '../reader/textRows.js';
 import { blockText } from '../volumeIndex/blocks.js';
 
@@ -17,13 +18,13 @@ const OPENS_WITH_NUMBER = new RegExp(`^[([]?\\s?${DIGIT.source}`);
 const OPENS_ANEW = new RegExp(`${OPENS_WITH_NUMBER.source}|^(٭|باب |كتاب )`);
 const ENDS_SENTENCE = /[.!?؟۔][\s\u200f"»”)\]]*$/;
 
-const numberOf = ({ anchors }) => anchors?.find(({ type }) => type === 'number');
-
 export const isTitle = ({ kind }) => TITLES.includes(kind);
 
 const opensEntry = (block) =>
   !block.continues &&
-  Boolean(numberOf(block) || block.kind === 'entry' || OPENS_WITH_NUMBER.test(blockText(block)));
+  Boolean(
+    numberAnchorOf(block) || block.kind === 'entry' || OPENS_WITH_NUMBER.test(blockText(block)),
+  );
 
 async function blockAt(index, page, block) {
   const blocks = await index.blocksOf(page);
@@ -65,7 +66,7 @@ async function entryOf(index, paragraph) {
     runsOn(index, before, after) ||
     !(opensEntry(after) || isTitle(after) || isFar(before) || isFar(after));
   const blocks = await widen(index, paragraph, belongs);
-  const isEntry = isTitle(blocks[0]) ? numberOf(blocks[0]) : opensEntry(blocks[0]);
+  const isEntry = isTitle(blocks[0]) ? numberAnchorOf(blocks[0]) : opensEntry(blocks[0]);
   const isCut = Math.abs(blocks.at(-1).page - paragraph[0].page) >= MOST_ENTRY_PAGES;
   return isEntry && !isCut ? blocks : paragraph;
 }
@@ -74,7 +75,7 @@ async function entryOf(index, paragraph) {
 function leadOf(block) {
   const [{ style, text } = {}] = block.runs;
   const isLead = style === 'ornament' && block.runs.length > 1 && !text.includes('﴿');
-  return isLead && (numberOf(block) || !DIGIT.test(text)) ? text.length : 0;
+  return isLead && (numberAnchorOf(block) || !DIGIT.test(text)) ? text.length : 0;
 }
 
 /** The passage round the block `{ page, block }` of an open index, or null if there is no such block. */
@@ -97,14 +98,16 @@ export async function passageAt(index, { page, block }) {
   const paragraph = { from: Math.max(first.start, whole.from), to: last.start + last.length };
   const isOfferedWhole = first.start === 0 || text.length <= LONGEST_OFFERED_WHOLE;
   const range = isOfferedWhole ? whole : paragraph;
-  return { text, parts, number: numberOf(blocks[0]), whole, paragraph, range };
+  return { text, parts, number: numberAnchorOf(blocks[0]), whole, paragraph, range };
 }
 
 /** The blocks of a page that each lead to a passage, as `{ block, text }`: no titles, and a verse once. */
 export const passagesOn = (blocks) =>
   blocks.flatMap((each, block) => {
     const isRest = each.kind === 'verseClosing' && block > 0;
-    return isRest || (isTitle(each) && !numberOf(each)) ? [] : { block, text: blockText(each) };
+    return isRest || (isTitle(each) && !numberAnchorOf(each))
+      ? []
+      : { block, text: blockText(each) };
   });
 
 /** The words of a range of `text`, each as a range. */

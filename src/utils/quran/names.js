@@ -1,5 +1,5 @@
 import { toLatinDigits } from '../text/digits.js';
-import { consonantsOf, foldedWordsOf, readingsOf } from '../text/spelling.js';
+import { consonantsOf, foldedWordsOf, MIN_CONSONANTS, readingsOf } from '../text/spelling.js';
 
 /** Urdu readers know the surahs by their Arabic names. */
 export const surahName = (surah, language) => (language === 'ur' ? surah.nameArabic : surah.name);
@@ -30,7 +30,6 @@ const LABELS = new Set(
     'quran surah surat suratul ayah ayat verse no sharif قرآن سورة سورت آية آیت نمبر شریف',
   ),
 );
-const MIN_CONSONANTS = 3;
 
 /** Spaces and hyphens fall anywhere in a name: Ya-Sin, Yaseen. */
 const joined = (words) => words.join('').replace(/([a-z])\1/g, '$1');

@@ -11,8 +11,8 @@ import {
 
 /** How a word of a book answers a typed one, as bits: as it is, inside it, or in another form. */
 export const WHOLE = 1;
-export const INSIDE = 2;
-export const FORM = 4;
+const INSIDE = 2;
+const FORM = 4;
 
 /** As many characters as a search field takes. */
 const LONGEST_QUERY = 200;

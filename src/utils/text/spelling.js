@@ -29,6 +29,9 @@ export function foldedWordsOf(text) {
     .filter(Boolean);
 }
 
+/** Fewer consonants than this fit too many words to guess by. */
+export const MIN_CONSONANTS = 3;
+
 /** A word's consonants, which survive when its vowels are guessed: Ahmed, Tirmizi, Hadees. */
 export const consonantsOf = (word) =>
   word
