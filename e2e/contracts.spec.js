@@ -1,9 +1,19 @@
 import { build } from 'esbuild';
 import { readFile } from 'node:fs/promises';
-import { CONTRACTS, PLAIN_BOOK, pageViewContract } from '../tests/support/contracts.js';
+import wavefile from 'wavefile';
+import { listen } from '../server/listen.js';
+import {
+  answerWithRange,
+  CONTRACTS,
+  pagerContract,
+  pageViewContract,
+  PLAIN_BOOK,
+  sliderContract,
+} from '../tests/support/contracts.js';
 import { downloadVolumes } from './support/downloads.js';
 import { expectAt, jumpTo } from './support/pages.js';
 import { expect, storedRecord, test } from './support/test.js';
+import { drag } from './support/touch.js';
 
 async function bundle(entry, globalName) {
   const { outputFiles } = await build({
@@ -24,6 +34,12 @@ function driverOf(page) {
   const download = new Promise((resolve) => page.once('download', resolve));
   return {
     passMinutes: (minutes) => page.clock.runFor(minutes * 60_000),
+    pressBack: () => page.keyboard.press('Escape'),
+    recording() {
+      const silence = new wavefile.WaveFile();
+      silence.fromScratch(1, 8000, '16', new Int16Array(8000 * 30));
+      return silence.toDataURI();
+    },
     async sharedFile() {
       const file = await download;
       return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
@@ -49,6 +65,13 @@ function driverOf(page) {
 }
 
 function runInPage(name) {
+  const players = [];
+  window.Audio = class extends Audio {
+    play() {
+      players.push(this);
+      return super.play();
+    }
+  };
   const device = {
     ...window.driver,
     async alertsThatRing(scheduler) {
@@ -61,6 +84,20 @@ function runInPage(name) {
     },
     setSuspended: (isSuspended) =>
       document.dispatchEvent(new Event(isSuspended ? 'freeze' : 'resume')),
+    isSounding: () => players.some(({ paused }) => !paused),
+    playToEnd() {
+      const player = players.at(-1);
+      player.currentTime = player.duration;
+      return new Promise((resolve) => player.addEventListener('ended', resolve));
+    },
+    face(heading) {
+      // A browser counts anticlockwise.
+      dispatchEvent(
+        new DeviceOrientationEvent('deviceorientationabsolute', { alpha: 360 - heading }),
+      );
+      return window.driver.passMinutes(0.05);
+    },
+    serverUrl: () => `${location.origin}/file`,
   };
   return window.contracts.CONTRACTS[name].run(window.services, device);
 }
@@ -87,23 +124,57 @@ async function openTwins(page, url) {
 }
 
 for (const [name, { expected }] of Object.entries(CONTRACTS)) {
-  test(name, async ({ page, serve }) => {
-    await openTwins(page, (await serve()).url);
-    expect(await page.evaluate(runInPage, name)).toEqual(expected);
+  test(name, async ({ page }) => {
+    const server = await listen(answerWithRange);
+    try {
+      await openTwins(page, server.url);
+      expect(await page.evaluate(runInPage, name)).toEqual(expected);
+    } finally {
+      await server.close();
+    }
   });
 }
 
-test('page view: it opens at a page, jumps, and reopens where it was', async ({ page, serve }) => {
+async function readerIn(page, serve) {
   const { url } = await serve([PLAIN_BOOK]);
   await downloadVolumes(page, url, 'book');
+  const scrubber = page.getByTestId('scrubber');
   let shown;
-  await pageViewContract({
+  return {
     open: () => page.goto(`${url}/read/book-1`),
     async reopen(query) {
       await expect.poll(() => storedRecord(page, 'position/book-1')).toMatchObject({ page: shown });
       await page.goto(`${url}/read/book-1${query}`);
     },
     jumpTo: (number) => jumpTo(page, number),
+    step: () => scrubber.press('ArrowUp'),
+    async slideToEnd({ whileHeld }) {
+      const { x, y, width, height } = await scrubber.boundingBox();
+      const middle = { x: x + width / 2, y: y + height / 2 };
+      await drag(page, [[middle, { ...middle, x }]], whileHeld);
+    },
     shows: (number) => expectAt(page, (shown = number)),
+  };
+}
+
+test('page view: it opens at a page, jumps, and reopens where it was', async ({ page, serve }) => {
+  await pageViewContract(await readerIn(page, serve));
+});
+
+test('slider: a step counts at once, and a drag when it is let go', async ({ page, serve }) => {
+  await sliderContract(await readerIn(page, serve));
+});
+
+test('pager: a swipe goes on from the page that shows, also after a tap', async ({
+  page,
+  serve,
+}) => {
+  await page.goto(`${(await serve([PLAIN_BOOK])).url}/library`);
+  const tab = (section) => page.getByTestId(`section-${section}`);
+  const at = (x) => ({ x, y: 600 });
+  await pagerContract({
+    tap: (section) => tab(section).tap(),
+    swipe: (step) => drag(page, [[at(200 + 100 * step), at(200 - 100 * step)]]),
+    shows: (section) => expect(tab(section)).toHaveAttribute('aria-selected', 'true'),
   });
 });

@@ -28,6 +28,12 @@ const alertIn = (minutes, id) => ({
   soundName: 'Tone',
 });
 
+/** The server at `device.serverUrl()`. It sends the range that was asked for, and then falls silent. */
+export function answerWithRange(request, response) {
+  if (!request.headers.range) response.writeHead(404).end();
+  else response.writeHead(206, { ETag: 'first' }).write(request.headers.range);
+}
+
 export const CONTRACTS = {
   'files: a text is replaced whole, in any script': {
     async run({ files }) {
@@ -172,6 +178,67 @@ export const CONTRACTS = {
     },
     expected: [1, 2],
   },
+  'audio: it sounds until it is stopped, and reports only an end that it reaches': {
+    async run({ audio }, device) {
+      const ended = [];
+      const play = async (name) =>
+        audio.playAudio(await device.recording(), () => ended.push(name));
+      const stop = await play('stopped');
+      const sounding = [device.isSounding()];
+      stop();
+      sounding.push(device.isSounding());
+      await play('whole');
+      await device.playToEnd();
+      return [sounding, ended];
+    },
+    expected: [[true, false], ['whole']],
+  },
+  'heading: it runs clockwise from north, until it is stopped': {
+    async run({ heading }, device) {
+      const heard = [];
+      const note = (reading) => noteChange(heard, Math.round(reading.heading + 360) % 360);
+      const stop = heading.watchHeading(1000, note);
+      await device.face(90);
+      await device.face(225);
+      stop();
+      await device.face(10);
+      return heard;
+    },
+    expected: [90, 225],
+  },
+  'back button: each press is heard once, until it is given back': {
+    async run({ backButton }, device) {
+      let presses = 0;
+      const giveBack = backButton.takeBackButton(() => presses++);
+      await device.pressBack();
+      await device.pressBack();
+      giveBack();
+      await device.pressBack();
+      return presses;
+    },
+    expected: 2,
+  },
+  'fetch: a body is read as it comes, and an abort ends a read that waits': {
+    async run({ fetching }, device) {
+      const request = new AbortController();
+      const options = { headers: { Range: 'bytes=2-' }, cache: 'no-store', signal: request.signal };
+      const { status, headers, body } = await fetching.fetch(await device.serverUrl(), options);
+      const reader = body.getReader();
+      const first = new TextDecoder().decode((await reader.read()).value);
+      const waiting = outcome(reader.read());
+      request.abort();
+      return [status, headers.get('etag'), first, await waiting];
+    },
+    expected: [206, 'first', 'bytes=2-', 'rejects'],
+  },
+  'fetch: a refusal is an answer, not a failure': {
+    async run({ fetching }, device) {
+      const { signal } = new AbortController();
+      const { ok, status } = await fetching.fetch(await device.serverUrl(), { signal });
+      return [ok, status];
+    },
+    expected: [false, 404],
+  },
 };
 
 export const PLAIN_BOOK = { id: 'book', volumes: [{ pageCount: 12 }] };
@@ -188,4 +255,25 @@ export async function pageViewContract(reader) {
   await reader.shows(7);
   await reader.reopen('?page=5');
   await reader.shows(5);
+}
+
+/** The slider, driven through the Reader's scrubber. `reader.step()` is a key's or a screen reader's. */
+export async function sliderContract(reader) {
+  await reader.open();
+  await reader.shows(1);
+  await reader.step();
+  await reader.shows(2);
+  await reader.slideToEnd({ whileHeld: () => reader.shows(2) });
+  await reader.shows(12);
+}
+
+/** The pager, driven through the Library. `library.swipe(1)` is towards the next section. */
+export async function pagerContract(library) {
+  await library.shows('all');
+  await library.swipe(1);
+  await library.shows('tafseer');
+  await library.tap('history');
+  await library.shows('history');
+  await library.swipe(-1);
+  await library.shows('hadith');
 }

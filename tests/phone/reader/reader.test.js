@@ -1,13 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { rmSync, writeFileSync } from 'node:fs';
-import {
-  BackHandler,
-  DeviceEventEmitter,
-  Keyboard,
-  Linking,
-  Platform,
-  StatusBar,
-} from 'react-native';
+import { DeviceEventEmitter, Keyboard, Linking, Platform, StatusBar } from 'react-native';
 import { flushRecords } from '../../../src/store/persistence/records';
 import { indexPath } from '../../../src/utils/downloads/paths';
 import { indexOf, SCAN, SET } from '../../support/readerBooks';
@@ -28,7 +21,7 @@ import {
   tapPageLink,
   tapWebLink,
 } from '../support/pdf';
-import { byId, expectPage, openPdf, press, typePage } from '../support/reader';
+import { byId, expectPage, followBackButton, openPdf, press, typePage } from '../support/reader';
 import { shelveLibrary } from '../support/shelf';
 
 const open = (link, { books = [SET], only } = {}) => openPdf(link, books, { only });
@@ -321,12 +314,7 @@ describe('the screen', () => {
   });
 
   test('the back button closes the drawer before it leaves, and the screen may then sleep', async () => {
-    const handlers = new Set();
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
-      handlers.add(handler);
-      return { remove: () => handlers.delete(handler) };
-    });
-    const pressBack = () => act(async () => [...handlers].reverse().some((handler) => handler()));
+    const pressBack = followBackButton();
     await open('/read/set-1');
     await press('open-contents');
     await pressBack();

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { launchApp } from './app';
 import { pdfLoaded, shownPage } from './pdf';
 import { shelveLibrary } from './shelf';
@@ -35,3 +36,13 @@ export const expectPage = (page, rest) =>
     expectIndicator(page, rest);
     expect(shownPage()).toBe(page);
   });
+
+/** Gives a function that presses Android's back button, which the newest listener hears first. */
+export function followBackButton() {
+  const handlers = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+    handlers.add(handler);
+    return { remove: () => handlers.delete(handler) };
+  });
+  return () => act(async () => [...handlers].reverse().some((handler) => handler()));
+}
