@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { fileAt } from './files/native';
 
 /** iOS hands over a copy, already on this disk. Android hands over the user's own file. */
 const GIVES_COPY = Platform.OS === 'ios';
@@ -34,7 +35,7 @@ const storable = ({ uri, name, size }) => ({
   size: size ?? 0,
   bytesToCopy: GIVES_COPY ? 0 : size,
   async storeAs(path) {
-    const target = new File(Paths.document, path);
+    const target = fileAt(path);
     target.parentDirectory.create({ idempotent: true });
     await (GIVES_COPY ? new File(uri).move(target) : new File(uri).copy(target));
   },

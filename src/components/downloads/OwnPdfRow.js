@@ -11,8 +11,6 @@ import { joinFacts } from '../../utils/text/facts';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import { formatSize } from '../books/sizes';
-import useOpenReader from '../books/useOpenReader';
-import Button from '../Button';
 import Card from '../Card';
 import ChipGroup from '../ChipGroup';
 import FormDialog from '../FormDialog';
@@ -20,6 +18,7 @@ import IconButton from '../IconButton';
 import TextField from '../TextField';
 import { AddPdfButton } from './AddPdf';
 import DeleteButton from './DeleteButton';
+import { ReadButton } from './VolumeActions';
 
 const TEXT_WIDTH = 110;
 
@@ -75,18 +74,15 @@ function EditDialog({ book, onClose }) {
 
 function Actions({ entry: { book, volume }, testIdOf }) {
   const t = useT();
-  const openReader = useOpenReader();
   const [isEditing, setEditing] = useState(false);
   const named = (action) => t('download.named', { action, name: book.title });
   return (
     <>
-      <Button
+      <ReadButton
         testID={testIdOf('read')}
-        icon="book-outline"
-        label={t('download.read')}
-        aria-label={named(t('download.read'))}
+        id={volume.id}
+        name={book.title}
         style={styles.button}
-        onPress={() => openReader(volume.id)}
       />
       <IconButton
         testID={testIdOf('edit')}

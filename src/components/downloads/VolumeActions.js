@@ -17,10 +17,24 @@ const OFFER_ICONS = {
 };
 const OFFLINE_WIDTH = 150;
 
+export function ReadButton({ id, name, ...buttonProps }) {
+  const t = useT();
+  const openReader = useOpenReader();
+  const action = t('download.read');
+  return (
+    <Button
+      icon="book-outline"
+      label={action}
+      aria-label={t('download.named', { action, name })}
+      onPress={() => openReader(id)}
+      {...buttonProps}
+    />
+  );
+}
+
 /** A volume's buttons. `offer` is what Download would do: a key of `OFFER_ICONS`, or nothing. */
 export default function VolumeActions({ id, name, entry, job, offer, testIdOf, onDownload }) {
   const t = useT();
-  const openReader = useOpenReader();
   const maxWidth = useTextWidth(OFFLINE_WIDTH);
   const named = (action) => t('download.named', { action, name });
   return (
@@ -40,14 +54,7 @@ export default function VolumeActions({ id, name, entry, job, offer, testIdOf, o
       {job && offer ? <CancelButton testID={testIdOf('cancel')} id={id} name={name} /> : null}
       {entry ? (
         <>
-          <Button
-            testID={testIdOf('read')}
-            icon="book-outline"
-            label={t('download.read')}
-            aria-label={named(t('download.read'))}
-            style={styles.button}
-            onPress={() => openReader(id)}
-          />
+          <ReadButton testID={testIdOf('read')} id={id} name={name} style={styles.button} />
           <DeleteButton
             testID={testIdOf('delete')}
             volumeIds={[id]}

@@ -3,13 +3,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import { fileAt, plainPath } from '../files/native';
 import { awaitAtMost } from '../waiting';
 
 /** A task that is cancelled before its native half has started never says so. */
 const CANCEL_PATIENCE_MS = 3000;
-
-const fileAt = (name) => new File(Paths.document, name);
-const plainPath = ({ uri }) => decodeURIComponent(uri.replace(/^file:\/\//, ''));
 
 /** iOS cancels a task whose object is collected, so each is held until it is stopped. */
 const tasks = [];

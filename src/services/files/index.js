@@ -1,11 +1,8 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, FileMode, Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-
-// Names are relative to the document directory, which iOS moves when the app updates.
-const fileAt = (name) => new File(Paths.document, name);
-const plainPath = ({ uri }) => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+import { fileAt, plainPath } from './native';
 
 function withFolder(file) {
   file.parentDirectory.create({ intermediates: true, idempotent: true });

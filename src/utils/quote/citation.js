@@ -1,3 +1,4 @@
+import { NAMED_SERIES, numberAnchorOf } from '../reader/anchors.js';
 import { ancestorsOf, blockOfTitle } from '../reader/contentsTree.js';
 import { chapterAt, labelAt } from '../reader/place.js';
 import { wordsOf } from '../text/normalize.js';
@@ -29,7 +30,7 @@ async function headingsOn({ index, contents }, page) {
  */
 async function titleOf(source, entry) {
   const heading = (await headingsOn(source, entry.page)).get(entry);
-  if (!isTitle(heading) && heading.anchors?.some(({ type }) => type === 'number')) return null;
+  if (!isTitle(heading) && numberAnchorOf(heading)) return null;
   const own = isTitle(heading) && blockText(heading);
   return own && wordsOf(own).length < wordsOf(entry.title).length ? own : entry.title;
 }
@@ -109,9 +110,7 @@ export function citationOf(t, { book, volume, names }, locator) {
     .join(t('quote.cite.separator'));
 }
 
-const SERIES = ['introduction', 'letter', 'saying', 'sermon'];
-
 function numberName(t, { series, label }) {
-  if (SERIES.includes(series)) return t(`quote.cite.${series}`, { label });
+  if (NAMED_SERIES.includes(series)) return t(`quote.cite.${series}`, { label });
   return series ? `${series} ${label}` : t('quote.cite.number', { label });
 }

@@ -11,6 +11,7 @@ import {
 import { clearPageError, countBy, mayHaveLabels, openOverlay } from '../../../store/reader/session';
 import { showToast } from '../../../store/toast';
 import { radius, space, TOUCH_TARGET, useColors } from '../../../theme';
+import { NAMED_SERIES } from '../../../utils/reader/anchors';
 import AppText from '../../AppText';
 import Icon from '../../Icon';
 import IconButton from '../../IconButton';
@@ -18,8 +19,6 @@ import Touchable from '../../Touchable';
 import useInputLook from '../../useInputLook';
 import { BAR_TEXT } from '../look';
 import { useReader, useSession, useSitting, useWholeBook } from '../session';
-
-const NAMED_SERIES = ['sermon', 'letter', 'saying', 'introduction'];
 
 /** What the field counts now, with its `name` and what the field is `called`, and what it counts `next`. */
 function useCounting() {

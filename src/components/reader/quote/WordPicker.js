@@ -5,7 +5,7 @@ import { pickWord, wordRanges } from '../../../utils/quote/passage';
 import { scriptOf } from '../../AppText';
 import BookWords from '../../books/BookWords';
 import { isSecondTap } from '../../taps/guard';
-import { useEmitter } from '../text/useEmitter';
+import { useEmitter } from '../../useEmitter';
 
 /** A phone lays a text out anew for each change, so a long passage is set as several. */
 const MOST_WORDS = 150;

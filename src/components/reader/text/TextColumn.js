@@ -4,7 +4,7 @@ import { startTransition, useEffect, useLayoutEffect, useMemo, useRef, useState 
 import { useT } from '../../../i18n';
 import { changeOfPages, loadPage, marksOf, rowsOf } from '../../../utils/reader/textPages';
 import { placeOf } from '../../../utils/reader/textRows';
-import { useEmitter } from './useEmitter';
+import { useEmitter } from '../../useEmitter';
 import { createRuler } from './ruler';
 import Scroller from './Scroller';
 import { BOLD_FAMILY, kindOf } from './setting';

@@ -7,7 +7,7 @@ import { readsRightToLeft } from '../../../utils/reader/direction';
 import { loadLanding } from '../../../utils/reader/textPages';
 import { parseQuery } from '../../../utils/search/query';
 import Direction from '../../Direction';
-import { useEmitter } from './useEmitter';
+import { useEmitter } from '../../useEmitter';
 import { paletteOn } from '../look';
 import { screenfulOf } from './setting';
 import TextColumn from './TextColumn';
