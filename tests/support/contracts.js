@@ -219,10 +219,10 @@ export const CONTRACTS = {
     expected: 2,
   },
   'fetch: a body is read as it comes, and an abort ends a read that waits': {
-    async run({ fetching }, device) {
+    async run({ fetching: { fetch } }, device) {
       const request = new AbortController();
       const options = { headers: { Range: 'bytes=2-' }, cache: 'no-store', signal: request.signal };
-      const { status, headers, body } = await fetching.fetch(await device.serverUrl(), options);
+      const { status, headers, body } = await fetch(await device.serverUrl(), options);
       const reader = body.getReader();
       const first = new TextDecoder().decode((await reader.read()).value);
       const waiting = outcome(reader.read());
@@ -232,9 +232,9 @@ export const CONTRACTS = {
     expected: [206, 'first', 'bytes=2-', 'rejects'],
   },
   'fetch: a refusal is an answer, not a failure': {
-    async run({ fetching }, device) {
+    async run({ fetching: { fetch } }, device) {
       const { signal } = new AbortController();
-      const { ok, status } = await fetching.fetch(await device.serverUrl(), { signal });
+      const { ok, status } = await fetch(await device.serverUrl(), { signal });
       return [ok, status];
     },
     expected: [false, 404],
