@@ -5,7 +5,7 @@ import { loadSurahList } from '../../services/texts';
 import { useBooks } from '../../store/books';
 import { useCatalog } from '../../store/catalog';
 import { useWindowShape } from '../../theme/windowShape';
-import { keysOf } from '../../utils/library/search';
+import { keysOf } from '../../utils/library/matchBooks';
 import { ANY_TRADITION } from '../../utils/library/sections';
 import { surahKeysOf } from '../../utils/quran/names';
 import { useFreshCatalog } from '../books/useFreshCatalog';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { column, space } from '../../theme';
 import { useWindowShape } from '../../theme/windowShape';
-import { matchBooks } from '../../utils/library/search';
+import { matchBooks } from '../../utils/library/matchBooks';
 import {
   ANY_TRADITION,
   booksInSection,

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { placeOf } from '../../store/places';
+import { placeOf } from '../../store/readings';
 import { useShelf } from '../../store/shelf';
 import { keyOf } from '../../utils/find/readings';
 

@@ -1,4 +1,4 @@
-import { matchBooks } from '../library/search.js';
+import { matchBooks } from '../library/matchBooks.js';
 import { inDeathOrder } from '../library/sections.js';
 import { findSurahs } from '../quran/names.js';
 import { nearestVolumes, seriesOf } from '../reader/anchors.js';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { OTHER_NAMES, WORKS } from '../../../publisher/works.js';
-import { matchBooks } from '../../../src/utils/library/search.js';
+import { matchBooks } from '../../../src/utils/library/matchBooks.js';
 import { booksInSection, inTitleOrder } from '../../../src/utils/library/sections.js';
 
 const BOOKS = [
