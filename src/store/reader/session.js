@@ -15,6 +15,7 @@ import { settlePlaces } from '../following';
 import { numberingOf, saveNumbering } from '../numbering';
 import { savedPlaceIn, savePosition, usePositions } from '../positions';
 import { locate } from '../references';
+import { startSearch, useSearch } from '../search';
 import { useShelf } from '../shelf';
 import { openVolumeIndex } from '../volumeIndex';
 import { layoutOf } from './preferences';
@@ -276,7 +277,12 @@ export const showDrawerTab = (session, drawerTab) =>
 
 export const openOverlay = (session, overlay) => session.setState({ overlay, pageError: null });
 
+/** A reader who came by a hit on the shelf finds its words already sought in the volume. */
 export function openSearch(session) {
+  const { stored, query } = session.getState();
+  if (query && useSearch.getState().bookId === null) {
+    startSearch({ bookId: stored.book.id, volumeId: stored.volume.id, query, isWide: false });
+  }
   showDrawerTab(session, 'search');
   openOverlay(session, 'drawer');
 }

@@ -108,6 +108,12 @@ describe('the results of a search', () => {
     expect(await screen.findByText('2 of 5')).toBeOnTheScreen();
   });
 
+  test('begin as those of the words that led to the page', async () => {
+    await openPdf(encodeURI('/read/prose-2?page=20&q=البئر'), [TEXT_BOOK]);
+    await press('open-search');
+    expect(await screen.findByText('Found on 3 pages')).toBeOnTheScreen();
+  });
+
   test('are those of the volume that is open', async () => {
     const volumes = [5, 10].map((pageCount) => textVolume({ pageCount }));
     await openPdf('/read/set-1', [{ id: 'set', volumes }]);
