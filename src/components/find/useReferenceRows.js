@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { useCatalog } from '../../store/catalog';
+import { space } from '../../theme';
 import { inTafsirs, keyOf, readReferences, withLatestNumbers } from '../../utils/find/readings';
 import { booksOfTradition } from '../../utils/library/sections';
 import { surahName } from '../../utils/quran/names';
@@ -54,13 +56,13 @@ function TafsirHeading({ places }) {
     return count > 0 && t(`find.tafsirs.${status}`, { count });
   });
   return (
-    <>
+    <View style={styles.tafsirs}>
       <SectionTitle>{t('find.tafsirs')}</SectionTitle>
       <Hint testID="tafsir-count">{joinFacts(counts) || t('find.tafsirs.none')}</Hint>
       {places.some(({ status }) => status === 'missing') ? (
         <Hint>{t('find.mayPassOver')}</Hint>
       ) : null}
-    </>
+    </View>
   );
 }
 
@@ -111,3 +113,5 @@ export default function useReferenceRows(query, { books, surahs, tradition }) {
     ...ayat.flatMap(({ ayah, tafsirs }) => ayahRows(ayah, tafsirs.map(placed))),
   ];
 }
+
+const styles = StyleSheet.create({ tafsirs: { gap: space.xs, marginBottom: space.xs } });
