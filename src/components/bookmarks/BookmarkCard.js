@@ -1,25 +1,48 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import { removeBookmarks } from '../../store/bookmarks';
 import { editNote } from '../../store/noteEditor';
+import { useShelf } from '../../store/shelf';
+import { openVolumeIndex } from '../../store/volumeIndex';
 import { space, TOUCH_TARGET, useColors } from '../../theme';
-import { openingOf } from '../../utils/quote/passage';
+import { spansOf } from '../../utils/bookmarks/listing';
+import { openingOf, passageAt } from '../../utils/quote/passage';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconButton from '../IconButton';
 import Touchable from '../Touchable';
 import BookWords from '../books/BookWords';
-import usePlaceName from '../books/usePlaceName';
+import { useEntryName } from '../books/usePlaceName';
 
 const ACTIONS_WIDTH = 2 * TOUCH_TARGET - space.md;
 /** More than three lines can show. */
 const OPENING_LENGTH = 600;
 
+/** The number of the hadith or entry that a marked passage lies in, once its volume's index has told. */
+function useEntryNumber(volumeId, mark) {
+  const volume = useShelf((shelf) => shelf[volumeId]?.volume);
+  const [read, setRead] = useState(null);
+
+  useEffect(() => {
+    const [span] = volume ? spansOf([mark], volume) : [];
+    if (!span) return;
+    openVolumeIndex(volumeId)
+      .then((index) => index && passageAt(index, span.start))
+      .then(
+        (passage) => setRead({ passage: mark.passage, number: passage?.number }),
+        () => {},
+      );
+  }, [volumeId, volume, mark]);
+
+  return read?.passage === mark.passage ? read?.number : undefined;
+}
+
 /** `detail` is the position line, `language` is the book's, and `children` go above the note. */
 export default function BookmarkCard({ volumeId, mark, detail, language, onOpen, children }) {
   const t = useT();
   const { gold } = useColors();
-  const place = usePlaceName()(mark);
+  const place = useEntryName()(mark, useEntryNumber(volumeId, mark));
   return (
     <Card testID="bookmark" flush style={styles.card}>
       <Touchable style={styles.body} onPress={onOpen}>

@@ -2,11 +2,10 @@ import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, Text, View } from 'react-native';
 import { useT } from '../../i18n';
 import { readPassage } from '../../store/volumeIndex';
-import { palettes, space, useColors } from '../../theme';
-import { NAMED_SERIES } from '../../utils/reader/anchors';
-import { joinFacts } from '../../utils/text/facts';
+import { space, useColors } from '../../theme';
+import { PAPERS } from '../../theme/papers';
 import AppText, { scriptOf } from '../AppText';
-import usePlaceName from '../books/usePlaceName';
+import { useEntryName } from '../books/usePlaceName';
 import Card from '../Card';
 
 /** About as tall as a snippet, so that the list holds still while they are read. */
@@ -35,8 +34,7 @@ function usePassage({ volumeId, page, kind }, query) {
 
 /** A passage's wording with the matching `parts` marked. `language` is the book's. */
 function Snippet({ parts = [], language, ...textProps }) {
-  const colors = useColors();
-  const marked = { color: palettes.light.text, backgroundColor: colors.gold };
+  const marked = { backgroundColor: PAPERS[useColors().isDark ? 'night' : 'white'].hit };
   const script = scriptOf(parts.map(({ text }) => text).join(''), language);
   return (
     <AppText script={script} align="natural" {...textProps}>
@@ -59,14 +57,9 @@ function Snippet({ parts = [], language, ...textProps }) {
  */
 export default function HitCard({ hit, query, language, onOpen, style, ...cardProps }) {
   const t = useT();
-  const nameOf = usePlaceName();
+  const nameOf = useEntryName();
   const passage = usePassage(hit, query);
-  const { series, label } = passage?.number ?? {};
-  const counted = NAMED_SERIES.includes(series) ? series : 'number';
-  const number = label && t(`find.point.${counted}`, { number: label });
-  // A book with no printed pages is cited by its numbers.
-  const page = (passage?.label || !number) && nameOf({ page: hit.page, label: passage?.label });
-  const place = joinFacts([page, number]);
+  const place = nameOf({ page: hit.page, label: passage?.label }, passage?.number);
   const citation =
     hit.volumeNumber === undefined ? place : t('search.place', { number: hit.volumeNumber, place });
   function open() {

@@ -128,6 +128,7 @@ test('a marked passage is highlighted, has ribbons and a card, is found, and can
   fireEvent.changeText(await screen.findByTestId('bookmarks-search'), 'السوق');
   await screen.findByText(/No passage, note or title/);
   fireEvent.changeText(byId('bookmarks-search'), 'وتمرا');
+  await screen.findByText(/^Printed page 7.*No\. 12$/);
   await press(await within(await screen.findByTestId('bookmark')).findByText(words));
   await expectPage(2);
   await press('text-toggle');
