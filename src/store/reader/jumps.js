@@ -106,6 +106,15 @@ export async function jumpToReference(session, reference) {
   return true;
 }
 
+/** Makes `target` the place where the open volume starts again if its file is replaced. Gives an undo. */
+export function awaitUpdate(session, target) {
+  const { stored, sitting } = session.getState();
+  if (target?.volumeId !== stored.volume.id) return undefined;
+  sitting.setState({ arrival: target });
+  return () =>
+    sitting.setState(({ arrival }) => (arrival === target ? { arrival: undefined } : {}));
+}
+
 /** Goes to a target that has yet to be checked against the file or the index. */
 export const jumpToTarget = (session, target) =>
   target.reference ? jumpToReference(session, target.reference) : jumpToPage(session, target);

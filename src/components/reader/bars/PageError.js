@@ -2,8 +2,10 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
 import { findVolume } from '../../../store/books';
-import { jumpToTarget } from '../../../store/reader/jumps';
+import { awaitUpdate, jumpToTarget } from '../../../store/reader/jumps';
+import { useShelf } from '../../../store/shelf';
 import { space } from '../../../theme';
+import { isNumbered } from '../../../utils/find/readings';
 import Banner from '../../Banner';
 import usePlaceName from '../../books/usePlaceName';
 import { useReader, useSession } from '../session';
@@ -18,8 +20,13 @@ export default function PageError() {
   const nameOf = usePlaceName('short');
   const { key, values, reference, nearest, missing } = useReader((state) => state.pageError) ?? {};
   const listed = missing && findVolume(missing.volumeId);
+  const stored = useShelf((shelf) => shelf[missing?.volumeId]?.volume);
+  const shownKey = stored && !isNumbered(stored) ? 'reader.reference.outdated' : key;
   const message =
-    key && t(key, values ?? { wanted: numberOf(reference ?? {}), number: listed?.volume.number });
+    key &&
+    t(shownKey, values ?? { wanted: numberOf(reference ?? {}), number: listed?.volume.number });
+
+  useEffect(() => awaitUpdate(session, missing), [session, missing]);
 
   // Phones do not read out an alert that appears.
   useEffect(() => {

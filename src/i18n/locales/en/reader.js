@@ -77,6 +77,7 @@ export default {
   'reader.readVolume': 'Read volume {number}',
   'reader.reference.failed': 'The numbers of that volume could not be read. Try again in a moment.',
   'reader.reference.missing': '{wanted} is in volume {number}.',
+  'reader.reference.outdated': '{wanted} is in volume {number}. Update it to go there.',
   'reader.scrubber': 'Place in the volume',
   'reader.searchBook': 'Search in the book',
   'reader.showBars': 'Show the controls',

@@ -77,6 +77,7 @@ export default {
   'reader.readVolume': 'جلد {number} پڑھیں',
   'reader.reference.failed': 'اس جلد کے نمبر پڑھے نہیں جا سکے۔ تھوڑی دیر بعد دوبارہ کوشش کریں۔',
   'reader.reference.missing': '{wanted} جلد {number} میں ہے۔',
+  'reader.reference.outdated': '{wanted} جلد {number} میں ہے۔ وہاں جانے کے لیے اسے اپ ڈیٹ کریں۔',
   'reader.scrubber': 'جلد میں مقام',
   'reader.searchBook': 'کتاب میں تلاش کریں',
   'reader.showBars': 'بٹن دکھائیں',
