@@ -1,26 +1,7 @@
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import { isSecondTap } from '../taps/guard';
+import { useEmitter } from '../useEmitter';
 import { keptWidth } from './limits';
-
-function createEmitter(onOpened) {
-  let callbacks = {};
-
-  /** An engine counts across its own view, which a trim has made wider than what is seen. */
-  function tap({ x, y }) {
-    const { trim = 0, slide = 0, onTap } = callbacks;
-    if (!isSecondTap()) onTap?.({ x: (x + slide - trim) / keptWidth(trim), y });
-  }
-
-  return {
-    emit(name, ...args) {
-      if (name === 'onShown' || name === 'onError') onOpened();
-      (name === 'onTap' ? tap : callbacks[name])?.(...args);
-    },
-    follow(props) {
-      callbacks = props;
-    },
-  };
-}
 
 /**
  * `emit` is a lasting function that calls the newest callback of a given name among `props`.
@@ -28,7 +9,21 @@ function createEmitter(onOpened) {
  */
 export function usePageEvents(props) {
   const [isOpening, setIsOpening] = useState(true);
-  const [{ emit, follow }] = useState(() => createEmitter(() => setIsOpening(false)));
-  useLayoutEffect(() => follow(props));
+  const { trim = 0, slide = 0, onTap } = props;
+  const ending =
+    (callback) =>
+    (...args) => {
+      setIsOpening(false);
+      callback?.(...args);
+    };
+  const emit = useEmitter({
+    ...props,
+    onShown: ending(props.onShown),
+    onError: ending(props.onError),
+    // An engine counts across its own view, which a trim has made wider than what is seen.
+    onTap({ x, y }) {
+      if (!isSecondTap()) onTap?.({ x: (x + slide - trim) / keptWidth(trim), y });
+    },
+  });
   return { emit, isOpening };
 }

@@ -1,12 +1,12 @@
-import AppText, { scriptOf } from '../AppText';
+import BookWords from '../books/BookWords';
 import { useReader } from './session';
 
 /** A title from the book, set in the book's script and not the interface's. */
 export default function ChapterTitle({ title, ...textProps }) {
   const language = useReader((state) => state.stored.book.language);
   return (
-    <AppText script={scriptOf(title, language)} {...textProps}>
+    <BookWords language={language} align="start" {...textProps}>
       {title}
-    </AppText>
+    </BookWords>
   );
 }
