@@ -8,7 +8,7 @@ import { useStayAwake } from '../../services/keepAwake';
 import { createSitting, jumpToTarget, settleOpening } from '../../store/reader/jumps';
 import { useChosenView, usePaper, useReaderLook } from '../../store/reader/preferences';
 import { createSession, findOpeningPlace, loadIndex, openIndex } from '../../store/reader/session';
-import { endSearch, refreshSearch } from '../../store/search';
+import { endSearch, refreshSearch } from '../../store/bookSearch';
 import { useShelf } from '../../store/shelf';
 import { showToast } from '../../store/toast';
 import { useColors } from '../../theme';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
-import { startSearch, useSearch } from '../../store/search';
+import { startSearch, useSearch } from '../../store/bookSearch';
 import { useShelf } from '../../store/shelf';
 import { space } from '../../theme';
 import ChipGroup from '../ChipGroup';

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
-import { openResult, stopSearch, useSearch } from '../../store/search';
+import { openResult, stopSearch, useSearch } from '../../store/bookSearch';
 import { space, TOUCH_TARGET } from '../../theme';
 import AppText from '../AppText';
 import Banner from '../Banner';

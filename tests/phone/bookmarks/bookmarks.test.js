@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { Share } from 'react-native';
 import { toggleAyahBookmark } from '../../../src/store/bookmarks';
 import { deleteVolumes } from '../../../src/store/downloads';
-import { useSearch } from '../../../src/store/search';
+import { useSearch } from '../../../src/store/bookSearch';
 import { bookmarksRecord, unlistedVolume } from '../../support/bookmarks';
 import { SEARCHABLE_BOOK, volumeWithText } from '../../support/searchableBook';
 import { storageDevice } from '../standins/asyncStorage';

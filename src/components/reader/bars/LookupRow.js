@@ -4,7 +4,7 @@ import { findVolume } from '../../../store/books';
 import { jumpBack, jumpToHit, stayHere } from '../../../store/reader/jumps';
 import { chooseView } from '../../../store/reader/preferences';
 import { clearQuery } from '../../../store/reader/session';
-import { closeResult, openResult, useSearch } from '../../../store/search';
+import { closeResult, openResult, useSearch } from '../../../store/bookSearch';
 import { space, TOUCH_TARGET } from '../../../theme';
 import { labelAt } from '../../../utils/reader/place';
 import AppText from '../../AppText';

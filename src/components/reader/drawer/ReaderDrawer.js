@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useT } from '../../../i18n';
 import { jumpTo, jumpToHit } from '../../../store/reader/jumps';
 import { closeOverlay, showDrawerTab } from '../../../store/reader/session';
-import { useSearch } from '../../../store/search';
+import { useSearch } from '../../../store/bookSearch';
 import { space, TOUCH_TARGET, useColors } from '../../../theme';
 import VolumeBookmarks from '../../bookmarks/VolumeBookmarks';
 import { useIsRtl } from '../../Direction';
