@@ -60,6 +60,7 @@ const stateOf = async (page) => ({
 
 async function settledState(page) {
   for (let last; ;) {
+    await expect(page.getByTestId('page-opening')).toHaveCount(0);
     const state = JSON.stringify(await stateOf(page));
     if (state === last) return JSON.parse(state);
     last = state;

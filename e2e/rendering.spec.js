@@ -22,13 +22,18 @@ async function open(page, serve, pdf) {
 
 async function expectLikePoppler(page, file, number, { name, tolerance }) {
   await jumpTo(page, number);
-  const { shape, ink } = await differenceFromPoppler(page, file, number);
-  expect.soft(shape, `the shape of ${name}`).toBeLessThan(0.01);
-  expect.soft(ink, `the ink of ${name}`).toBeLessThan(tolerance);
+  // The page may still be sliding clear of the bars.
+  await expect(async () => {
+    const { shape, ink } = await differenceFromPoppler(page, file, number);
+    expect(shape, `the shape of ${name}`).toBeLessThan(0.01);
+    expect(ink, `the ink of ${name}`).toBeLessThan(tolerance);
+  }).toPass({ timeout: 15_000 });
 }
 
 test.describe('beside poppler', () => {
   test.skip(!hasPoppler, 'needs pdftoppm');
+  // Tall enough to hold the narrowest page whole between the bars.
+  test.use({ viewport: { width: 390, height: 1040 } });
 
   test('cropped, rotated, clipped, masked and inverted scans look the same', async ({
     page,

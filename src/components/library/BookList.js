@@ -5,7 +5,7 @@ import { listContent, space } from '../../theme';
 import { useWindowShape } from '../../theme/windowShape';
 import BookCard from './BookCard';
 
-export default function BookList({ books, header, empty }) {
+export default function BookList({ books, header, footer, empty }) {
   const navigation = useNavigation();
   const open = useCallback((bookId) => navigation.navigate('BookDetail', { bookId }), [navigation]);
   const { isWide } = useWindowShape();
@@ -24,6 +24,7 @@ export default function BookList({ books, header, empty }) {
       data={books}
       renderItem={renderBook}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={empty}
       initialNumToRender={6}
       windowSize={5}

@@ -38,17 +38,20 @@ function Shelves({ books, section, tradition, onSection, onTradition }) {
 
   function renderPage(page) {
     const shown = booksInSection(booksOfTradition(ordered, tradition), page);
+    const download = online ? (
+      <DownloadSection books={shown} section={page} tradition={tradition} kind="plain" />
+    ) : null;
     const header = (
       <View style={styles.header}>
         <Filters books={books} tradition={tradition} onTradition={onTradition}>
           {isLow ? null : <ContinueReading />}
         </Filters>
-        {online ? (
-          <DownloadSection books={shown} section={page} tradition={tradition} kind="plain" />
-        ) : null}
+        {isLow ? null : download}
       </View>
     );
-    return <BookList books={shown} header={header} empty={empty} />;
+    return (
+      <BookList books={shown} header={header} footer={isLow ? download : null} empty={empty} />
+    );
   }
 
   return <Pager pages={SECTIONS} current={section} onChange={onSection} renderPage={renderPage} />;
