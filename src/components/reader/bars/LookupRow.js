@@ -44,14 +44,14 @@ function BackButton({ place, isShort }) {
 }
 
 /** A PDF cannot mark a hit, so this leads to the text, which does. It shares the room of `children`. */
-function ShowInText({ children }) {
+function ShowInText({ isShort, children }) {
   const t = useT();
   const bookId = useReader((state) => state.stored.book.id);
   return (
     <Touchable testID="show-hit" style={styles.offer} onPress={() => chooseView(bookId, 'text')}>
       {children}
       <AppText variant={children ? 'caption' : 'label'} tone="accent" {...BAR_TEXT}>
-        {t(children ? 'search.showHit.short' : 'search.showHit')}
+        {t(isShort ? 'search.showHit.short' : 'search.showHit')}
       </AppText>
     </Touchable>
   );
@@ -71,7 +71,7 @@ function Stepper({ current, offersText }) {
   return (
     <>
       {offersText ? (
-        <ShowInText>{position}</ShowInText>
+        <ShowInText isShort>{position}</ShowInText>
       ) : (
         <View style={styles.offer}>{position}</View>
       )}
@@ -115,7 +115,7 @@ export default function LookupRow() {
     <Floating pill testID={isStepping ? 'search-stepper' : undefined}>
       {place ? <BackButton place={place} isShort={isStepping || offersText} /> : null}
       {isStepping ? <Stepper current={current} offersText={offersText} /> : null}
-      {offersText && !isStepping ? <ShowInText /> : null}
+      {offersText && !isStepping ? <ShowInText isShort={Boolean(place)} /> : null}
       <IconButton
         icon="close"
         size={18}
