@@ -15,7 +15,7 @@ import { settlePlaces } from '../following';
 import { numberingOf, saveNumbering } from '../numbering';
 import { savedPlaceIn, savePosition, usePositions } from '../positions';
 import { locate } from '../references';
-import { startSearch, useSearch } from '../search';
+import { startSearch, useSearch } from '../bookSearch';
 import { useShelf } from '../shelf';
 import { openVolumeIndex } from '../volumeIndex';
 import { layoutOf } from './preferences';
