@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useIsRtl } from '../components/Direction';
-import { AddingPdfs } from '../components/downloads/AddPdf';
+import AddingPdfs from '../components/downloads/AddingPdfs';
 import { useT } from '../i18n';
 import { useColors } from '../theme';
 import { linking, STACK_ROUTES } from './routes';

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFreshCatalog } from '../components/books/useFreshCatalog';
-import { AddPdfButton } from '../components/downloads/AddPdf';
+import AddPdfButton from '../components/downloads/AddPdfButton';
 import { DownloadBooks, UpdateAll } from '../components/downloads/DownloadBooks';
 import QueueBar from '../components/downloads/QueueBar';
 import StorageCard from '../components/downloads/StorageCard';

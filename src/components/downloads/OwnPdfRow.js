@@ -16,7 +16,7 @@ import ChipGroup from '../ChipGroup';
 import FormDialog from '../FormDialog';
 import IconButton from '../IconButton';
 import TextField from '../TextField';
-import { AddPdfButton } from './AddPdf';
+import AddPdfButton from './AddPdfButton';
 import DeleteButton from './DeleteButton';
 import { ReadButton } from './VolumeActions';
 

@@ -1,35 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
-import { addOwnPdfs, dismissRefusals, useAdding } from '../../store/ownPdfs';
-import { showToast } from '../../store/toast';
+import { dismissRefusals, useAdding } from '../../store/ownPdfs';
 import { space } from '../../theme';
 import { MAX_OWN_BYTES } from '../../utils/library/ownPdfs';
 import AppText from '../AppText';
 import Banner from '../Banner';
 import { formatSize, shortageMessage } from '../books/sizes';
-import useOpenReader from '../books/useOpenReader';
-import Button from '../Button';
 import Dialog from '../Dialog';
 import Loading from '../Loading';
-import PdfView from '../pdf/PdfView';
-
-/** Takes PDFs from the system's picker, and opens the first. Its props go to the `Button`. */
-export function AddPdfButton(buttonProps) {
-  const t = useT();
-  const openReader = useOpenReader({ isAside: true });
-
-  async function add() {
-    const first = await addOwnPdfs();
-    if (!first) return;
-    openReader(first.volumeId);
-    if (!first.isNew) showToast(t('own.alreadyAdded'));
-  }
-
-  return <Button kind="secondary" icon="add" label={t('own.add')} onPress={add} {...buttonProps} />;
-}
 
 /** Opens a copy out of sight, in the engine that will have to show it. */
 function Trial({ path, finish }) {
+  // Required here, so that the PDF library stays out of the launch.
+  const { default: PdfView } = require('../pdf/PdfView');
   return (
     <View aria-hidden style={styles.trial}>
       <PdfView
@@ -90,7 +73,7 @@ function Report() {
 }
 
 /** Mounted once, outside the screens: Android unloads a PDF whose screen is covered. */
-export function AddingPdfs() {
+export default function AddingPdfs() {
   const trial = useAdding((adding) => adding.trial);
   return (
     <>
