@@ -18,7 +18,11 @@ const test = base.extend({
       const needsVolume = /\bset\b|downloads/.test(link);
       if (page.url() === 'about:blank') {
         await seedRecords(page, busyUser());
-        if (needsVolume) await downloadVolumes(page, url, 'set');
+        if (needsVolume) {
+          await downloadVolumes(page, url, 'set');
+          // An index that arrived later would add a control by itself.
+          await expect(page.getByTestId('status-set-1')).toHaveText('Downloaded');
+        }
         // Later downloads stay under way, so that only a tap changes their buttons.
         await page.route(/\.pdf$/, () => {});
       }

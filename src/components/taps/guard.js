@@ -1,8 +1,8 @@
 // The second tap of a double tap is aimed at what the first one hit. By then a dialog has closed, a
 // row has moved up or Pause has become Resume, so it does nothing. Every control asks here.
 
-/** From the first finger's lifting to the second's landing, by the device's own clock. */
-const DOUBLE_TAP_MS = 350;
+/** From the first finger's lifting to the second's landing, by the device's own clock. It is Android's limit. */
+const DOUBLE_TAP_MS = 300;
 const DOUBLE_TAP_DISTANCE = 36;
 /** A switch or the page reports its tap late. After this, a screen reader must be the one to act. */
 const LONGEST_REPORT_MS = 1000;
