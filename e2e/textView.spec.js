@@ -129,8 +129,10 @@ test('a hit is marked and in sight, above one slim row that returns', async ({ p
   await page.getByTestId('search-result').first().tap();
   await page.getByRole('button', { name: 'Next result' }).tap();
   await expectPage(page, 20);
-  await expect(page.getByTestId('text-hit')).toHaveText(RARE_PHRASE);
-  const hit = await page.getByTestId('text-hit').boundingBox();
+  // The hit before has the same words, and shows until this page is laid out.
+  const marked = page.getByTestId('row-20/2').getByTestId('text-hit');
+  await expect(marked).toHaveText(RARE_PHRASE);
+  const hit = await marked.boundingBox();
   const row = await page.getByTestId('search-stepper').boundingBox();
   expect(hit.y).toBeGreaterThan(100);
   expect(hit.y + hit.height).toBeLessThan(row.y);
