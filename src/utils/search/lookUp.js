@@ -2,6 +2,7 @@
 // here may yield a promise, and is then given its result.
 import {
   bucketsWithBits,
+  createCollector,
   familyOf,
   openBucket,
   rowPartOf,
@@ -12,7 +13,7 @@ import { bytesOf, pack, unpack } from '../volumeIndex/packing.js';
 import { wordsIn } from '../volumeIndex/parts.js';
 import { ENTRY, EXACT, kindOf, NEAR } from './hits.js';
 import { createBoard, findNear, findPhrase } from './match.js';
-import { WHOLE } from './query.js';
+import { INSIDE, WHOLE } from './query.js';
 
 /** Of the words whose fit a term remembers from volume to volume. */
 const MOST_REMEMBERED = 5000;
@@ -22,41 +23,64 @@ const SHORTEST_PART = 3;
 
 const rising = (numbers) => Array.from(new Set(numbers)).sort((a, b) => a - b);
 
+/** The numbers that are in either of two rising lists, rising. */
+function union(left, right) {
+  if (left.length === 0) return right;
+  const all = [];
+  let count = 0;
+  let next = 0;
+  for (let at = 0, { length } = left; at < length; at++) {
+    const number = left[at];
+    while (next < right.length && right[next] < number) all[count++] = right[next++];
+    if (right[next] !== number) all[count++] = number;
+  }
+  return all.concat(right.slice(next));
+}
+
+/** A phrase's term's `fitOf`, for a packed word that holds one of its needles. */
+function fitAmong(wholes, otherwise) {
+  const packedWholes = new Set(wholes.map(pack));
+  return (packed) => (packedWholes.has(packed) ? WHOLE : otherwise);
+}
+
+/** Any term's `fitOf`, for a packed word. */
+function rememberedFit(fitOf) {
+  const fits = new Map();
+  return (packed) => {
+    let fit = fits.get(packed);
+    if (fit !== undefined) return fit;
+    fit = fitOf(unpack(bytesOf(packed)));
+    if (fits.size < MOST_REMEMBERED) fits.set(packed, fit);
+    return fit;
+  };
+}
+
 /** What a term needs of any volume, worked out once. */
-function planFor({ length, needles, isOpen, relatives, endings = [''], fitOf }, inBook) {
+function planFor({ length, needles, isOpen, relatives, endings = [''], wholes, fitOf }, inBook) {
   const isWholeOnly = isOpen && !inBook && length < SHORTEST_PART;
   const rows = isOpen && !isWholeOnly ? needles.map(rowsOf) : [];
-  const fits = new Map();
   return {
     needles: needles.map(pack),
     families: rising(relatives.flatMap((word) => endings.map((end) => familyOf(word + end)))),
     rows,
     rowParts: rising(rows.flat().map(rowPartOf)),
-    fitOf(packed) {
-      let fit = fits.get(packed);
-      if (fit !== undefined) return fit;
-      fit = fitOf(unpack(bytesOf(packed)));
-      if (isWholeOnly && fit !== WHOLE) fit = 0;
-      if (fits.size < MOST_REMEMBERED) fits.set(packed, fit);
-      return fit;
-    },
+    fitOf: wholes ? fitAmong(wholes, isWholeOnly ? 0 : INSIDE) : rememberedFit(fitOf),
   };
 }
 
 /** One volume's dictionary, as a source for the matcher. */
 function createSource({ sections, readParts }, planOf, board) {
-  const parts = new Map();
-  const buckets = new Map();
   const { first, count } = sections.buckets;
+  const parts = new Map();
+  const buckets = new Array(count);
 
   function* read(section, lists) {
-    const wanted = [];
-    for (const list of lists) {
-      for (let at = 0; at < list.length; at++) {
-        if (!parts.has(section.first + list[at])) wanted.push(section.first + list[at]);
-      }
+    const wanted = lists.reduce(union);
+    const missing = [];
+    for (let at = 0, length = 0; at < wanted.length; at++) {
+      const part = section.first + wanted[at];
+      if (!parts.has(part)) missing[length++] = part;
     }
-    const missing = wanted.length > 1 ? rising(wanted) : wanted;
     for (let from = 0; from < missing.length; from += PARTS_A_READ) {
       const batch = missing.slice(from, from + PARTS_A_READ);
       const bytes = yield readParts(batch);
@@ -66,9 +90,8 @@ function createSource({ sections, readParts }, planOf, board) {
 
   const partWith = (row) => parts.get(sections.rows.first + rowPartOf(row));
   function bucketsFor({ families, rows }) {
-    const numbers = families.map((family) => family % count);
-    for (const all of rows) bucketsWithBits(all, partWith, count, numbers);
-    return numbers.length > 1 ? Array.from(new Set(numbers)) : numbers;
+    const withPart = rows.map((all) => bucketsWithBits(all, partWith, count));
+    return withPart.reduce(union, rising(families.map((family) => family % count)));
   }
 
   function* load(terms) {
@@ -79,16 +102,15 @@ function createSource({ sections, readParts }, planOf, board) {
     );
     const wanted = plans.map(bucketsFor);
     yield* read(sections.buckets, wanted);
-    const groups = plans.map(() => []);
+    const collectors = plans.map(createCollector);
     for (let at = 0; at < plans.length; at++) {
       for (let next = 0; next < wanted[at].length; next++) {
         const number = wanted[at][next];
-        if (!buckets.has(number)) buckets.set(number, openBucket(parts.get(first + number)));
-        buckets.get(number).collect(plans[at], groups[at]);
-        if (next % 8 === 7) yield;
+        collectors[at].collect((buckets[number] ??= openBucket(parts.get(first + number))));
+        if (next % 16 === 15) yield;
       }
     }
-    return groups;
+    return collectors.map(({ groups }) => groups);
   }
 
   return { board, load };

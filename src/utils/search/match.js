@@ -1,7 +1,7 @@
 // The one matcher, for a volume's dictionary and for a page's words alike. Its `source` has:
 //
-// - `load(terms)`: a generator that gives for each term `[{ fit, size, positions() }]`, one for
-//   each word that answers it;
+// - `load(terms)`: a generator that gives for each term `[{ fit, size, positions() }]`, the
+//   words that answer it, alone or in groups of one fit, with their positions in any order;
 // - `board`: from `createBoard`.
 //
 // The generators yield between steps, so that the caller can leave the screen its turn. Positions
@@ -178,7 +178,8 @@ export function* findNear({ near: [centre, ...others], reach }, source, matches)
   if (!centre) return [];
   const { board } = source;
   const [forms] = yield* source.load([centre]);
-  // A phrase of one word has taken that word's whole list.
+  // A phrase of one word has taken that word's whole list. A pooled word is given again, and
+  // loses to the phrase on its page.
   const taken = new Set(matches.map(({ starts }) => starts));
   let centres = concatenated(listsOf(forms).filter((list) => !taken.has(list)));
   for (let from = 0; from < others.length && centres.length > 0; from += TERMS_A_LOAD) {

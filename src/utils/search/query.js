@@ -11,7 +11,7 @@ import {
 
 /** How a word of a book answers a typed one, as bits: as it is, inside it, or in another form. */
 export const WHOLE = 1;
-const INSIDE = 2;
+export const INSIDE = 2;
 const FORM = 4;
 
 /** As many characters as a search field takes. */
@@ -20,7 +20,7 @@ const TYPED_WORD = new RegExp(`[^${SEPARATORS}]+`, 'g');
 const QUOTED = /^[\s\u200e\u200f]*["“”„«»]/;
 /** Books word the blessing in many ways, so it stands for any few words, or none. */
 const BLESSING = 'ﷺ';
-const LEAD = new RegExp(`^${PREFIXES}$`);
+const PREFIX = `(?:${PREFIXES.join('|')})`;
 const ENDING = `(?:${ENDINGS.join('|')})`;
 
 const unique = (list) => [...new Set(list)];
@@ -29,15 +29,17 @@ const plainWords = (typed) => wordsOf(typed).flatMap(splitNames);
 /** A term of a phrase. The first may be the end of a longer word, and the last its beginning. */
 function phraseTerm(spellings, isFirst, isLast) {
   const needles = spellings.map((word) => (isFirst ? '' : ' ') + word + (isLast ? '' : ' '));
-  const isLed = (word, end) => word.endsWith(end) && LEAD.test(word.slice(0, -end.length));
+  const wholes = (isFirst ? PREFIXES : ['']).flatMap((lead) =>
+    spellings.map((word) => lead + word),
+  );
   return {
     length: spellings[0].length,
     needles,
     isOpen: isFirst || isLast,
     relatives: spellings,
+    wholes,
     fitOf(word) {
-      const isWhole = spellings.some((one) => word === one || (isFirst && isLed(word, one)));
-      if (isWhole) return WHOLE;
+      if (wholes.includes(word)) return WHOLE;
       return needles.some((needle) => ` ${word} `.includes(needle)) ? INSIDE : 0;
     },
   };
@@ -50,7 +52,7 @@ function formTerm(spellings) {
   const stems = unique(spellings.flatMap(stemsOf));
   const hasForms = spellings[0].length > 1;
   const stem = `(?:${stems.map(escaped).join('|')})`;
-  const form = new RegExp(hasForms ? `^${PREFIXES}${stem}${ENDING}$` : `^${stem}$`);
+  const form = new RegExp(hasForms ? `^${PREFIX}${stem}${ENDING}$` : `^${stem}$`);
   return {
     length: spellings[0].length,
     needles: stems.filter((one) => !stems.some((other) => other !== one && one.includes(other))),
@@ -100,7 +102,8 @@ function ordinarySpellings(typed, isQuranic) {
  *
  * A term's `fitOf(word)` says how a normalised word answers it. Every word that does holds one of
  * its `needles`. Unless the term `isOpen` at an end, that word is also of the family of one of its
- * `relatives`, with one of its `endings`.
+ * `relatives`, with one of its `endings`. A phrase's term lists its `wholes`, and is inside every
+ * other word that holds a needle.
  */
 export function parseQuery(given) {
   // A longer paste is cut by the field, perhaps in the middle of a word.

@@ -66,7 +66,9 @@ export function otherSeats(word) {
 // What follows works on normalised words.
 
 /** Conjunction, preposition and article, which are written as one word with what they lead. */
-export const PREFIXES = '[وف]?(?:[بك]?ال|لل|[بكل])?';
+export const PREFIXES = ['', 'و', 'ف'].flatMap((conjunction) =>
+  ['', 'ال', 'بال', 'كال', 'لل', 'ب', 'ك', 'ل'].map((rest) => conjunction + rest),
+);
 export const ENDINGS = [
   ...' ه ا ي ك ت ها هم هن هما كم كن كما نا ني ان ين ون وا ات يه ته تها تهم تي تك تكم تنا تان تين'.split(
     ' ',

@@ -6,13 +6,15 @@
 //
 // To find part of a word, each run of three characters of a list, spaces included, is hashed to a
 // row, in which a bit stands for the bucket.
-import { lastUpTo } from '../sorted.js';
 import { bytesOf, pack, stringOf } from './packing.js';
 import { wordsIn } from './parts.js';
 
 const WORDS_A_BUCKET = 40;
 const ROW_COUNT = 1021;
 const ROWS_A_PART = 8;
+/** Bytes of positions that make a word common, and that fill a pool of rarer words. */
+const COMMON_BYTES = 128;
+const POOL_BYTES = 1024;
 const FAMILY = /^[وفبكلا]*(.+?)[هاتينومك]*$/;
 
 function hashOf(text) {
@@ -75,8 +77,10 @@ export function encodeDictionary(positionsOf) {
 
 export const rowPartOf = (row) => Math.floor(row / ROWS_A_PART);
 
-/** Adds to `buckets` those that have their bit in all of `rows`. `partWith(row)` gives its part. */
-export function bucketsWithBits(rows, partWith, bucketCount, buckets) {
+/** The buckets, rising, that have their bit in all of `rows`. `partWith(row)` gives its part. */
+export function bucketsWithBits(rows, partWith, bucketCount) {
+  const buckets = [];
+  let count = 0;
   const length = rowLength(bucketCount);
   const bitsOf = rows.map((row) => wordsIn(partWith(row)));
   const firsts = rows.map((row) => (row % ROWS_A_PART) * length);
@@ -85,83 +89,142 @@ export function bucketsWithBits(rows, partWith, bucketCount, buckets) {
     for (let row = 0; row < rows.length; row++) bits &= bitsOf[row][firsts[row] + at];
     for (; bits !== 0; bits &= bits - 1) {
       const bucket = at * 32 + 31 - Math.clz32(bits & -bits);
-      if (bucket < bucketCount) buckets.push(bucket);
+      if (bucket < bucketCount) buckets[count++] = bucket;
     }
   }
+  return buckets;
 }
 
-/** Fills `sums` from `bytes[start]` up to `end`, each number added to the one before. */
-function readSums(bytes, start, end, sums) {
-  const most = sums.length;
-  let count = 0;
-  let sum = 0;
+/** The number that starts at `bytes[start]`, and where it ends. */
+function readNumber(bytes, start) {
+  let number = 0;
+  let scale = 1;
   let at = start;
-  while (at < end && count < most) {
-    let byte = bytes[at++];
+  for (; bytes[at] >= 0x80; scale *= 0x80) number += (bytes[at++] - 0x80) * scale;
+  return { number: number + bytes[at] * scale, end: at + 1 };
+}
+
+/** The positions in a chain of `{ bytes, start, end, next }`, which has `size` bytes in all. */
+function decode(chain, size) {
+  const positions = new Int32Array(size);
+  let count = 0;
+  for (let link = chain; link; link = link.next) {
+    const { bytes, end } = link;
+    let position = 0;
+    for (let at = link.start; at < end;) {
+      let byte = bytes[at++];
+      if (byte < 0x80) {
+        position += byte;
+      } else {
+        position += byte - 0x80;
+        let scale = 0x80;
+        for (; (byte = bytes[at++]) >= 0x80; scale *= 0x80) position += (byte - 0x80) * scale;
+        position += byte * scale;
+      }
+      positions[count++] = position;
+    }
+  }
+  return positions.subarray(0, count);
+}
+
+/** Reads only its `list`: most buckets are asked for nothing else. */
+export function openBucket(bytes) {
+  const { number: listLength, end: listStart } = readNumber(bytes, 0);
+  const listEnd = listStart + listLength;
+  const list = stringOf(bytes.subarray(listStart, listEnd));
+  return { bytes, list, listEnd, lengths: null, decoded: null };
+}
+
+/** The positions of word `n` of `wordCount` lie from `first + offsets[n]` up to the next word's. */
+function readLengths({ bytes, list, listEnd }) {
+  const offsets = new Int32Array((list.length >> 1) + 1);
+  let wordCount = 0;
+  let at = listEnd;
+  // The last length is the one with which the positions fill the rest of the bucket.
+  for (let sum = 0, { length } = bytes; at + sum < length; offsets[++wordCount] = sum) {
+    const byte = bytes[at];
     if (byte < 0x80) {
       sum += byte;
+      at += 1;
     } else {
-      sum += byte - 0x80;
-      let scale = 0x80;
-      for (; (byte = bytes[at++]) >= 0x80; scale *= 0x80) sum += (byte - 0x80) * scale;
-      sum += byte * scale;
+      const { number, end } = readNumber(bytes, at);
+      sum += number;
+      at = end;
     }
-    sums[count++] = sum;
   }
-  return { count, end: at };
+  return { wordCount, first: at, offsets };
+}
+
+/** Of a list, from one of its spaces to another. */
+function wordsBetween(list, from, to) {
+  let count = 0;
+  for (let at = from; at < to; at = list.indexOf(' ', at + 1)) count++;
+  return count;
 }
 
 /**
- * Its `collect` adds `{ fit, size, positions() }` to `found` for each word that holds one of the
- * packed `needles` and has a fit. `size` is roughly the number of its positions.
+ * Its `collect(bucket)` adds the words that hold one of the packed `needles` and have a fit to its
+ * `groups`, each `{ fit, size, positions() }`. `size` is roughly the number of positions.
+ *
+ * A few letters may be inside thousands of rare words, so those of one fit are pooled. A common
+ * word is a group by itself, and is decoded once for all terms.
  */
-export function openBucket(bytes) {
-  const listLength = [0];
-  const listStart = readSums(bytes, 0, Infinity, listLength).end;
-  const listEnd = listStart + listLength[0];
-  const list = stringOf(bytes.subarray(listStart, listEnd));
-  let words;
-  let ends;
-  let first;
-  let decoded;
+export function createCollector({ needles, fitOf }) {
+  const groups = [];
+  const pools = [];
 
-  function decode(start, end) {
-    const sums = new Int32Array(end - start);
-    const { count } = readSums(bytes, start, end, sums);
-    return sums.subarray(0, count);
+  function openPool(fit) {
+    const pool = { fit, size: 0, chain: null, positions: () => decode(pool.chain, pool.size) };
+    groups.push(pool);
+    return pool;
   }
 
-  function groupOf(word, fit) {
-    if (!words) {
-      words = list.slice(1, -1).split(' ');
-      ends = new Int32Array(words.length);
-      first = readSums(bytes, listEnd, Infinity, ends).end;
-      decoded = new Map();
-    }
-    const at = lastUpTo(words, word);
-    const start = first + (at > 0 ? ends[at - 1] : 0);
-    const end = first + ends[at];
+  function addRare(fit, { bytes }, start, end) {
+    const pool = (pools[fit] ??= openPool(fit));
+    pool.chain = { bytes, start, end, next: pool.chain };
+    pool.size += end - start;
+    if (pool.size >= POOL_BYTES) pools[fit] = null;
+  }
+
+  function addCommon(fit, bucket, start, end) {
+    const { bytes } = bucket;
+    const size = end - start;
     function positions() {
-      if (!decoded.has(at)) decoded.set(at, decode(start, end));
-      return decoded.get(at);
+      const decoded = (bucket.decoded ??= new Map());
+      if (!decoded.has(start)) decoded.set(start, decode({ bytes, start, end }, size));
+      return decoded.get(start);
     }
-    return { fit, size: end - start, positions };
+    groups.push({ fit, size, positions });
   }
 
-  return {
-    collect({ needles, fitOf }, found) {
-      const seen = [];
-      for (let next = 0; next < needles.length; next++) {
-        const needle = needles[next];
-        for (let at = list.indexOf(needle); at >= 0;) {
-          const end = list.indexOf(' ', at + 1);
-          const word = list.slice(list.lastIndexOf(' ', at) + 1, end);
-          const fit = next > 0 && seen.includes(word) ? 0 : fitOf(word);
-          seen.push(word);
-          if (fit) found.push(groupOf(word, fit));
-          at = list.indexOf(needle, end);
-        }
-      }
-    },
-  };
+  function collectWith(needle, bucket, seen) {
+    const { list } = bucket;
+    let counted = 0;
+    let number = 0;
+    for (let at = list.indexOf(needle); at >= 0;) {
+      const before = list.lastIndexOf(' ', at);
+      const after = list.indexOf(' ', at + 1);
+      const fit = seen?.includes(before) ? 0 : fitOf(list.slice(before + 1, after));
+      at = list.indexOf(needle, after);
+      if (!fit) continue;
+      seen?.push(before);
+      const { wordCount, first, offsets } = (bucket.lengths ??= readLengths(bucket));
+      // Splitting the list is slow, so a word's number is counted from the nearer known place.
+      const last = list.length - 1;
+      if (before - counted < last - before) number += wordsBetween(list, counted, before);
+      else number = wordCount - wordsBetween(list, before, last);
+      counted = before;
+      const start = first + offsets[number];
+      const end = first + offsets[number + 1];
+      if (end - start < COMMON_BYTES) addRare(fit, bucket, start, end);
+      else addCommon(fit, bucket, start, end);
+    }
+  }
+
+  function collect(bucket) {
+    const seen = needles.length > 1 ? [] : null;
+    for (let at = 0; at < needles.length; at++) collectWith(needles[at], bucket, seen);
+  }
+
+  return { groups, collect };
 }
