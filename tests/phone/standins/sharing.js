@@ -14,7 +14,13 @@ export const shareDevice = {
   isSheetOpen: false,
   clipboard: '',
   reset() {
-    Object.assign(this, { sharedFiles: [], pick: null, picks: null, isSheetOpen: false, clipboard: '' });
+    Object.assign(this, {
+      sharedFiles: [],
+      pick: null,
+      picks: null,
+      isSheetOpen: false,
+      clipboard: '',
+    });
   },
 };
 
