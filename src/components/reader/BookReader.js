@@ -50,9 +50,11 @@ function useOpening(session, link, { book, indexPath }) {
     navigation.setParams(NO_LINK);
   }, [session, navigation, hasShownPage, link]);
 
-  // An index downloads after its PDF, so it can arrive while the volume is being read.
+  // An index downloads after its PDF, so it can arrive while the volume is being read. A damaged
+  // one can go before the first page, and must not be awaited for ever.
   useEffect(() => {
-    if (hasShownPage && indexPath) loadIndex(session);
+    const isAwaited = session.getState().indexStatus === 'pending';
+    if (hasShownPage && (indexPath || isAwaited)) loadIndex(session);
   }, [session, hasShownPage, indexPath]);
 }
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { rmSync, writeFileSync } from 'node:fs';
 import { DeviceEventEmitter, Keyboard, Linking, Platform, StatusBar } from 'react-native';
 import { flushRecords } from '../../../src/store/persistence/records';
+import { useJobs } from '../../../src/store/downloads';
 import { indexPath } from '../../../src/utils/downloads/paths';
 import { indexOf, SCAN, SET } from '../../support/readerBooks';
 import { storageDevice } from '../standins/asyncStorage';
@@ -367,14 +368,20 @@ describe('what cannot be shown', () => {
 
   test('an index that cannot be read leaves the pages, and can be retried', async () => {
     const index = indexOf({ pageCount: 5, frontPages: 1 });
-    const { catalog } = await shelveLibrary([{ id: 'torn', volumes: [{ pageCount: 5, index }] }]);
-    const file = disk.pathOf(indexPath(catalog[0].volumes[0].index));
-    writeFileSync(file, JSON.stringify(index).replace('{', '?'));
+    const books = [{ id: 'torn', volumes: [{ pageCount: 5, index }] }];
+    const { catalog, files } = await shelveLibrary(books);
+    const listed = catalog[0].volumes[0].index;
+    const sound = files.get(listed.remoteKey);
+    const torn = Buffer.from(JSON.stringify(index).replace('{', '?'));
+    writeFileSync(disk.pathOf(indexPath(listed)), torn);
+    // With a sound copy on the server, the app would mend it unasked.
+    files.set(listed.remoteKey, torn);
     await launchApp('/read/torn-1?page=3');
     await expectPage(3, '$');
     await press('open-contents');
     const retry = await screen.findByRole('button', { name: 'Retry' });
-    writeFileSync(file, JSON.stringify(index));
+    await waitFor(() => expect(useJobs.getState()['torn-1']?.state).toBe('failed'));
+    files.set(listed.remoteKey, sound);
     await press(retry);
     await press('close-drawer');
     await expectPage(3, ' printed 2');

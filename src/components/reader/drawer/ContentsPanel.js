@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../../i18n';
+import { fetchMissingIndexes } from '../../../store/downloads';
 import { loadIndex } from '../../../store/reader/session';
 import { space } from '../../../theme';
 import Banner from '../../Banner';
@@ -17,6 +18,13 @@ export default function ContentsPanel() {
   const isLoading = useReader((state) => !state.isLoaded || state.indexStatus === 'pending');
   const hasFailed = useReader((state) => state.indexStatus === 'failed');
   const [query, setQuery] = useState('');
+
+  function retry() {
+    // A damaged index has been deleted, and loads when it has been fetched again.
+    fetchMissingIndexes();
+    loadIndex(session);
+  }
+
   if (isLoading) return <Loading />;
   return (
     <View style={styles.panel}>
@@ -24,7 +32,7 @@ export default function ContentsPanel() {
         <Banner
           danger
           message={t('reader.contents.failed')}
-          action={{ label: t('common.retry'), onPress: () => loadIndex(session) }}
+          action={{ label: t('common.retry'), onPress: retry }}
           style={styles.inset}
         />
       ) : null}
