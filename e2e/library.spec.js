@@ -52,5 +52,7 @@ test('the PDF engine starts only when a book is a tap away', async ({ page, serv
   expect(engineFiles).toHaveLength(0);
 
   await page.getByTestId('book-book').click();
+  await page.getByTestId('download-book-1').click();
+  await expect(page.getByTestId('read-book-1')).toBeVisible();
   await expect.poll(() => engineFiles.length).toBe(1);
 });
