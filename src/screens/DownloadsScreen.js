@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFreshCatalog } from '../components/books/useFreshCatalog';
@@ -10,6 +9,7 @@ import StoredBookRow from '../components/downloads/StoredBookRow';
 import VolumeRow from '../components/downloads/VolumeRow';
 import EmptyState from '../components/EmptyState';
 import Loading from '../components/Loading';
+import LongList from '../components/LongList';
 import Screen from '../components/Screen';
 import { useT } from '../i18n';
 import { useShelfChecked } from '../store/books';
@@ -94,7 +94,7 @@ export default function DownloadsScreen({ navigation }) {
 
   return (
     <Screen title={t('tab.downloads')} scroll={false} footer={<QueueBar />}>
-      <FlashList
+      <LongList
         data={rows}
         renderItem={renderRow}
         keyExtractor={keyOf}

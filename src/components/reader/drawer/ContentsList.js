@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useT } from '../../../i18n';
@@ -13,6 +12,7 @@ import { startsRightToLeft } from '../../../utils/text/script';
 import { scriptOf } from '../../AppText';
 import Direction from '../../Direction';
 import EmptyState from '../../EmptyState';
+import LongList from '../../LongList';
 import ContentsRow, { rowHeightOf } from './ContentsRow';
 import { useReader } from '../session';
 
@@ -86,12 +86,12 @@ function ContentsList({ contents, query: typed }) {
   );
   return (
     <Direction rtl={rtl} style={styles.list}>
-      <FlashList
+      <LongList
         key={query}
         testID="contents"
         data={entries}
         keyExtractor={String}
-        initialScrollIndex={query ? 0 : firstRow}
+        firstIndex={query ? 0 : firstRow}
         keyboardShouldPersistTaps="handled"
         renderItem={renderItem}
       />
